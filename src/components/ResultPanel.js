@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { HeadlineAmount } from './HeadlineAmount';
+import { IconTile } from './IconTile';
+import { SuccessTick } from './SuccessTick';
+
+/** The outcome of a money action. `status` is 'success' or 'pending'. */
+export function ResultPanel({ status = 'success', title, message, cents, children }) {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <View style={styles.panel}>
+      <View style={styles.summary}>
+        {status === 'success' ? (
+          <SuccessTick />
+        ) : (
+          <IconTile icon="time-outline" size={72} isRound />
+        )}
+        <AppText role="heading" variant="heading" align="center" style={styles.title}>
+          {title}
+        </AppText>
+        {cents !== undefined && <HeadlineAmount cents={cents} align="center" />}
+        {Boolean(message) && (
+          <AppText color="textSecondary" align="center">
+            {message}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 12 },
+  summary: { alignItems: 'center', gap: 4, paddingVertical: 12 },
+  title: { marginTop: 12 },
+});

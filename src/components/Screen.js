@@ -1,0 +1,137 @@
+import { useState } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsOnline } from '../hooks/useIsOnline';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { columnStyle, layoutTokens, listContentStyle } from '../styles/layoutTokens';
+import { usePalette } from '../styles/palette';
+import { useThemedStyles } from '../styles/useThemedStyles';
+import { AppText } from './AppText';
+import { OfflineBanner } from './OfflineBanner';
+
+// The space kept under a focused input, for its error message.
+const INPUT_CLEARANCE = 48;
+
+function ScrollingBody({ onRefresh, scrollRef, bottomInset, footerHeight, children }) {
+  const palette = usePalette();
+  const styles = useThemedStyles(createStyles);
+  const refreshProps = usePullToRefresh(onRefresh);
+
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollRef}
+      bottomOffset={footerHeight + INPUT_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={[
+        styles.scrollContent,
+        { paddingBottom: listContentStyle.paddingBottom + bottomInset },
+      ]}
+      refreshControl={
+        onRefresh && <RefreshControl tintColor={palette.textSecondary} {...refreshProps} />
+      }
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+function ScreenFooter({ note, bottomInset, onLayout, children }) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <KeyboardStickyView
+      offset={{ opened: bottomInset }}
+      onLayout={onLayout}
+      style={[styles.footer, { paddingBottom: bottomInset + layoutTokens.gap }]}
+    >
+      <View style={styles.footerContent}>
+        {Boolean(note) && (
+          <AppText
+            aria-live="polite"
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={1.5}
+          >
+            {note}
+          </AppText>
+        )}
+        {children}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+/**
+ * The frame of every screen. `footerNote` says why the footer's action is disabled, and
+ * `updatedAt` is the time of the cached data that the offline banner reports.
+ */
+export function Screen({
+  header,
+  footer,
+  footerNote,
+  onRefresh,
+  isScrollable = true,
+  background = 'screen',
+  updatedAt,
+  hasTabBar,
+  scrollRef,
+  children,
+}) {
+  const palette = usePalette();
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const bodyInset = footer ? 0 : bottomInset;
+
+  return (
+    <View
+      style={[
+        styles.fill,
+        { backgroundColor: palette[background], paddingTop: header ? 0 : insets.top },
+      ]}
+    >
+      {header}
+      {!isOnline && <OfflineBanner updatedAt={updatedAt} />}
+      {isScrollable ? (
+        <ScrollingBody
+          onRefresh={onRefresh}
+          scrollRef={scrollRef}
+          bottomInset={bodyInset}
+          footerHeight={footer ? footerHeight : 0}
+        >
+          {children}
+        </ScrollingBody>
+      ) : (
+        <View style={[styles.fixedBody, { paddingBottom: bodyInset }]}>{children}</View>
+      )}
+      {footer && (
+        <ScreenFooter
+          note={footerNote}
+          bottomInset={bottomInset}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
+        >
+          {footer}
+        </ScreenFooter>
+      )}
+    </View>
+  );
+}
+
+const createStyles = (palette) =>
+  StyleSheet.create({
+    fill: { flex: 1 },
+    fixedBody: { ...columnStyle, flex: 1 },
+    scrollContent: { ...columnStyle, ...listContentStyle, flexGrow: 1, gap: layoutTokens.gap },
+    footer: {
+      backgroundColor: palette.surface,
+      borderTopWidth: 1,
+      borderTopColor: palette.border,
+      paddingTop: layoutTokens.gap,
+    },
+    footerContent: { ...columnStyle, paddingHorizontal: layoutTokens.gutter, gap: 10 },
+  });
