@@ -1,0 +1,59 @@
+package invoice
+
+import (
+	"reflect"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"billwren/internal/extraction"
+	"billwren/internal/notification"
+)
+
+// ReviewInvoice stores the values that a user accepted and makes the invoice ready. The caller brings a
+// draft payment up to date in the same transaction.
+func ReviewInvoice(tx *gorm.DB, now time.Time, businessID, invoiceID uuid.UUID, fields Fields) (Invoice, error) {
+	invoice, err := LockInvoice(tx, businessID, invoiceID)
+	if err != nil {
+		return Invoice{}, err
+	}
+	if err := invoice.requireEditable(); err != nil {
+		return Invoice{}, err
+	}
+	fields = fields.normalise()
+	if err := fields.validate(); err != nil {
+		return Invoice{}, err
+	}
+	if !reflect.DeepEqual(fields, invoice.getFields()) {
+		invoice.Version++
+	}
+	invoice.applyReview(now, fields)
+	if err := updateInvoice(tx, &invoice); err != nil {
+		return Invoice{}, err
+	}
+	return invoice, resolveReviewNotification(tx, now, invoice)
+}
+
+// applyReview sets valid, normalised fields as the user's own.
+func (i *Invoice) applyReview(now time.Time, fields Fields) {
+	i.setFields(fields)
+	i.Status = StatusReady
+	i.FailureReason = nil
+	i.ReviewedAt = &now
+	i.FieldConfidence = map[extraction.Field]float64{
+		extraction.FieldSupplierName:  1,
+		extraction.FieldSupplierABN:   1,
+		extraction.FieldBSB:           1,
+		extraction.FieldAccountNumber: 1,
+		extraction.FieldInvoiceNumber: 1,
+		extraction.FieldAmountCents:   1,
+		extraction.FieldGSTCents:      1,
+		extraction.FieldDueDate:       1,
+	}
+}
+
+func resolveReviewNotification(tx *gorm.DB, now time.Time, invoice Invoice) error {
+	return notification.Resolve(tx, now,
+		notification.Target{BusinessID: invoice.BusinessID, Kind: notification.KindReviewNeeded, TargetID: invoice.ID})
+}
