@@ -1,0 +1,129 @@
+import { onlineManager, useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import uuid from 'react-native-uuid';
+import { findRecord, useMoneyActionStore } from '../stores/moneyActionStore';
+import { playErrorHaptic } from '../utils/haptics';
+import { useApi } from './useApi';
+import { useBusinessCache } from './useBusinessQuery';
+import { useIsOnline } from './useIsOnline';
+import { useSession } from './useSession';
+
+// The server gives these before it looks up the idempotency key, so they say nothing about an
+// earlier attempt.
+const INCONCLUSIVE_STATUSES = [401, 408, 429];
+
+const STORAGE_FAILURE_MESSAGE =
+  "Your phone couldn't save this request, so nothing was sent. Free up some storage and try again.";
+
+/**
+ * Sends a POST that moves money. The request and its idempotency key are on disk before the first
+ * attempt, and every later attempt in the same `scope` repeats them until the outcome is known.
+ * Only `submit` and `checkAgain` send anything.
+ */
+export function useMoneyAction(scope, { onSuccess, onError } = {}) {
+  const api = useApi();
+  const cache = useBusinessCache();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const businessId = useSession().business.id;
+  const record = useMoneyActionStore((state) => findRecord(state, businessId, scope));
+  const [wasBlocked, setWasBlocked] = useState(false);
+
+  const mutationKey = ['moneyAction', businessId, scope];
+  const mutation = useMutation({
+    mutationKey,
+    mutationFn: (attempt) =>
+      attempt.isRepeat ? repeatRequest(api, attempt.record) : sendRequest(api, attempt.record),
+    networkMode: 'always',
+    retry: false,
+    onError: () => {
+      playErrorHaptic();
+    },
+    onSettled: () => {
+      cache.invalidate();
+    },
+  });
+  const isPending = useIsMutating({ mutationKey }) > 0 || mutation.isPending;
+  const isRepeating = mutation.isPending && mutation.variables.isRepeat;
+
+  function requireConnection() {
+    const isConnected = onlineManager.isOnline();
+    setWasBlocked(!isConnected);
+    if (!isConnected) {
+      playErrorHaptic();
+    }
+    return isConnected;
+  }
+
+  /** Resolves to `{ result }` or `{ error }`, or to `{}` when the attempt did not start. */
+  async function startAttempt(attempt) {
+    if (!requireConnection() || queryClient.isMutating({ mutationKey }) > 0) {
+      return {};
+    }
+    try {
+      return { result: await mutation.mutateAsync(attempt, { onSuccess, onError }) };
+    } catch (error) {
+      return { error };
+    }
+  }
+
+  function submit(request) {
+    const storedRecord = findRecord(useMoneyActionStore.getState(), businessId, scope);
+    return startAttempt({
+      record: storedRecord ?? { ...request, businessId, scope, idempotencyKey: uuid.v4() },
+      isRepeat: Boolean(storedRecord),
+    });
+  }
+
+  function reset() {
+    setWasBlocked(false);
+    mutation.reset();
+  }
+
+  return {
+    submit,
+    checkAgain: () => startAttempt({ record, isRepeat: true }),
+    requireConnection,
+    reset,
+    isPending,
+    isBlockedOffline: wasBlocked && !isOnline,
+    isUnconfirmed: Boolean(record) && (isRepeating || !isPending),
+    result: mutation.data,
+    error: mutation.error?.isOutcomeUnknown ? null : mutation.error,
+  };
+}
+
+async function sendRequest(api, record) {
+  const { addRecord, removeRecord } = useMoneyActionStore.getState();
+  addRecord(record);
+  try {
+    await useMoneyActionStore.flush();
+  } catch (cause) {
+    removeRecord(record.idempotencyKey);
+    throw new Error(STORAGE_FAILURE_MESSAGE, { cause });
+  }
+  return postRecord(api, record, (error) => error.kind === 'refused' || error.kind === 'offline');
+}
+
+function repeatRequest(api, record) {
+  return postRecord(
+    api,
+    record,
+    (error) => error.kind === 'refused' && !INCONCLUSIVE_STATUSES.includes(error.status),
+  );
+}
+
+async function postRecord(api, record, isConclusive) {
+  const { path, params, body, businessId, idempotencyKey } = record;
+  const { removeRecord } = useMoneyActionStore.getState();
+  try {
+    const result = await api.POST(path, { params, body, businessId, idempotencyKey });
+    removeRecord(idempotencyKey);
+    return result;
+  } catch (error) {
+    if (isConclusive(error)) {
+      removeRecord(idempotencyKey);
+    }
+    throw error;
+  }
+}

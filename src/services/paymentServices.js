@@ -1,0 +1,5 @@
+import { createDatePicker } from './datePicker';
+
+export function createPaymentServices() {
+  return { datePicker: createDatePicker() };
+}
