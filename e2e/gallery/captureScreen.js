@@ -1,0 +1,119 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { expect, test } from '@playwright/test';
+import { buildBusiness, buildUser } from '../../dev/fakes/server/account';
+import { NOW } from '../../dev/fakes/server/common';
+import { createFakeServer } from '../../dev/fakes/server/createFakeServer';
+import { navigateTo, seedSession } from '../support/app';
+import { connectFakeServer } from './connectFakeServer';
+import { listAccessibilityProblems, watchConsole } from './pageChecks';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const COLOR_SCHEMES = ['light', 'dark'];
+const VIEWPORTS = [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+];
+const TAB_NAMES = ['Wallet', 'Payments', 'Instalments', 'Settings'];
+
+/**
+ * Declares one screen state, and writes it to `screenshots/<name>.<scheme>.<width>.png`.
+ * The order is: `arrange(server, page)`, open `route`, go offline, `act(page, server)`, and wait
+ * for `expectedText`.
+ */
+export function captureScreen(name, state) {
+  test(name, async ({ page }) => {
+    const problems = new Set();
+    const reportProblem = (problem) => problems.add(problem);
+    const server = createFakeServer();
+    watchConsole(page, reportProblem);
+    await connectFakeServer(page, server, reportProblem);
+
+    await openScreen(page, server, state);
+
+    for (const viewport of VIEWPORTS) {
+      await page.setViewportSize(viewport);
+      for (const colorScheme of COLOR_SCHEMES) {
+        await page.emulateMedia({ colorScheme });
+        await saveScreenshot(page, `${name}.${colorScheme}.${viewport.width}.png`);
+        if (viewport === VIEWPORTS[0]) {
+          (await listAccessibilityProblems(page)).forEach(reportProblem);
+        }
+      }
+    }
+    expect([...problems]).toEqual([]);
+  });
+}
+
+/** Declares the content, loading, error and offline states of a screen that loads `request`. */
+export function captureQueryStates(name, { request, expectedText, ...state }) {
+  const arrangeThen = (changeRoute) => async (server, page) => {
+    await state.arrange?.(server, page);
+    changeRoute(server);
+  };
+
+  captureScreen(`${name}-content`, { ...state, expectedText });
+  captureScreen(`${name}-offline`, { ...state, expectedText, isOffline: true });
+  captureScreen(`${name}-loading`, {
+    ...state,
+    arrange: arrangeThen((server) => server.hang(request)),
+    act: (page) => page.getByLabel('Loading').filter({ visible: true }).last().waitFor(),
+  });
+  captureScreen(`${name}-error`, {
+    ...state,
+    arrange: arrangeThen((server) => server.fail(request)),
+    expectedText: 'Try again',
+  });
+}
+
+async function openScreen(page, server, state) {
+  const { route, params, role, isSignedIn = true, isOffline, arrange, act, expectedText } = state;
+  await page.clock.setSystemTime(NOW);
+  if (role) {
+    server.respond('GET /businesses', { items: [buildBusiness({ role })] });
+  }
+  if (isSignedIn) {
+    const businesses = [buildBusiness(role && { role })];
+    await seedSession(page, { token: 'gallery', user: buildUser(), businesses });
+  }
+  await arrange?.(server, page);
+  await page.goto('/');
+
+  if (TAB_NAMES.includes(route)) {
+    await navigateTo(page, 'Tabs', { screen: route, params });
+  } else if (route) {
+    await navigateTo(page, route, params);
+  }
+  if (isOffline) {
+    await waitForText(page, act ? undefined : expectedText);
+    await captureStableImage(page);
+    await page.context().setOffline(true);
+  }
+  await act?.(page, server);
+  await waitForText(page, expectedText);
+  await page.mouse.move(0, 0);
+}
+
+async function waitForText(page, text) {
+  if (text) {
+    await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
+  }
+}
+
+async function saveScreenshot(page, fileName) {
+  const filePath = path.join(OUTPUT_DIRECTORY, fileName);
+  await mkdir(path.dirname(filePath), { recursive: true });
+  await writeFile(filePath, await captureStableImage(page));
+}
+
+/** Captures the page until two consecutive images match, so that no transition is in progress. */
+async function captureStableImage(page) {
+  let image = Buffer.alloc(0);
+  const hasImageChanged = async () => {
+    const previousImage = image;
+    image = await page.screenshot({ animations: 'disabled' });
+    return !image.equals(previousImage);
+  };
+  await expect.poll(hasImageChanged, { intervals: [100] }).toBe(false);
+  return image;
+}

@@ -1,0 +1,58 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+const { defineConfig } = require('@playwright/test');
+
+const EXPORT_PORT = 8082;
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium() {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const candidates = CHROMIUM_PATH
+    ? [CHROMIUM_PATH]
+    : PATH.split(path.delimiter).flatMap((directory) =>
+        CHROMIUM_COMMANDS.map((command) => path.join(directory, command)),
+      );
+  const executablePath = candidates.find((candidate) => existsSync(candidate));
+  if (!executablePath) {
+    throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return executablePath;
+}
+
+const previewUrl = process.env.PREVIEW_URL;
+
+// A development bundle keeps the console warnings that the gallery checks.
+const exportServer = {
+  command: `npx expo export --dev --platform web --output-dir dist dev && npx expo serve dev --port ${EXPORT_PORT}`,
+  port: EXPORT_PORT,
+  env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  timeout: 600_000,
+};
+
+module.exports = defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  webServer: previewUrl ? undefined : exportServer,
+  use: {
+    baseURL: previewUrl ?? `http://localhost:${EXPORT_PORT}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-AU',
+    timezoneId: 'Australia/Sydney',
+    actionTimeout: 20_000,
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-background-networking'],
+    },
+  },
+  projects: [
+    {
+      name: 'gallery',
+      testDir: 'e2e/gallery',
+      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+    },
+    { name: 'acceptance', testDir: 'e2e/acceptance' },
+  ],
+});
