@@ -1,0 +1,46 @@
+import { keepPreviousData } from '@tanstack/react-query';
+
+import { invoiceSchema } from '../utils/invoiceSchema';
+import { useBusinessQuery } from './useBusinessQuery';
+import { useDebouncedValue } from './useDebouncedValue';
+
+const CHECKED_FIELD_NAMES = [
+  'supplierName',
+  'supplierAbn',
+  'bsb',
+  'accountNumber',
+  'invoiceNumber',
+];
+const DEBOUNCE_MS = 400;
+
+/**
+ * Compares the form's valid `values` with earlier invoices and payments. `isCurrent` is false while
+ * `result` belongs to earlier values.
+ */
+export function useInvoiceCheck(invoiceId, values) {
+  const entries = CHECKED_FIELD_NAMES.map((name) => [
+    name,
+    invoiceSchema.shape[name].safeParse(values[name]).data,
+  ]);
+  const currentJson = JSON.stringify(
+    Object.fromEntries([['invoiceId', invoiceId], ...entries].filter(([, value]) => value)),
+  );
+  const checkedJson = useDebouncedValue(currentJson, DEBOUNCE_MS);
+  const body = JSON.parse(checkedJson);
+
+  const query = useBusinessQuery('/invoice-checks', {
+    params: body,
+    fetchData: (api, signal) => api.POST('/invoice-checks', { body, signal }),
+    enabled: checkedJson !== '{}',
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+
+  return {
+    result: query.data,
+    checkedValues: body,
+    isCurrent: currentJson === checkedJson && !query.isPlaceholderData,
+    isError: query.isError,
+  };
+}

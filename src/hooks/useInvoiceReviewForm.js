@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useMemo, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useServices } from '../context/ServicesContext';
+import { getDraft, isFileRefused, saveDraft } from '../stores/invoiceDraftStore';
+import {
+  INVOICE_FIELD_NAMES,
+  formatFieldValue,
+  normaliseFieldText,
+  resolveFormValues,
+  resolveReadings,
+} from '../utils/invoiceReview';
+import { invoiceSchema } from '../utils/invoiceSchema';
+
+const resolver = zodResolver(invoiceSchema);
+
+function getEdits(draftId) {
+  return getDraft(draftId)?.edits ?? {};
+}
+
+function mapFields(getText) {
+  return Object.fromEntries(INVOICE_FIELD_NAMES.map((name) => [name, getText(name)]));
+}
+
+/**
+ * The review form. It stores each edit on the draft, and fills unedited fields as readings arrive.
+ * `invoice` is undefined until the server has the invoice.
+ */
+export function useInvoiceReviewForm(draft, invoice) {
+  const { invoiceFiles } = useServices();
+  const { id, businessId, invoiceId, prefill } = draft;
+  const readings = useMemo(() => resolveReadings(invoice, prefill), [invoice, prefill]);
+  const [defaultValues] = useState(() => {
+    const values = resolveFormValues(readings, getEdits(id));
+    return mapFields((name) => normaliseFieldText(name, values[name]));
+  });
+  const form = useForm({ resolver, defaultValues, mode: 'onChange' });
+  const { setValue, trigger } = form;
+
+  useEffect(() => {
+    const edits = getEdits(id);
+    INVOICE_FIELD_NAMES.filter((name) => edits[name] === undefined).forEach((name) =>
+      setValue(name, readings[name].text),
+    );
+    trigger();
+  }, [id, readings, setValue, trigger]);
+
+  /** An edit withdraws an earlier Continue that the server has not received yet. */
+  function saveEdit(name, text) {
+    const edits = { ...getEdits(id), [name]: text };
+    const failure = draft.fileName ? draft.failure : null;
+    saveDraft({ id, businessId, invoiceId, edits, reviewedFields: null, failure });
+  }
+
+  function confirmValue(name, text) {
+    saveEdit(name, text);
+    setValue(name, text);
+    trigger();
+  }
+
+  /** Queues `reviewedFields` for the server, and returns the params of the payment options route. */
+  function acceptReview(reviewedFields) {
+    if (invoice?.status === 'ready' && Object.keys(getEdits(id)).length === 0) {
+      return { invoiceId };
+    }
+    const edits = mapFields((name) => formatFieldValue(name, reviewedFields[name]));
+    const fileName = isFileRefused(draft) ? null : draft.fileName;
+    saveDraft({ id, businessId, invoiceId, edits, reviewedFields, fileName, failure: null });
+    if (fileName !== draft.fileName) {
+      invoiceFiles.deleteFile(draft.fileName);
+    }
+    return { draftId: id };
+  }
+
+  return { form, draft, invoice, readings, saveEdit, confirmValue, acceptReview };
+}

@@ -1,0 +1,101 @@
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { TextButton } from '../../components/TextButton';
+import { useDraftEdits } from '../../hooks/useInvoiceDraft';
+import { layoutTokens } from '../../styles/layoutTokens';
+import { useThemedStyles } from '../../styles/useThemedStyles';
+import { playSelectionHaptic } from '../../utils/haptics';
+import { INVOICE_FIELDS, listReviewIssues, normaliseFieldText } from '../../utils/invoiceReview';
+import { SourceCrop } from './SourceCrop';
+
+function getPrompt({ name, reading, editedText, isFlagged }) {
+  const { noun } = INVOICE_FIELDS[name];
+  if (isFlagged) {
+    return { text: `Does the ${noun} match?`, actionLabel: 'Yes, it matches' };
+  }
+  const differsFromReading =
+    editedText !== undefined && normaliseFieldText(name, editedText) !== reading.text;
+  return differsFromReading && !reading.isFlagged
+    ? { text: `We read ${reading.text}`, actionLabel: 'Use this' }
+    : { text: `The ${noun} on the invoice` };
+}
+
+function SourcePanel({ name, review, editedText, isFlagged, onResolved }) {
+  const styles = useThemedStyles(createStyles);
+  const { invoice, readings, confirmValue } = review;
+  const reading = readings[name];
+  const location = invoice?.fieldLocations[name];
+  const hasCrop = Boolean(location && invoice.pages[location.pageNumber - 1]);
+  if (!isFlagged && !(hasCrop && reading.text)) {
+    return null;
+  }
+  const prompt = getPrompt({ name, reading, editedText, isFlagged });
+
+  function acceptReading() {
+    playSelectionHaptic();
+    Keyboard.dismiss();
+    confirmValue(name, reading.text);
+    onResolved();
+  }
+
+  return (
+    <View style={[styles.panel, hasCrop && styles.withCrop, isFlagged && styles.flagged]}>
+      {hasCrop && <SourceCrop invoice={invoice} name={name} isFlagged={isFlagged} />}
+      <View style={styles.prompt}>
+        <AppText
+          variant="caption"
+          color={isFlagged ? 'warning' : 'textSecondary'}
+          style={styles.promptText}
+        >
+          {prompt.text}
+        </AppText>
+        {prompt.actionLabel && <TextButton label={prompt.actionLabel} onPress={acceptReading} />}
+      </View>
+    </View>
+  );
+}
+
+/** Shows the source of the selected field, and of the next flagged one, if they are in `names`. */
+export function SourcePanels({ names, selectedName, review, onResolved }) {
+  const edits = useDraftEdits(review.draft.id);
+  const flaggedIssues = listReviewIssues(review.readings, edits).filter(
+    (issue) => issue.kind === 'flagged',
+  );
+  const selectedIssue = flaggedIssues.find((issue) => issue.name === selectedName);
+  const nextIssue = flaggedIssues.find((issue) => issue.isBlocking) ?? flaggedIssues[0];
+  const flaggedName = (selectedIssue ?? (review.isReading ? null : nextIssue))?.name;
+
+  return names
+    .filter((name) => name === selectedName || name === flaggedName)
+    .map((name) => (
+      <SourcePanel
+        key={name}
+        name={name}
+        review={review}
+        editedText={edits[name]}
+        isFlagged={name === flaggedName}
+        onResolved={onResolved}
+      />
+    ));
+}
+
+const createStyles = (palette) =>
+  StyleSheet.create({
+    panel: {
+      paddingHorizontal: layoutTokens.gap,
+      borderRadius: layoutTokens.radius.card,
+      borderWidth: 1,
+      borderColor: palette.border,
+      backgroundColor: palette.surface,
+    },
+    withCrop: { paddingTop: layoutTokens.gap },
+    flagged: { borderColor: palette.warningBorder, backgroundColor: palette.warningTint },
+    prompt: {
+      minHeight: layoutTokens.touchTarget,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 8,
+    },
+    promptText: { flex: 1 },
+  });
