@@ -58,13 +58,13 @@ CREATE TABLE payees (
 );
 
 CREATE TABLE inbound_emails (
-    id           uuid PRIMARY KEY,
-    business_id  uuid NOT NULL REFERENCES businesses,
-    sender_email text NOT NULL,
-    created_at   timestamptz NOT NULL
+    id                 uuid PRIMARY KEY,
+    business_id        uuid NOT NULL REFERENCES businesses,
+    sender_email       text NOT NULL,
+    has_oversized_file boolean NOT NULL,
+    created_at         timestamptz NOT NULL
 );
 
--- An attachment that becomes an invoice gives it its id.
 CREATE TABLE inbound_attachments (
     id                uuid PRIMARY KEY,
     email_id          uuid NOT NULL REFERENCES inbound_emails,

@@ -9,6 +9,7 @@ import (
 	"billwren/internal/apperror"
 	"billwren/internal/calendar"
 	"billwren/internal/extraction"
+	"billwren/internal/plaintext"
 )
 
 const (
@@ -60,7 +61,7 @@ func (e fieldErrors) toError() error {
 
 // ParseBankDetails removes separators from typed bank details and validates them. It never shortens a value.
 func ParseBankDetails(bsb, accountNumber string) (BankDetails, error) {
-	details := BankDetails{BSB: removeSeparators(bsb), AccountNumber: removeSeparators(accountNumber)}
+	details := BankDetails{BSB: plaintext.RemoveSeparators(bsb), AccountNumber: plaintext.RemoveSeparators(accountNumber)}
 	if err := details.validate().toError(); err != nil {
 		return BankDetails{}, err
 	}
@@ -80,12 +81,12 @@ func (d BankDetails) validate() fieldErrors {
 
 // normalise returns the fields as they are stored.
 func (f Fields) normalise() Fields {
-	f.SupplierName = normaliseText(f.SupplierName)
-	f.InvoiceNumber = normaliseText(f.InvoiceNumber)
-	f.BSB = removeSeparators(f.BSB)
-	f.AccountNumber = removeSeparators(f.AccountNumber)
+	f.SupplierName = plaintext.NormaliseLine(f.SupplierName)
+	f.InvoiceNumber = plaintext.NormaliseLine(f.InvoiceNumber)
+	f.BSB = plaintext.RemoveSeparators(f.BSB)
+	f.AccountNumber = plaintext.RemoveSeparators(f.AccountNumber)
 	if f.SupplierABN != nil {
-		f.SupplierABN = convertEmptyToNil(abn.Normalise(normaliseText(*f.SupplierABN)))
+		f.SupplierABN = convertEmptyToNil(plaintext.RemoveSeparators(*f.SupplierABN))
 	}
 	return f
 }

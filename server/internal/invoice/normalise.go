@@ -4,10 +4,10 @@ import (
 	"regexp"
 	"slices"
 	"strings"
-	"unicode"
 
 	"github.com/gosimple/unidecode"
-	"golang.org/x/text/unicode/norm"
+
+	"billwren/internal/plaintext"
 )
 
 var (
@@ -16,32 +16,6 @@ var (
 	// insignificantNameWords vary between one supplier's invoices.
 	insignificantNameWords = []string{"the", "and", "pty", "proprietary", "ltd", "limited", "inc", "incorporated", "co", "company"}
 )
-
-// normaliseText returns text on one line with single spaces. It removes the invisible formatting
-// characters that pasted text carries, except the joiner that some scripts and emoji need.
-func normaliseText(text string) string {
-	const zeroWidthJoiner = '\u200d'
-	visibleText := strings.Map(func(character rune) rune {
-		switch {
-		case unicode.IsControl(character):
-			return ' '
-		case unicode.Is(unicode.Cf, character) && character != zeroWidthJoiner:
-			return -1
-		}
-		return character
-	}, text)
-	return norm.NFC.String(strings.Join(strings.Fields(visibleText), " "))
-}
-
-// removeSeparators removes spaces and dashes. Other characters stay, so that validation refuses them.
-func removeSeparators(text string) string {
-	return strings.Map(func(character rune) rune {
-		if character == ' ' || unicode.Is(unicode.Dash, character) {
-			return -1
-		}
-		return character
-	}, normaliseText(text))
-}
 
 // normaliseInvoiceNumber returns two forms that ignore case, punctuation and leading zeros. They differ in
 // which is removed first: "2027-001" equals "2027001" in the compact form and "2027/1" in the segmented one.
@@ -58,13 +32,13 @@ func normaliseSupplierName(supplierName string) string {
 		return slices.Contains(insignificantNameWords, word)
 	})
 	if len(significantWords) == 0 {
-		return strings.ToLower(normaliseText(supplierName))
+		return strings.ToLower(plaintext.NormaliseLine(supplierName))
 	}
 	return strings.Join(significantWords, "")
 }
 
 func foldToASCII(text string) string {
-	return strings.ToLower(unidecode.Unidecode(normaliseText(text)))
+	return strings.ToLower(unidecode.Unidecode(plaintext.NormaliseLine(text)))
 }
 
 func removePunctuation(foldedText string) string {

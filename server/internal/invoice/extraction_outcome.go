@@ -1,0 +1,113 @@
+package invoice
+
+import (
+	"fmt"
+	"time"
+
+	"gorm.io/gorm"
+
+	"billwren/internal/calendar"
+	"billwren/internal/extraction"
+	"billwren/internal/money"
+	"billwren/internal/notification"
+)
+
+var requiredFields = []extraction.Field{
+	extraction.FieldSupplierName, extraction.FieldBSB, extraction.FieldAccountNumber,
+	extraction.FieldInvoiceNumber, extraction.FieldAmountCents,
+}
+
+// extractionOutcome holds either a result or the reason, in the user's words, why there is none.
+type extractionOutcome struct {
+	result        *extraction.Result
+	failureReason string
+	isBlank       bool
+	pages         []PageSize
+}
+
+// applyOutcome records an extraction. An invoice that a user has already reviewed or closed keeps its
+// values and status, and gains only what describes its file.
+func (i *Invoice) applyOutcome(now time.Time, outcome extractionOutcome) {
+	i.ExtractedAt = &now
+	i.Pages = outcome.pages
+	if outcome.result != nil {
+		i.FieldLocations = outcome.result.FieldLocations
+		i.Warnings = outcome.result.Warnings
+	}
+	if i.Status != StatusExtracting {
+		return
+	}
+	if outcome.result == nil {
+		i.Status, i.FailureReason = StatusFailed, &outcome.failureReason
+		return
+	}
+	i.applyResult(outcome.result)
+}
+
+func (i *Invoice) applyResult(result *extraction.Result) {
+	fields := Fields{
+		SupplierName:  result.SupplierName,
+		SupplierABN:   &result.SupplierABN,
+		BSB:           result.BSB,
+		AccountNumber: result.AccountNumber,
+		InvoiceNumber: result.InvoiceNumber,
+		GSTCents:      result.GSTCents,
+	}
+	if dueDate, err := calendar.ParseDate(result.DueDate); err == nil {
+		fields.DueDate = &dueDate
+	}
+	i.setFields(fields.normalise())
+	i.AmountCents = result.AmountCents
+	i.FieldConfidence = result.FieldConfidence
+	i.Version++
+	i.Status = StatusReady
+	if i.needsReview() {
+		i.Status = StatusNeedsReview
+	}
+}
+
+// needsReview reports whether a person must see the extracted values. Anyone can send an email, so an
+// emailed invoice always qualifies.
+func (i Invoice) needsReview() bool {
+	if i.Source == SourceEmail || len(i.Warnings) > 0 || i.getFields().validate() != nil {
+		return true
+	}
+	for _, field := range requiredFields {
+		if i.FieldConfidence[field] < extraction.ReviewThreshold {
+			return true
+		}
+	}
+	return false
+}
+
+// requestReview notifies the members if the invoice's status calls for a review.
+func requestReview(tx *gorm.DB, now time.Time, invoice Invoice) error {
+	request := notification.Request{
+		BusinessID: invoice.BusinessID, Kind: notification.KindReviewNeeded, TargetID: invoice.ID, SendPush: true,
+	}
+	switch invoice.Status {
+	case StatusNeedsReview:
+		request.Title = "An invoice needs your review"
+		request.Body = fmt.Sprintf("Check the details of %s before you pay it.", describeInvoice(invoice))
+	case StatusFailed:
+		request.Title = "We couldn't read an invoice"
+		request.Body = *invoice.FailureReason + " You can enter the details yourself."
+	default:
+		return nil
+	}
+	if invoice.SenderEmail != nil {
+		request.Body += fmt.Sprintf(" It was emailed by %s.", *invoice.SenderEmail)
+	}
+	return notification.Create(tx, now, request)
+}
+
+func describeInvoice(invoice Invoice) string {
+	description := "the invoice"
+	if invoice.AmountCents != nil {
+		description += " for " + money.FormatCents(*invoice.AmountCents)
+	}
+	if invoice.SupplierName != "" {
+		description += " from " + invoice.SupplierName
+	}
+	return description
+}
