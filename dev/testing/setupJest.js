@@ -1,0 +1,56 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager, notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+
+import { resetUserStores } from '../../src/stores/createUserStore';
+import { clearPendingRoute } from '../../src/stores/pendingRouteStore';
+import { hideToast } from '../../src/stores/toastStore';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  __esModule: true,
+  // Also makes navigation immediate.
+  useReducedMotion: () => true,
+}));
+jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
+jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
+
+// @react-navigation/stack reads the deprecated InteractionManager, which would warn in every file.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ default: () => {} }));
+
+// FlashList renders nothing until it has measured itself.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 4000 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 4000 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
+}));
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// react-query notifies components from a timer, outside the act() of the event that caused it.
+notifyManager.setNotifyFunction((notify) =>
+  globalThis.IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify(),
+);
+
+beforeEach(async () => {
+  resetUserStores();
+  clearPendingRoute();
+  hideToast();
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,95 @@
+import {
+  buildBusiness,
+  buildDeletionRequest,
+  buildInbox,
+  buildSecondBusiness,
+  buildUser,
+} from '../../dev/fakes/server/account';
+import { createId } from '../../dev/fakes/server/common';
+import { seedSession } from '../support/app';
+import { captureQueryStates, captureScreen } from './captureScreen';
+
+const businesses = [
+  buildBusiness(),
+  buildSecondBusiness(),
+  buildBusiness({
+    id: createId(4),
+    name: 'The Northern Rivers Wholesale Fruit and Produce Co-operative',
+    role: 'viewer',
+    balanceCents: 100000000,
+  }),
+];
+
+function listBusinesses(server) {
+  server.respond('GET /businesses', { items: businesses });
+}
+
+function pressButton(name) {
+  return (page) => page.getByRole('button', { name, exact: true }).click();
+}
+
+const picker = { route: 'BusinessPicker', arrange: listBusinesses, expectedText: 'Ridgeline' };
+captureScreen('account/picker', picker);
+captureScreen('account/picker-offline', { ...picker, isOffline: true });
+captureScreen('account/picker-error', {
+  ...picker,
+  arrange: (server) => server.fail('GET /businesses'),
+  expectedText: 'Try again',
+});
+captureScreen('account/picker-first', {
+  isSignedIn: false,
+  arrange: (server, page) => {
+    listBusinesses(server);
+    return seedSession(page, { token: 'gallery', user: buildUser(), businesses, businessId: null });
+  },
+  expectedText: 'Choose a business',
+});
+captureScreen('account/picker-empty', {
+  arrange: (server) => server.respond('GET /businesses', { items: [] }),
+  expectedText: 'No businesses',
+});
+
+captureQueryStates('account/inbox', {
+  route: 'Inbox',
+  request: 'GET /notifications',
+  expectedText: 'Needs you',
+});
+captureScreen('account/inbox-empty', {
+  route: 'Inbox',
+  arrange: (server) => server.respond('GET /notifications', buildInbox([])),
+  expectedText: 'all caught up',
+});
+
+const settings = { route: 'Settings', arrange: listBusinesses, expectedText: 'Saved cards' };
+captureScreen('account/settings', settings);
+captureScreen('account/settings-offline', { ...settings, isOffline: true });
+captureScreen('account/settings-viewer-error', {
+  ...settings,
+  role: 'viewer',
+  arrange: (server) => ['GET /wallet', 'GET /cards'].forEach(server.fail),
+});
+captureScreen('account/sign-out', {
+  ...settings,
+  act: pressButton('Sign out'),
+  expectedText: 'Sign out of Billwren?',
+});
+
+captureQueryStates('account/deletion', {
+  route: 'DataDeletion',
+  request: 'GET /deletion-requests',
+  expectedText: 'What we erase',
+});
+captureScreen('account/deletion-confirm', {
+  route: 'DataDeletion',
+  act: pressButton('Request data deletion'),
+  expectedText: 'Delete your personal data?',
+});
+captureScreen('account/deletion-blocked', {
+  route: 'DataDeletion',
+  arrange: (server) => {
+    const blockedReason = "You're the only owner of Harbour Lane Cafe, which still has a balance.";
+    const request = buildDeletionRequest({ status: 'processing', blockedReason });
+    server.respond('GET /deletion-requests', { items: [request] });
+  },
+  expectedText: "We can't finish yet",
+});

@@ -1,0 +1,67 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect, useMemo, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { clearPendingRoute, usePendingRouteStore } from '../stores/pendingRouteStore';
+import { usePalette } from '../styles/palette';
+
+const Stack = createStackNavigator();
+const documentTitle = { formatter: () => 'Billwren' };
+
+function createNavigationTheme(palette) {
+  const baseTheme = palette.isDark ? DarkTheme : DefaultTheme;
+  const { primary, screen: background, surface: card, text, border } = palette;
+  return { ...baseTheme, colors: { ...baseTheme.colors, primary, background, card, text, border } };
+}
+
+/** A navigation root for `routes`, which starts at the first one and opens any pending route. */
+export function StackNavigator({ routes }) {
+  const palette = usePalette();
+  const theme = useMemo(() => createNavigationTheme(palette), [palette]);
+  const isMotionReduced = useReducedMotion();
+  const navigationRef = useNavigationContainerRef();
+  const pendingRoute = usePendingRouteStore((state) => state.route);
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (!isReady || !pendingRoute) {
+      return;
+    }
+    clearPendingRoute();
+    const { name, params } = pendingRoute;
+    // A push keeps the screen underneath, with whatever the user has typed into it.
+    const createAction = name === routes[0].name ? StackActions.popTo : StackActions.push;
+    navigationRef.dispatch(createAction(name, params));
+  }, [isReady, pendingRoute, navigationRef, routes]);
+
+  return (
+    <BottomSheetModalProvider>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={theme}
+        documentTitle={documentTitle}
+        onReady={() => setIsReady(true)}
+      >
+        <Stack.Navigator
+          screenOptions={{
+            headerShown: false,
+            cardStyle: { flex: 1 },
+            animation: isMotionReduced ? 'none' : 'slide_from_right',
+          }}
+        >
+          {routes.map((route) => (
+            <Stack.Screen key={route.name} {...route} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </BottomSheetModalProvider>
+  );
+}

@@ -1,0 +1,56 @@
+import { useEffect } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { TextButton } from '../../components/TextButton';
+import { useBiometricCapability, useUnlockPrompt } from '../../hooks/useBiometrics';
+import { useSignOut } from '../../hooks/useSignOut';
+import { BrandCover } from './BrandCover';
+
+function describeAttempt({ result, usesPasscode }) {
+  if (result === 'unavailable') {
+    return 'This phone has no screen lock. Sign in with your email instead.';
+  }
+  if (usesPasscode) {
+    return "Use your phone's passcode to continue.";
+  }
+  return result === 'failed'
+    ? "We couldn't confirm it's you. Try again."
+    : 'Unlock to see your wallet and payments.';
+}
+
+export function BiometricLockScreen({ onUnlock }) {
+  const capability = useBiometricCapability();
+  const { mutate: promptForUnlock, data: attempt = {}, isPending } = useUnlockPrompt(onUnlock);
+  const signOut = useSignOut({ keepsDrafts: true });
+  const methodName = attempt.usesPasscode ? 'passcode' : capability?.methodName;
+
+  useEffect(() => promptForUnlock(), [promptForUnlock]);
+
+  return (
+    <BrandCover
+      footer={
+        <>
+          <Button
+            label={methodName ? `Unlock with ${methodName}` : 'Unlock'}
+            variant="secondary"
+            icon="lock-open-outline"
+            onPress={() => !isPending && promptForUnlock()}
+          />
+          <TextButton
+            label="Sign in with email instead"
+            color="onButton"
+            onPress={() => signOut.mutate()}
+          />
+        </>
+      }
+    >
+      <AppText role="heading" variant="title" color="onButton" align="center">
+        Billwren is locked
+      </AppText>
+      <AppText aria-live="polite" color="onButton" align="center">
+        {describeAttempt(attempt)}
+      </AppText>
+    </BrandCover>
+  );
+}
