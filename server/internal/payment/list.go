@@ -1,0 +1,122 @@
+package payment
+
+import (
+	"context"
+	"strings"
+	"unicode"
+
+	"github.com/google/uuid"
+	"github.com/gosimple/unidecode"
+	"gorm.io/gorm"
+
+	"billwren/internal/calendar"
+	"billwren/internal/database"
+)
+
+// Filter narrows the payments list. The zero value matches every payment.
+type Filter struct {
+	State *State
+	// Search is part of a supplier name. Case and accents are ignored, and no character is a wildcard.
+	Search string
+}
+
+// listGroups orders the list: what needs action, what is under way, then history.
+var listGroups = map[State]int{
+	StateFailed: 0, StateDraft: 0, StateScheduled: 1, StateProcessing: 1, StatePaid: 2, StateCancelled: 2,
+}
+
+// listKey is the list's sort key: ListGroup ascending, then the rest descending.
+type listKey struct {
+	ListGroup int
+	FirstDate calendar.Date
+	ID        uuid.UUID
+}
+
+var firstListKey = listKey{FirstDate: "9999-12-31", ID: uuid.Max}
+
+// ListPayments returns a page of the business's payments. It reads at most one page from each index range, which
+// is a state or, in a search, a state of one matching supplier. So its cost does not grow with history.
+func (s *Service) ListPayments(ctx context.Context, businessID uuid.UUID, filter Filter, request database.PageRequest) (database.Page[*Payment], error) {
+	after := firstListKey
+	if _, err := request.DecodeCursor(&after); err != nil {
+		return database.Page[*Payment]{}, err
+	}
+	sources, conditions := "@ranges", ""
+	search := normaliseSearchText(filter.Search)
+	if search != "" {
+		sources += ` JOIN payment_search_names AS names ON names.business_id = @business AND strpos(names.search_name, @search) > 0`
+		conditions += " AND search_name = names.search_name"
+	}
+	if filter.State != nil {
+		conditions += " AND state = @state"
+	}
+	query := `
+		SELECT payments.* FROM (
+			SELECT row_set.list_group, candidate.* FROM ` + sources + ` CROSS JOIN LATERAL (
+				SELECT first_date, id FROM payments
+				WHERE business_id = @business AND indexed_state = row_set.indexed_state
+					AND (first_date, id) < (row_set.before_date, row_set.before_id)` + conditions + `
+				ORDER BY first_date DESC, id DESC LIMIT @limit
+			) AS candidate
+			ORDER BY list_group, first_date DESC, id DESC LIMIT @limit
+		) AS page JOIN payments USING (id)
+		ORDER BY page.list_group, page.first_date DESC, id DESC`
+
+	payments, err := s.readPayments(ctx, businessID, query, map[string]any{
+		"business": businessID, "ranges": buildIndexRanges(filter.State, after),
+		"search": search, "state": filter.State, "limit": request.GetLimit() + 1,
+	})
+	return database.BuildPage(payments, request, func(payment *Payment) any {
+		return listKey{ListGroup: listGroups[payment.State], FirstDate: payment.FirstDate, ID: payment.ID}
+	}), err
+}
+
+// buildIndexRanges returns, for each value of payments.indexed_state that can follow after, where its scan starts.
+func buildIndexRanges(stateFilter *State, after listKey) *database.RowSet {
+	indexedStates := []State{StateFailed, StateDraft, StateScheduled, StatePaid, StateCancelled}
+	if stateFilter != nil {
+		indexedStates = []State{*stateFilter}
+		if *stateFilter == StateProcessing {
+			indexedStates = []State{StateScheduled}
+		}
+	}
+	ranges := database.NewRowSet("indexed_state payment_state, list_group integer, before_date date, before_id uuid")
+	for _, state := range indexedStates {
+		if group := listGroups[state]; group == after.ListGroup {
+			ranges.Append(state, group, after.FirstDate, after.ID)
+		} else if group > after.ListGroup {
+			ranges.Append(state, group, firstListKey.FirstDate, firstListKey.ID)
+		}
+	}
+	return ranges
+}
+
+// readPayments loads the payments that query selects, for display.
+func (s *Service) readPayments(ctx context.Context, businessID uuid.UUID, query string, arguments ...any) ([]*Payment, error) {
+	var payments []*Payment
+	err := s.readSnapshot(ctx, func(tx *gorm.DB) (err error) {
+		if payments, err = loadPayments(tx, query, arguments...); err != nil {
+			return err
+		}
+		return setShortfalls(tx, businessID, payments...)
+	})
+	return payments, err
+}
+
+// normaliseSearchText folds case, accents, typographic punctuation and runs of spaces.
+func normaliseSearchText(text string) string {
+	var folded strings.Builder
+	for _, character := range text {
+		transliterated := unidecode.Unidecode(string(character))
+		switch {
+		case unicode.IsControl(character):
+			folded.WriteByte(' ')
+		case transliterated == "" && !unicode.IsMark(character):
+			// A symbol without a transliteration stays, or a search for it would match every supplier.
+			folded.WriteRune(character)
+		default:
+			folded.WriteString(transliterated)
+		}
+	}
+	return strings.Join(strings.Fields(strings.ToLower(folded.String())), " ")
+}
