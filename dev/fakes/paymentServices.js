@@ -1,11 +1,14 @@
-import { createPaymentServices } from '../../src/services/paymentServices';
 import { isBrowser } from '../runtime';
 import { createFakeDatePicker } from './datePicker';
+import { createFakeDocumentRenderer } from './documentRenderer';
 
 export function createFakePaymentServices() {
-  return { datePicker: createFakeDatePicker() };
+  return { datePicker: createFakeDatePicker(), documentRenderer: createFakeDocumentRenderer() };
 }
 
 export function createDevPaymentServices() {
-  return isBrowser ? createFakePaymentServices() : createPaymentServices();
+  if (isBrowser) {
+    return createFakePaymentServices();
+  }
+  return require('../../src/services/paymentServices').createPaymentServices();
 }

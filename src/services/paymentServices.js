@@ -1,5 +1,6 @@
 import { createDatePicker } from './datePicker';
+import { createDocumentRenderer } from './documentRenderer';
 
 export function createPaymentServices() {
-  return { datePicker: createDatePicker() };
+  return { datePicker: createDatePicker(), documentRenderer: createDocumentRenderer() };
 }

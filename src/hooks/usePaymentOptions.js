@@ -1,0 +1,85 @@
+import { useState } from 'react';
+
+import { formatMoney } from '../utils/money';
+import { useCurrentDate } from './useCurrentDate';
+import { useMoneyAction } from './useMoneyAction';
+import { useCachePayment, usePaymentQuote, useSaveDraftPayment } from './usePayments';
+
+// The shortest term that defers any of the amount.
+const DEFAULT_TERM_DAYS = 60;
+
+/**
+ * The user's choices for an invoice, the server's quote for them, and the two ways to submit it.
+ * `invoiceId` is null while the invoice exists only on the phone.
+ */
+export function usePaymentOptions({ invoice, invoiceId, draftPayment, onSubmitted }) {
+  const currentDate = useCurrentDate();
+  const cachePayment = useCachePayment();
+  const [choices, setChoices] = useState({
+    mode: draftPayment?.mode ?? 'full',
+    termDays: draftPayment?.termDays ?? DEFAULT_TERM_DAYS,
+    firstDate: draftPayment?.firstDate >= currentDate ? draftPayment.firstDate : undefined,
+  });
+  const [acknowledgedVersion, setAcknowledgedVersion] = useState(null);
+
+  const options = { ...choices, termDays: choices.mode === 'full' ? undefined : choices.termDays };
+  const quoteQuery = usePaymentQuote(invoiceId, options);
+  const quote = quoteQuery.data;
+  const confirmation = useMoneyAction(`invoice/${invoiceId}`, { onSuccess: handleSuccess });
+  const draftSave = useSaveDraftPayment();
+
+  // An edit to the invoice changes its version, which withdraws the acknowledgement.
+  const isBankChangeAcknowledged = quote?.invoiceVersion === acknowledgedVersion;
+
+  function handleSuccess(payment) {
+    cachePayment(payment);
+    onSubmitted(payment);
+  }
+
+  function clearErrors() {
+    confirmation.reset();
+    draftSave.reset();
+  }
+
+  function changeChoices(changes) {
+    clearErrors();
+    setChoices({ ...choices, ...changes });
+  }
+
+  function buildBody() {
+    const { requestedDate, invoiceVersion, totalCents } = quote;
+    return { invoiceId, ...options, firstDate: requestedDate, invoiceVersion, totalCents };
+  }
+
+  function confirm() {
+    clearErrors();
+    if (confirmation.requireConnection()) {
+      confirmation.submit({
+        path: '/payments',
+        body: { ...buildBody(), acknowledgesBankChange: isBankChangeAcknowledged },
+        description: `Paying ${formatMoney(quote.totalCents)} for ${invoice.supplierName}`,
+      });
+    }
+  }
+
+  function saveDraft() {
+    clearErrors();
+    draftSave.mutate(buildBody(), { onSuccess: handleSuccess });
+  }
+
+  return {
+    choices,
+    changeChoices,
+    quoteQuery,
+    quote,
+    isQuoteCurrent: Boolean(quote) && !quoteQuery.isPlaceholderData,
+    isBusy: confirmation.isPending || confirmation.isUnconfirmed || draftSave.isPending,
+    isBankChangeAcknowledged,
+    acknowledgeBankChange: (isChecked) =>
+      setAcknowledgedVersion(isChecked ? quote.invoiceVersion : null),
+    confirmation,
+    confirm,
+    draftSave,
+    saveDraft,
+  };
+}
