@@ -6,7 +6,12 @@ import { HeadlineAmount } from './HeadlineAmount';
 import { IconTile } from './IconTile';
 import { SuccessTick } from './SuccessTick';
 
-/** The outcome of a money action. `status` is 'success' or 'pending'. */
+const STATUS_TILES = {
+  pending: { icon: 'time-outline', tone: 'primary' },
+  failure: { icon: 'close', tone: 'danger' },
+};
+
+/** The outcome of a money action. `status` is 'success', 'pending' or 'failure'. */
 export function ResultPanel({ status = 'success', title, message, cents, children }) {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -18,7 +23,7 @@ export function ResultPanel({ status = 'success', title, message, cents, childre
         {status === 'success' ? (
           <SuccessTick />
         ) : (
-          <IconTile icon="time-outline" size={72} isRound />
+          <IconTile {...STATUS_TILES[status]} size={72} isRound />
         )}
         <AppText role="heading" variant="heading" align="center" style={styles.title}>
           {title}

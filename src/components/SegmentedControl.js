@@ -25,7 +25,7 @@ export function SegmentedControl({ label, options, value, onChange, isCompact, s
   }
 
   return (
-    <View style={[isCompact && { width: options.length * 76 }, style]}>
+    <View style={[isCompact && { width: options.length * 70 }, style]}>
       <View style={[styles.track, isCompact && styles.compactTrack]}>
         <View style={styles.rail}>
           <Animated.View style={[styles.thumb, { width: `${segmentPercent}%` }, slideStyle]} />

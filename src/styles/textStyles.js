@@ -23,6 +23,7 @@ export const textStyles = StyleSheet.create({
   captionStrong: { fontFamily: semiBold, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: semiBold, fontSize: 12, lineHeight: 16 },
   tab: { fontFamily: medium, fontSize: 12, lineHeight: 16 },
+  axis: { fontFamily: regular, fontSize: 12, lineHeight: 16 },
 });
 
 /** A TextInput inside a box that draws the border and the focus ring. */

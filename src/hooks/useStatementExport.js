@@ -1,0 +1,39 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useServices } from '../context/ServicesContext';
+import { buildStatementFileName } from '../utils/statementPeriods';
+import { useApi } from './useApi';
+import { useSession } from './useSession';
+
+const SHARE_FAILURE_MESSAGE = "We couldn't open the share sheet. Try again.";
+
+/** Downloads the CSV for `{ from, to }` and shares it. A statement with no rows is not shared. */
+export function useStatementExport() {
+  const api = useApi();
+  const { share } = useServices();
+  const { business } = useSession();
+
+  async function exportStatement({ from, to }) {
+    // Bytes, because decoding to text would drop a byte order mark, which Excel needs.
+    const content = new Uint8Array(
+      await api.GET('/statement', { params: { query: { from, to } }, parseAs: 'arrayBuffer' }),
+    );
+    if (!hasDataRows(content)) {
+      return { isEmpty: true };
+    }
+    const fileName = buildStatementFileName(business.name, { from, to });
+    try {
+      await share.shareFile({ fileName, mimeType: 'text/csv', content });
+    } catch (cause) {
+      throw new Error(SHARE_FAILURE_MESSAGE, { cause });
+    }
+    return { isEmpty: false };
+  }
+
+  return useMutation({ mutationFn: exportStatement });
+}
+
+function hasDataRows(csvBytes) {
+  const headerEndIndex = csvBytes.indexOf('\n'.charCodeAt(0));
+  return headerEndIndex >= 0 && headerEndIndex < csvBytes.length - 1;
+}

@@ -1,0 +1,113 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { HeadlineAmount } from '../../components/HeadlineAmount';
+import { Icon } from '../../components/Icon';
+import { LoadingState } from '../../components/LoadingState';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Skeleton } from '../../components/Skeleton';
+import { formatMoney } from '../../utils/money';
+import { BalanceChart } from './BalanceChart';
+import { NetChangeSummary } from './NetChangeSummary';
+import { SectionError } from './SectionError';
+
+const RANGE_OPTIONS = [
+  { value: 7, label: '7 days' },
+  { value: 30, label: '30 days' },
+];
+
+function StatusLine({ icon, color, children }) {
+  return (
+    <View style={styles.statusLine}>
+      <Icon name={icon} size={16} color={color} />
+      <AppText variant="captionStrong" color={color} style={styles.statusText}>
+        {children}
+      </AppText>
+    </View>
+  );
+}
+
+function CoverageLine({ forecast }) {
+  if (forecast.shortfall) {
+    return null;
+  }
+  return forecast.scheduledCents > 0 ? (
+    <StatusLine icon="checkmark-circle" color="success">
+      Covers the next 30 days of payments
+    </StatusLine>
+  ) : (
+    <AppText variant="caption" color="textSecondary">
+      No payments due in the next 30 days
+    </AppText>
+  );
+}
+
+function BalanceTrend({ query, dayCount, thresholdCents }) {
+  if (query.data) {
+    return (
+      <BalanceChart balances={query.data.items.slice(-dayCount)} thresholdCents={thresholdCents} />
+    );
+  }
+  if (query.isError || query.isPaused) {
+    return <SectionError subject="the chart" query={query} />;
+  }
+  return (
+    <LoadingState>
+      <Skeleton height={124} radius={10} />
+    </LoadingState>
+  );
+}
+
+export function BalanceCard({ wallet, balancesQuery }) {
+  const [dayCount, setDayCount] = useState(RANGE_OPTIONS[0].value);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.titleRow}>
+        <AppText variant="callout" color="textSecondary">
+          Wallet balance
+        </AppText>
+        <SegmentedControl
+          isCompact
+          label="Chart range"
+          options={RANGE_OPTIONS}
+          value={dayCount}
+          onChange={setDayCount}
+        />
+      </View>
+      <HeadlineAmount cents={wallet.balanceCents} style={styles.balance} />
+      <CoverageLine forecast={wallet.forecast} />
+      {wallet.pendingCents > 0 && (
+        <StatusLine icon="time" color="primary">
+          {formatMoney(wallet.pendingCents)} pending
+        </StatusLine>
+      )}
+      <View style={styles.trend}>
+        <BalanceTrend
+          query={balancesQuery}
+          dayCount={dayCount}
+          thresholdCents={wallet.lowThresholdCents}
+        />
+      </View>
+      <Divider />
+      <NetChangeSummary wallet={wallet} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 10, paddingBottom: 4 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  balance: { marginTop: -2 },
+  statusLine: { flexDirection: 'row', alignItems: 'center', gap: 4, marginTop: 2 },
+  statusText: { flex: 1 },
+  trend: { marginTop: 8, marginBottom: 12 },
+});

@@ -1,0 +1,23 @@
+import { useController } from 'react-hook-form';
+
+import { AmountField } from '../../components/AmountField';
+
+/** An AmountField bound to the react-hook-form field `name`. */
+export function FormAmountField({ control, name, ...props }) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+
+  return (
+    <AmountField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      placeholder="0.00"
+      {...props}
+    />
+  );
+}

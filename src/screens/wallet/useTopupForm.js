@@ -1,0 +1,67 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { useCards } from '../../hooks/useCards';
+import { usePaymentSheet } from '../../hooks/usePaymentSheet';
+import { useSession } from '../../hooks/useSession';
+import { useCreateTopup } from '../../hooks/useTopup';
+import { formatAmountInput } from '../../utils/money';
+import { TOPUP_LIMITS, topupSchema } from '../../utils/walletSchemas';
+import { isCardExpired } from '../../utils/walletSummaries';
+
+/** State of the Card tab. A null `cardId` stands for the device payment sheet. */
+export function useTopupForm({ suggestedCents, currentDate }) {
+  const { canMoveMoney } = useSession();
+  const paymentSheet = usePaymentSheet();
+  const cardsQuery = useCards();
+  const { action, createTopup, isSheetOpen, sheetError } = useCreateTopup();
+  const [chosenCardId, setChosenCardId] = useState(null);
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(topupSchema),
+    mode: 'onTouched',
+    defaultValues: {
+      amount: suggestedCents
+        ? formatAmountInput(Math.max(suggestedCents, TOPUP_LIMITS.minCents))
+        : '',
+      saveCard: false,
+    },
+  });
+  const amountText = useWatch({ control, name: 'amount' });
+
+  const usableCards =
+    cardsQuery.data?.items.filter((card) => !isCardExpired(card, currentDate)) ?? [];
+  const defaultCard = paymentSheet.isAvailable ? undefined : usableCards[0];
+  const cardId = (usableCards.find((card) => card.id === chosenCardId) ?? defaultCard)?.id ?? null;
+
+  function getDisabledReason() {
+    if (!canMoveMoney) {
+      return 'Only an owner or approver can add funds by card.';
+    }
+    return cardId || paymentSheet.isAvailable
+      ? null
+      : `Set up ${paymentSheet.name}, or use bank transfer.`;
+  }
+
+  function submitValues({ amount, saveCard }) {
+    Keyboard.dismiss();
+    createTopup({ amountCents: amount, cardId, saveCard });
+  }
+
+  return {
+    action,
+    control,
+    cardsQuery,
+    cardId,
+    paymentSheet,
+    isSheetOpen,
+    sheetError,
+    amountCents: topupSchema.shape.amount.safeParse(amountText).data,
+    disabledReason: getDisabledReason(),
+    isReadOnly: !canMoveMoney || action.isPending || action.isUnconfirmed,
+    chooseCard: setChosenCardId,
+    chooseAmount: (cents) => setValue('amount', formatAmountInput(cents), { shouldValidate: true }),
+    submit: handleSubmit(submitValues),
+  };
+}
