@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 
@@ -23,6 +23,8 @@ export function watchConsole(page, reportProblem) {
 export async function listAccessibilityProblems(page) {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
+    // React Navigation's inactive screens keep their tab stops in a browser, but not on a phone.
+    .disableRules('aria-hidden-focus')
     .analyze();
   return violations
     .filter((violation) => SERIOUS_IMPACTS.includes(violation.impact))

@@ -5,18 +5,21 @@ import { hasActivePayout, PAYMENT_BADGES } from './payments';
 import { formatTimestamp } from './timestamp';
 
 const EVENT_STATUSES = { failed: 'failed', cancelled: 'cancelled' };
-const PAYOUT_OUTCOME_STATES = ['paid', 'failed'];
+const PAYOUT_TITLES = {
+  pending: 'Transfer to the supplier is queued',
+  sent: 'Transfer is with the bank',
+};
 
 /**
  * Returns the payment's history and what is still to come, as `{ title, detail, note, status }`.
  * `status` is 'done', 'noted', 'failed', 'cancelled', 'waiting' or 'upcoming'.
  */
 export function buildTimeline(payment, userId) {
-  const steps = payment.events.map((event) => buildEventStep(event, userId));
-  if (payment.payout) {
-    steps.splice(findPayoutIndex(payment), 0, buildPayoutStep(payment));
-  }
-  return [...steps, ...listUpcomingSteps(payment)];
+  return [
+    ...payment.events.map((event) => buildEventStep(event, userId)),
+    ...listPayoutSteps(payment),
+    ...listUpcomingSteps(payment),
+  ];
 }
 
 function buildEventStep(event, userId) {
@@ -24,7 +27,11 @@ function buildEventStep(event, userId) {
     .filter(Boolean)
     .join(' · ');
   if (event.fromState === event.toState) {
-    return { title: event.note, detail, status: 'noted' };
+    return {
+      title: event.note.replace(/\.$/, ''),
+      detail,
+      status: event.actorId ? 'noted' : 'done',
+    };
   }
   return {
     title: PAYMENT_BADGES[event.toState].label,
@@ -41,30 +48,14 @@ function describeActor({ actorId, actorEmail }, userId) {
   return actorId === userId ? 'by you' : `by ${actorEmail ?? 'a former member'}`;
 }
 
-// A completed payout precedes the state change that it causes, which has the same timestamp.
-function findPayoutIndex({ events, payout }) {
-  if (!payout.completedAt) {
-    return events.length;
+// The server records a completed payout as an event, so only one in progress needs a step.
+function listPayoutSteps({ payout, principalCents }) {
+  const title = PAYOUT_TITLES[payout?.status];
+  if (!title) {
+    return [];
   }
-  const completedTime = Date.parse(payout.completedAt);
-  const index = events.findIndex((event) =>
-    PAYOUT_OUTCOME_STATES.includes(event.toState)
-      ? Date.parse(event.at) >= completedTime
-      : Date.parse(event.at) > completedTime,
-  );
-  return index === -1 ? events.length : index;
-}
-
-function buildPayoutStep({ payout, principalCents }) {
-  const amount = formatMoney(principalCents);
-  const detail = `${formatTimestamp(payout.completedAt ?? payout.createdAt)} · ${amount}`;
-  const steps = {
-    pending: { title: 'Transfer to the supplier queued', status: 'waiting' },
-    sent: { title: 'Transfer is with the bank', status: 'waiting' },
-    settled: { title: 'Supplier paid', status: 'done' },
-    rejected: { title: 'Transfer returned by the bank', status: 'failed' },
-  };
-  return { ...steps[payout.status], detail };
+  const detail = `${formatTimestamp(payout.createdAt)} · ${formatMoney(principalCents)}`;
+  return [{ title, detail, status: 'waiting' }];
 }
 
 function listUpcomingSteps(payment) {

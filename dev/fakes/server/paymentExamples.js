@@ -4,6 +4,10 @@ const OWNER = { actorId: createId(1), actorEmail: 'owner@example.com' };
 const BOOKKEEPER = { actorId: createId(1001), actorEmail: 'bookkeeper@example.com' };
 const SYSTEM = { actorId: null, actorEmail: null };
 
+const SHORT_PAYMENT_MESSAGE = "Your wallet didn't have enough for the A$3,795.00 debit on 12 Jan 2027.";
+const SHORT_PLAN_MESSAGE = "Your wallet didn't have enough for the A$642.50 debit on 8 Jan 2027.";
+const RETURN_MESSAGE = 'The bank returned this payment: Account closed. A$863.50 is back in your wallet.';
+
 /** Each row is `[toState, at, actor, note]`. */
 function buildEvents(rows) {
   return rows.map(([toState, at, actor = SYSTEM, note = ''], index) => ({
@@ -76,7 +80,7 @@ export const failedPayment = buildExample(1010, {
   state: 'failed',
   failure: {
     reason: 'insufficient_funds',
-    message: 'Your wallet was A$655.00 short.',
+    message: SHORT_PAYMENT_MESSAGE,
     shortfallCents: 65500,
   },
   schedule: [['2027-01-12', 379500, 'failed']],
@@ -84,7 +88,7 @@ export const failedPayment = buildExample(1010, {
   events: buildConfirmedEvents(
     '2027-01-05',
     ['processing', '2027-01-12T06:00'],
-    ['failed', '2027-01-12T06:00', SYSTEM, 'Not enough funds'],
+    ['failed', '2027-01-12T06:00', SYSTEM, SHORT_PAYMENT_MESSAGE],
   ),
 });
 
@@ -92,14 +96,14 @@ export const rejectedPayment = buildExample(1020, {
   supplierName: 'Quandong Plumbing',
   invoiceNumber: 'QP-318',
   state: 'failed',
-  failure: { reason: 'bank_rejected', message: 'The account is closed.' },
+  failure: { reason: 'bank_rejected', message: RETURN_MESSAGE },
   schedule: [['2027-01-08', 86350, 'failed']],
   allowedActions: ['retry'],
   payout: buildPayout('2027-01-08', 'rejected'),
   events: buildConfirmedEvents(
     '2027-01-04',
     ['processing', '2027-01-08T06:00'],
-    ['failed', '2027-01-08T09:05', SYSTEM, 'The account is closed'],
+    ['failed', '2027-01-08T09:05', SYSTEM, RETURN_MESSAGE],
   ),
 });
 
@@ -138,7 +142,7 @@ export const processingPlan = buildExample(1050, {
   ],
   allowedActions: ['pay_now'],
   payout: buildPayout('2026-12-16'),
-  events: buildConfirmedEvents('2026-12-14', ['processing', '2026-12-16T06:00']),
+  events: buildConfirmedEvents('2026-12-14', ['processing', '2026-12-16T06:00'], ['processing', '2026-12-16T09:05', SYSTEM, 'A$3,840.00 sent to Kestrel Roasters.']),
 });
 
 export const halfPaidPlan = buildExample(1060, {
@@ -163,7 +167,7 @@ export const failedPlan = buildExample(1070, {
   state: 'failed',
   failure: {
     reason: 'insufficient_funds',
-    message: 'Your wallet was A$212.50 short.',
+    message: SHORT_PLAN_MESSAGE,
     shortfallCents: 21250,
   },
   feeCents: 964,
@@ -176,7 +180,7 @@ export const failedPlan = buildExample(1070, {
   events: buildConfirmedEvents(
     '2026-12-07',
     ['processing', '2026-12-09T06:00'],
-    ['failed', '2027-01-08T06:00', SYSTEM, 'Not enough funds'],
+    ['failed', '2027-01-08T06:00', SYSTEM, SHORT_PLAN_MESSAGE],
   ),
 });
 
@@ -189,6 +193,7 @@ export const paidPayment = buildExample(1080, {
   events: buildConfirmedEvents(
     '2027-01-06',
     ['processing', '2027-01-11T06:00'],
+    ['processing', '2027-01-11T09:05', SYSTEM, 'A$1,300.00 sent to Banksia Greens.'],
     ['paid', '2027-01-11T09:05'],
   ),
 });

@@ -84,7 +84,7 @@ export function InstalmentDetailScreen({ navigation, route }) {
           <>
             <UnconfirmedActions scopePrefix={getPaymentScope(paymentId)} />
             <InstalmentSummary plan={plan} instalment={instalment} />
-            {plan.failure && <FailureNotice payment={plan} />}
+            {plan.failure && <FailureNotice failure={plan.failure} />}
             <SectionHeader title="Plan" actionLabel="View payment" onAction={openPayment} />
             <PlanSchedule plan={plan} highlightedId={instalmentId} />
           </>

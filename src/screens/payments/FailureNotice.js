@@ -1,26 +1,27 @@
 import { Notice } from '../../components/Notice';
-import { useRetryShortfall } from '../../hooks/useRetryShortfall';
 import { formatMoney } from '../../utils/money';
 
-/** Says why a failed payment failed, where the money is, and what to do next. */
-export function FailureNotice({ payment }) {
-  const { reason, message, shortfallCents } = payment.failure;
-  const isStillShort = useRetryShortfall(payment) > 0;
-
-  if (reason === 'bank_rejected') {
+/** Says why a payment failed and what to do next. `shortfallCents` follows the current balance. */
+export function FailureNotice({ failure }) {
+  if (failure.reason === 'bank_rejected') {
+    return (
+      <Notice tone="danger" message={`${failure.message} Check the bank details, then retry.`} />
+    );
+  }
+  if (failure.shortfallCents > 0) {
     return (
       <Notice
         tone="danger"
-        title={message}
-        message="The money is back in your wallet. Check the bank details, then retry."
+        title={`Your wallet is ${formatMoney(failure.shortfallCents)} short.`}
+        message="Nothing was taken. Add funds, then retry."
       />
     );
   }
   return (
     <Notice
-      tone="danger"
-      title={shortfallCents ? `Your wallet was ${formatMoney(shortfallCents)} short.` : message}
-      message={`Nothing was taken. ${isStillShort ? 'Add funds, then retry.' : 'You now have enough to pay it.'}`}
+      tone="warning"
+      title="You now have enough to pay this."
+      message="Your wallet was short on the day, so nothing was taken."
     />
   );
 }

@@ -53,7 +53,7 @@ export function PaymentDetailScreen({ navigation, route }) {
       <>
         <PaymentHeadline payment={payment} />
         <UnconfirmedActions scopePrefix={getPaymentScope(paymentId)} />
-        {payment.failure && <FailureNotice payment={payment} />}
+        {payment.failure && <FailureNotice failure={payment.failure} />}
         <PaymentTimeline payment={payment} />
         {hasSchedule && (
           <>

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { Button } from '../../components/Button';
-import { useRetryShortfall } from '../../hooks/useRetryShortfall';
 import { useSession } from '../../hooks/useSession';
 import { useShareRemittanceAdvice } from '../../hooks/useShareRemittanceAdvice';
 import { listUnpaidInstalments } from '../../utils/instalments';
@@ -23,7 +22,7 @@ export function getPayLabel(payment) {
 export function PaymentFooter({ payment, onCancel, onPay }) {
   const navigation = useNavigation();
   const remittance = useShareRemittanceAdvice();
-  const shortfallCents = useRetryShortfall(payment);
+  const shortfallCents = payment.failure?.shortfallCents ?? 0;
   const { canMoveMoney } = useSession();
   const paymentId = payment.id;
 

@@ -102,13 +102,17 @@ function PayeeCorrection({ payment, payee, isEditable }) {
   return (
     <>
       <SectionHeader title="Check the bank details" />
-      <AppText color="textSecondary">{payment.failure.message}</AppText>
+      <AppText variant="callout" color="textSecondary">
+        {payment.failure.message}
+      </AppText>
       <PayeeFields control={payee.control} editable={isEditable} />
       {payee.isChanged && (
         <BankChangeAcknowledgement
           {...payee.details}
           supplierName={payment.supplierName}
           payeeCheck={payeeCheck}
+          previousLabel="Returned by"
+          currentLabel="New details"
           isChecked={payee.isAcknowledged}
           onChange={payee.acknowledge}
         />
