@@ -4,10 +4,6 @@ CREATE TABLE users (
     -- NULL once the person is erased. The row stays because financial records reference it.
     email             text CONSTRAINT users_email_key UNIQUE CHECK (email = lower(email)),
     biometric_enabled boolean NOT NULL DEFAULT false,
-    push_token        text CONSTRAINT users_push_token_key UNIQUE,
-    push_platform     text CHECK (push_platform IN ('ios', 'android')),
-    -- The session that registered push_token. Ending it stops pushes to that phone.
-    push_session_id   uuid,
     created_at        timestamptz NOT NULL
 );
 
@@ -31,26 +27,26 @@ CREATE TABLE memberships (
 );
 CREATE INDEX memberships_business_idx ON memberships (business_id, user_id);
 
+-- The push token belongs to the session, so each phone has its own and signing out stops its pushes.
 CREATE TABLE sessions (
-    id         uuid PRIMARY KEY,
-    user_id    uuid NOT NULL REFERENCES users,
-    created_at timestamptz NOT NULL,
-    expires_at timestamptz NOT NULL
+    id            uuid PRIMARY KEY,
+    user_id       uuid NOT NULL REFERENCES users,
+    push_token    text,
+    push_platform text CHECK (push_platform IN ('ios', 'android')),
+    created_at    timestamptz NOT NULL,
+    expires_at    timestamptz NOT NULL
 );
 CREATE INDEX sessions_user_idx ON sessions (user_id);
+CREATE INDEX sessions_push_token_idx ON sessions USING hash (push_token);
 
-ALTER TABLE users ADD FOREIGN KEY (push_session_id) REFERENCES sessions ON DELETE SET NULL;
-CREATE INDEX users_push_session_idx ON users (push_session_id);
-
--- One row an address, so a new request invalidates the previous code. The hashes are NULL until the
--- mail job generates the code and the link token; neither is ever stored in plain text.
+-- One row an address, so a new request invalidates the previous code. code_hash is NULL until the mail
+-- job generates the code, which is never stored in plain text.
 CREATE TABLE sign_in_requests (
-    email           text PRIMARY KEY,
-    id              uuid NOT NULL UNIQUE,
-    code_hash       bytea,
-    link_token_hash bytea UNIQUE,
-    attempt_count   integer NOT NULL,
-    expires_at      timestamptz NOT NULL
+    email         text PRIMARY KEY,
+    id            uuid NOT NULL UNIQUE,
+    code_hash     bytea,
+    attempt_count integer NOT NULL,
+    expires_at    timestamptz NOT NULL
 );
 
 CREATE TABLE rate_limit_counters (
@@ -83,31 +79,31 @@ CREATE TABLE idempotency_keys (
 -- The rows of one notification share its id, one row a recipient. Rows are copied from memberships in
 -- bulk by the debit run, so they carry no foreign key; removing a membership deletes them.
 CREATE TABLE notifications (
-    id          uuid NOT NULL,
-    user_id     uuid NOT NULL,
-    business_id uuid NOT NULL,
-    kind        text NOT NULL CHECK (kind IN (
+    id           uuid NOT NULL,
+    user_id      uuid NOT NULL,
+    business_id  uuid NOT NULL,
+    kind         text NOT NULL CHECK (kind IN (
         'low_balance', 'review_needed', 'debit_failed', 'payment_paid', 'shortfall_expected', 'email_rejected')),
-    target_id   uuid NOT NULL,
-    title       text NOT NULL,
-    body        text NOT NULL,
+    target_id    uuid NOT NULL,
+    title        text NOT NULL,
+    body         text NOT NULL,
     needs_action boolean NOT NULL,
-    read_at     timestamptz,
-    emailed_at  timestamptz,
-    created_at  timestamptz NOT NULL,
+    read_at      timestamptz,
+    emailed_at   timestamptz,
+    created_at   timestamptz NOT NULL,
     PRIMARY KEY (id, user_id)
 );
-CREATE INDEX notifications_inbox_idx ON notifications (user_id, id);
-CREATE INDEX notifications_unread_idx ON notifications (user_id) WHERE read_at IS NULL;
+CREATE INDEX notifications_inbox_idx ON notifications (user_id, business_id, id);
+CREATE INDEX notifications_unread_idx ON notifications (user_id, business_id) WHERE read_at IS NULL;
 CREATE INDEX notifications_needs_action_idx ON notifications (target_id) WHERE needs_action;
 
 CREATE TABLE deletion_requests (
-    id           uuid PRIMARY KEY,
-    user_id      uuid NOT NULL UNIQUE REFERENCES users,
-    status       text NOT NULL CHECK (status IN ('received', 'processing', 'done')),
-    hold_reason  text,
-    created_at   timestamptz NOT NULL,
-    completed_at timestamptz
+    id             uuid PRIMARY KEY,
+    user_id        uuid NOT NULL UNIQUE REFERENCES users,
+    status         text NOT NULL CHECK (status IN ('received', 'processing', 'done')),
+    blocked_reason text,
+    created_at     timestamptz NOT NULL,
+    completed_at   timestamptz
 );
 
 -- +goose Down

@@ -87,6 +87,16 @@ func ListMembers(tx *gorm.DB, businessID uuid.UUID) ([]Member, error) {
 	return members, nil
 }
 
+// ListUserBusinessIDs returns the businesses that a user belongs to, in ID order, which is the lock order.
+func ListUserBusinessIDs(tx *gorm.DB, userID uuid.UUID) ([]uuid.UUID, error) {
+	var ids []uuid.UUID
+	err := tx.Raw(`SELECT business_id FROM memberships WHERE user_id = ? ORDER BY business_id`, userID).Scan(&ids).Error
+	if err != nil {
+		return nil, fmt.Errorf("list memberships user_id=%s: %w", userID, err)
+	}
+	return ids, nil
+}
+
 // IsSoleOwner reports whether email is the only owner among members.
 func IsSoleOwner(members []Member, email string) bool {
 	var ownerEmails []string

@@ -11,19 +11,11 @@ import (
 
 	"github.com/aws/aws-sdk-go-v2/aws"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
+
+	"billwren/internal/config"
 )
 
 const operationTimeout = 30 * time.Second
-
-// Settings locates a bucket and authenticates to it.
-type Settings struct {
-	// Endpoint is empty for AWS. Any other server is addressed in path style.
-	Endpoint        string `env:"S3_ENDPOINT"`
-	Region          string `env:"S3_REGION" envDefault:"ap-southeast-2"`
-	Bucket          string `env:"S3_BUCKET,notEmpty"`
-	AccessKeyID     string `env:"S3_ACCESS_KEY_ID,notEmpty"`
-	SecretAccessKey string `env:"S3_SECRET_ACCESS_KEY,notEmpty"`
-}
 
 // Store reads and writes the objects of one bucket.
 type Store struct {
@@ -32,7 +24,7 @@ type Store struct {
 }
 
 // NewStore returns a store. It makes no request.
-func NewStore(settings Settings) *Store {
+func NewStore(settings config.Storage) *Store {
 	options := s3.Options{
 		Region: settings.Region,
 		Credentials: aws.CredentialsProviderFunc(func(context.Context) (aws.Credentials, error) {

@@ -1,0 +1,2 @@
+// Package integration tests the server through its HTTP API, on real PostgreSQL and Redis.
+package integration
