@@ -23,7 +23,7 @@ var failureMessages = map[FailureReason]string{
 	ReasonDamaged:           "This file is damaged or incomplete, so we can't read it.",
 	ReasonBlank:             "We couldn't find any text in this file.",
 	ReasonTooManyPages:      fmt.Sprintf("This PDF has more than %d pages, which is more than we can read.", MaxPageCount),
-	ReasonTooManyPixels:     fmt.Sprintf("This picture is larger than %d megapixels, which is more than we can read.", MaxPixelCount/1_000_000),
+	ReasonTooManyPixels:     "This picture's resolution is higher than we can read.",
 	ReasonTooFewPixels:      "This picture is too small to read.",
 	ReasonTimeout:           "This file took too long to read.",
 }

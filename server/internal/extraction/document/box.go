@@ -35,3 +35,8 @@ func (b Box) OverlapX(other Box) float64 {
 func (b Box) OverlapY(other Box) float64 {
 	return min(b.Bottom, other.Bottom) - max(b.Top, other.Top)
 }
+
+// Scale returns the box with its horizontal and vertical coordinates multiplied.
+func (b Box) Scale(factorX, factorY float64) Box {
+	return Box{b.Left * factorX, b.Top * factorY, b.Right * factorX, b.Bottom * factorY}
+}

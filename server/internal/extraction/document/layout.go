@@ -1,0 +1,130 @@
+package document
+
+import (
+	"math"
+	"slices"
+	"strings"
+)
+
+// maxWordsPerPage bounds the quadratic neighbour searches. A page of small print has about 2,000 words.
+const maxWordsPerPage = 5000
+
+// Layout is the phrases of a document, with searches for their neighbours.
+type Layout struct {
+	Pages []Page
+	// Phrases holds every single-line phrase, in reading order.
+	Phrases []*Phrase
+	// Passages is Phrases with the lines of each wrapped sentence joined.
+	Passages []*Phrase
+	// BodyHeight is the median height of a word on the first page that has words.
+	BodyHeight    float64
+	phrasesByPage [][]*Phrase
+}
+
+// NewLayout groups the words of pages.
+func NewLayout(pages []Page) *Layout {
+	layout := &Layout{Pages: pages}
+	for index, page := range pages {
+		page.Words = page.Words[:min(len(page.Words), maxWordsPerPage)]
+		layout.phrasesByPage = append(layout.phrasesByPage, GroupPhrases(page, index))
+		if layout.BodyHeight == 0 {
+			layout.BodyHeight = measureMedianHeight(page.Words)
+		}
+	}
+	layout.Phrases = slices.Concat(layout.phrasesByPage...)
+	isJoined := map[*Phrase]bool{}
+	for _, phrase := range layout.Phrases {
+		if isJoined[phrase] {
+			continue
+		}
+		words := slices.Clone(phrase.Words)
+		for line := layout.findContinuation(phrase); line != nil && !isJoined[line]; line = layout.findContinuation(line) {
+			words, isJoined[line] = append(words, line.Words...), true
+		}
+		layout.Passages = append(layout.Passages, newPhrase(phrase.PageIndex, words))
+	}
+	return layout
+}
+
+// findContinuation returns the line onto which the sentence in line wraps, or nil.
+func (l *Layout) findContinuation(line *Phrase) *Phrase {
+	lowerCaseCount := 0
+	for _, word := range line.Words {
+		if word.Text[0] >= 'a' && word.Text[0] <= 'z' {
+			lowerCaseCount++
+		}
+	}
+	isSentence := len(line.Words) >= 5 && lowerCaseCount >= 2 || len(line.Words) >= 9
+	if !isSentence || strings.HasSuffix(line.Text, ".") {
+		return nil
+	}
+	height := line.Box.Height()
+	next := l.FindBelow(line.PageIndex, line.Box, 0.9*height)
+	if next == nil || math.Abs(next.Box.Height()-height) > 0.2*height {
+		return nil
+	}
+	isAligned := math.Abs(next.Box.Left-line.Box.Left) < height || math.Abs(next.Box.CentreX()-line.Box.CentreX()) < height
+	if !isAligned || next.Box.Width() > line.Box.Width()+next.Words[0].Box.Width()+height {
+		return nil
+	}
+	return next
+}
+
+// FindLeft returns the nearest phrase to the left of box in the same row, or nil.
+func (l *Layout) FindLeft(pageIndex int, box Box) *Phrase {
+	return l.findNearest(pageIndex, math.Inf(1), func(other Box) (float64, bool) {
+		return box.Left - other.Right + measureRowOffset(box, other), sharesRow(box, other) && other.Right <= box.Left+box.Height()/2 && other.Left < box.Left
+	})
+}
+
+// FindRight returns the nearest phrase to the right of box in the same row, or nil.
+func (l *Layout) FindRight(pageIndex int, box Box) *Phrase {
+	return l.findNearest(pageIndex, math.Inf(1), func(other Box) (float64, bool) {
+		return other.Left - box.Right + measureRowOffset(box, other), sharesRow(box, other) && other.Left >= box.Right-box.Height()/2 && other.Right > box.Right
+	})
+}
+
+// FindAbove returns the nearest phrase that ends at most maxGap above box and overlaps its columns, or nil.
+func (l *Layout) FindAbove(pageIndex int, box Box, maxGap float64) *Phrase {
+	return l.findNearest(pageIndex, maxGap, func(other Box) (float64, bool) {
+		return box.Top - other.Bottom, other.OverlapX(box) > 0 && other.CentreY() < box.Top
+	})
+}
+
+// FindBelow returns the nearest phrase that starts at most maxGap below box and overlaps its columns, or nil.
+func (l *Layout) FindBelow(pageIndex int, box Box, maxGap float64) *Phrase {
+	return l.findNearest(pageIndex, maxGap, func(other Box) (float64, bool) {
+		return other.Top - box.Bottom, other.OverlapX(box) > 0 && other.CentreY() > box.Bottom
+	})
+}
+
+func (l *Layout) findNearest(pageIndex int, maxDistance float64, measure func(Box) (distance float64, isEligible bool)) *Phrase {
+	var nearest *Phrase
+	for _, phrase := range l.phrasesByPage[pageIndex] {
+		if distance, isEligible := measure(phrase.Box); isEligible && distance < maxDistance {
+			nearest, maxDistance = phrase, distance
+		}
+	}
+	return nearest
+}
+
+func sharesRow(first, second Box) bool {
+	return first.OverlapY(second) >= 0.35*min(first.Height(), second.Height())
+}
+
+// measureRowOffset is a distance penalty that makes a phrase on the same baseline beat one half a line away.
+func measureRowOffset(first, second Box) float64 {
+	return 20 * max(0, min(first.Height(), second.Height())*0.8-first.OverlapY(second))
+}
+
+func measureMedianHeight(words []Word) float64 {
+	if len(words) == 0 {
+		return 0
+	}
+	heights := make([]float64, len(words))
+	for index, word := range words {
+		heights[index] = word.Box.Height()
+	}
+	slices.Sort(heights)
+	return heights[len(heights)/2]
+}

@@ -1,0 +1,153 @@
+package fields
+
+import (
+	"slices"
+
+	"billwren/internal/extraction/document"
+)
+
+const (
+	minAmountOCRConfidence = 0.6
+	// minTrustedWeight is the weight of the label "Total".
+	minTrustedWeight = 0.7
+	// maxLabelledAmountCount bounds the arithmetic on a long statement. The last amounts are kept.
+	maxLabelledAmountCount = 80
+)
+
+// payable is an amount that may be what is due, with what the other amounts say about it.
+type payable struct {
+	*amount
+	// isSuperseded is true when a later amount follows from this one, and isDerived when this one follows from an earlier one.
+	isSuperseded, isDerived bool
+	isSum                   bool
+	labelledCount           int
+}
+
+func (p *payable) computeScore() float64 {
+	return max(p.weight, weighIf(p.isDerived, 0.45)) + weighIf(p.isDerived, 0.15) + weighIf(p.isSum, 0.12) +
+		0.06*float64(min(p.labelledCount, 3)) - weighIf(p.isSuperseded, 0.5) - weighIf(p.parsed.IsIrregular, 0.05)
+}
+
+// findAmountDue also returns the printed amount that it chose, or nil.
+func findAmountDue(amounts ledger) (Field[int64], *amount) {
+	candidates := listPayables(amounts)
+	// Among equals the later amount wins, since totals accumulate down the page.
+	slices.Reverse(candidates)
+	best := selectBest(candidates, (*payable).computeScore)
+	if best == nil {
+		return guessAmountDue(amounts)
+	}
+	field := newField(best.cents, best.span, min(rateChoice(best, candidates, amounts), rateAmountCharacters(best, candidates, amounts)))
+	if best.parsed.IsNegative {
+		field.Value, field.Confidence = 0, confidenceLow
+	}
+	return field, best.amount
+}
+
+func listPayables(amounts ledger) []*payable {
+	labelled := amounts.selectRoles(roleDue, roleTotal, roleAccountBalance, roleSubtotal)
+	labelled = labelled[max(0, len(labelled)-maxLabelledAmountCount):]
+	supersededValues, derivedValues := map[int64]bool{}, map[int64]bool{}
+	for _, current := range slices.Clone(labelled) {
+		successor := amounts.findSuccessor(current)
+		if successor == nil || successor.role == roleUnknown && current.role == roleDue {
+			continue
+		}
+		supersededValues[current.cents], derivedValues[successor.cents] = true, true
+		if !slices.Contains(labelled, successor) {
+			labelled = append(labelled, successor)
+		}
+	}
+	candidates := make([]*payable, len(labelled))
+	for index, current := range labelled {
+		candidates[index] = &payable{
+			amount:        current,
+			isSuperseded:  supersededValues[current.cents],
+			isDerived:     derivedValues[current.cents],
+			isSum:         amounts.isSumWithGST(current.cents) || amounts.isColumnSum(current),
+			labelledCount: labelled.countValue(current.cents),
+		}
+	}
+	return candidates
+}
+
+// rateChoice returns the confidence that best is the right one of the printed amounts.
+func rateChoice(best *payable, candidates []*payable, amounts ledger) float64 {
+	if best.weight < minTrustedWeight || best.isSuperseded {
+		return confidenceLow
+	}
+	for _, other := range candidates {
+		if other.cents != best.cents && !other.isSuperseded && contradicts(other, best, amounts) {
+			return confidenceDoubtful
+		}
+	}
+	if best.role != roleDue && hasUnappliedAdjustment(best, amounts) || failsToAddUp(best, amounts) {
+		return confidenceDoubtful
+	}
+	return confidenceCertain
+}
+
+// contradicts reports whether other, a different amount, could also be what is due.
+func contradicts(other, best *payable, amounts ledger) bool {
+	switch {
+	case other.role == roleDue || other.role == roleAccountBalance:
+		return true
+	case best.role == roleDue:
+		return other.weight >= minTrustedWeight && !best.isDerived && !best.isSum && !amounts.explainsDifference(other.cents, best.cents)
+	default:
+		return other.cents > best.cents && !best.isDerived || other.weight >= best.weight && !best.isSum && !best.isDerived
+	}
+}
+
+// hasUnappliedAdjustment reports whether a deposit or an earlier balance is printed that total does not include.
+func hasUnappliedAdjustment(total *payable, amounts ledger) bool {
+	totalIndex := slices.Index(amounts, total.amount)
+	for index, current := range amounts {
+		isAdjustment := current.role == roleDeduction || current.role == rolePrevious || current.parsed.IsNegative
+		isApplied := index < totalIndex && sharesColumn(current, total.amount)
+		if isAdjustment && current.cents > 0 && !isApplied {
+			return true
+		}
+	}
+	// An amount under the total whose label OCR lost may be the balance.
+	return slices.ContainsFunc(amounts.listColumnBelow(total.amount), func(current *amount) bool {
+		return current.role == roleUnknown && current.cents != total.cents && !isGSTOf(current.cents, total.cents)
+	})
+}
+
+// failsToAddUp reports whether a subtotal and GST are printed that lead to no printed total.
+func failsToAddUp(best *payable, amounts ledger) bool {
+	if best.isSum || best.isDerived || len(amounts.selectRoles(roleSubtotal)) == 0 || len(amounts.selectRoles(roleGST)) == 0 {
+		return false
+	}
+	return amounts.selectRoles(roleSubtotal).countValue(best.cents) == 0 && !slices.ContainsFunc(amounts.selectRoles(roleTotal), func(total *amount) bool {
+		return amounts.isSumWithGST(total.cents)
+	})
+}
+
+// rateAmountCharacters trusts OCR only when other printed amounts confirm the digits.
+func rateAmountCharacters(best *payable, candidates []*payable, amounts ledger) float64 {
+	verification, _ := best.getVerification()
+	followsFromTotal := slices.ContainsFunc(candidates, func(other *payable) bool {
+		return other.cents != best.cents && amounts.explainsDifference(other.cents, best.cents)
+	})
+	switch {
+	case verification == document.Exact && (!best.parsed.IsIrregular || best.cents%100 == 0):
+		return confidenceCertain
+	case best.isSum || best.isDerived || followsFromTotal:
+		return confidenceHigh
+	case !best.parsed.IsIrregular && (amounts.countValue(best.cents) > 1 || amounts.isElevenTimesGST(best.cents)):
+		return best.rateCharacters(minAmountOCRConfidence)
+	default:
+		return min(confidenceDoubtful, best.rateCharacters(minAmountOCRConfidence))
+	}
+}
+
+// guessAmountDue returns the largest amount of a document whose labels could not be read.
+func guessAmountDue(amounts ledger) (Field[int64], *amount) {
+	largest := selectBest(amounts.selectRoles(roleUnknown), func(current *amount) float64 { return float64(current.cents) })
+	if largest == nil {
+		return Field[int64]{}, nil
+	}
+	return newField(largest.cents, largest.span, confidenceLow/2), largest
+}

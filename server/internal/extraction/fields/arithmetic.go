@@ -1,0 +1,137 @@
+package fields
+
+import (
+	"math"
+	"slices"
+)
+
+const (
+	// maxAdjustmentCount is the most rows between a total and the balance that follows from it.
+	maxAdjustmentCount = 6
+	// gstDivisor relates a fully taxable total to its GST.
+	gstDivisor = 11
+	// gstRoundingCents allows for GST that is rounded on each line.
+	gstRoundingCents = 3
+)
+
+// ledger is the amounts of a document, in reading order, with the sums that relate them.
+type ledger []*amount
+
+func (l ledger) selectRoles(roles ...role) ledger {
+	return slices.DeleteFunc(slices.Clone(l), func(current *amount) bool { return !slices.Contains(roles, current.role) })
+}
+
+func (l ledger) countValue(cents int64) int {
+	count := 0
+	for _, current := range l {
+		if current.cents == cents {
+			count++
+		}
+	}
+	return count
+}
+
+func sharesColumn(first, second *amount) bool {
+	return first.phrase.PageIndex == second.phrase.PageIndex &&
+		(first.box.OverlapX(second.box) > 0 || math.Abs(first.phrase.Box.Left-second.phrase.Box.Left) < first.getLineHeight())
+}
+
+// listColumnBelow returns the amounts that follow start down its column, until a wide gap.
+func (l ledger) listColumnBelow(start *amount) ledger {
+	var column ledger
+	previous := start
+	for _, current := range l[slices.Index(l, start)+1:] {
+		if !sharesColumn(start, current) || current.box.CentreY() < previous.box.Bottom {
+			continue
+		}
+		if current.box.Top-previous.box.Bottom > 6*previous.getLineHeight() || len(column) > maxAdjustmentCount {
+			break
+		}
+		column, previous = append(column, current), current
+	}
+	return column
+}
+
+// findSuccessor returns the last amount under start that equals start adjusted by rows between them, as a
+// balance follows from a total and a deposit. It returns nil when there is none.
+func (l ledger) findSuccessor(start *amount) *amount {
+	var successor *amount
+	reachableSums := map[int64]bool{start.cents: true}
+	for _, current := range l.listColumnBelow(start) {
+		signedCents := current.cents
+		if current.parsed.IsNegative {
+			signedCents = -signedCents
+		}
+		isResult := current.role == roleDue || current.role == roleTotal || current.role == roleUnknown && !current.parsed.IsNegative
+		if isResult && signedCents != start.cents && reachableSums[signedCents] {
+			successor = current
+			continue
+		}
+		if current.role == roleExcluded && start.role == roleDue {
+			continue
+		}
+		extendedSums := map[int64]bool{}
+		for sum := range reachableSums {
+			extendedSums[sum], extendedSums[sum+current.cents] = true, true
+			if current.role != roleGST {
+				extendedSums[sum-current.cents] = true
+			}
+		}
+		reachableSums = extendedSums
+	}
+	return successor
+}
+
+// isSumWithGST reports whether cents is a printed amount plus the printed GST.
+func (l ledger) isSumWithGST(cents int64) bool {
+	return slices.ContainsFunc(l.selectRoles(roleGST), func(gst *amount) bool {
+		return gst.cents > 0 && cents-gst.cents > gst.cents && l.countValue(cents-gst.cents) > 0
+	})
+}
+
+// isElevenTimesGST reports whether the printed GST is one eleventh of cents, to the nearest few cents.
+func (l ledger) isElevenTimesGST(cents int64) bool {
+	return slices.ContainsFunc(l.selectRoles(roleGST), func(gst *amount) bool { return isGSTOf(gst.cents, cents) })
+}
+
+func isGSTOf(gstCents, totalCents int64) bool {
+	return gstCents > 0 && math.Abs(float64(totalCents)/gstDivisor-float64(gstCents)) <= gstRoundingCents
+}
+
+// isColumnSum reports whether total is the sum of the amounts directly above it.
+func (l ledger) isColumnSum(total *amount) bool {
+	var sum int64
+	for _, current := range slices.Backward(l[:slices.Index(l, total)]) {
+		if !sharesColumn(total, current) {
+			continue
+		}
+		if current.parsed.IsNegative {
+			sum -= current.cents
+		} else {
+			sum += current.cents
+		}
+		if sum == total.cents {
+			return true
+		}
+	}
+	return false
+}
+
+// explainsDifference reports whether up to three printed payments, credits or earlier balances lead from
+// one amount to the other.
+func (l ledger) explainsDifference(fromCents, toCents int64) bool {
+	adjustments := l.selectRoles(roleDeduction, rolePrevious)
+	adjustments = adjustments[:min(len(adjustments), 12)]
+	var search func(differenceCents int64, rest ledger, depth int) bool
+	search = func(differenceCents int64, rest ledger, depth int) bool {
+		for index, current := range rest {
+			for _, remainder := range []int64{differenceCents - current.cents, differenceCents + current.cents} {
+				if remainder == 0 || depth < 3 && search(remainder, rest[index+1:], depth+1) {
+					return true
+				}
+			}
+		}
+		return false
+	}
+	return search(toCents-fromCents, adjustments, 1)
+}

@@ -1,0 +1,205 @@
+package fields
+
+import (
+	"regexp"
+	"slices"
+
+	"billwren/internal/extraction/document"
+)
+
+const (
+	bsbLength        = 6
+	minAccountLength = 6
+	maxAccountLength = 9
+	// minBankOCRConfidence is strict because bank details have no checksum and are printed once.
+	minBankOCRConfidence = 0.8
+	// maxAccountDistance is in lines from the BSB. It keeps the customer's account number out.
+	maxAccountDistance = 9
+	reliableWeight     = 0.85
+)
+
+var (
+	bsbRules = []rule{
+		newRule(1, `\bbsb( no| code)?( and)?( (bank )?account( no| details)?)?$`),
+		newRule(1, `\bbank state branch( no| code)?$`),
+		newRule(0.85, `\b(branch|bank) (no|code)$`),
+		newRule(0.7, `\bbranch$|\bbsb( \w+){1,3}$`),
+		newRule(0, `\b(abn|acn|ph|phone|tel|fax|mob|mobile|call|biller code|ref|invoice( no)?|order( no)?|licen[cs]e( no)?|sort code)$`),
+	}
+	accountRules = []rule{
+		newRule(0, `\b(customer|client|your|member|debtor|trade|trading|billing|supply|service|tenant) account( no| code)?$`),
+		newRule(1, `\baccount( no)?( no)?$`),
+		newRule(0, `\b(abn|acn|ph|phone|tel|fax|mob|mobile|call|code|ref|crn|invoice|order|licen[cs]e|bsb|payid|customer|job|quote|matter|policy|box)( no)?$`),
+		newRule(0.85, `^no$|\d no$`),
+		newRule(0.6, `\bno$|\baccount( \w+){1,5}$`),
+	}
+	bsbShapePattern    = regexp.MustCompile(`^\d{3} ?[- ] ?\d{3}$`)
+	bankContextPattern = regexp.MustCompile(`(?i)\b(bank\w*|eft|deposit|transfer|anz|nab|cba|commbank|commonwealth|westpac|macquarie|bendigo|suncorp|st\.? george|boq)\b`)
+	// otherAccountPattern introduces bank details that this invoice must not be paid into.
+	otherAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|no longer|not (be )?(use|pay)|debited|your (nominated |bank )*account|trust|retainer|bond|international|overseas)\b`)
+	ownAccountPattern   = regexp.MustCompile(`(?i)\b(new|updated|office|operating|general|this invoice)\b`)
+	// bsbPrefixPattern matches the institution codes in common use.
+	bsbPrefixPattern = regexp.MustCompile(`^(0[1-9]|1[0-9]|2[1-6]|3[0-5]|4[0-8]|5[1-7]|6[1-7]|7[0-8]|8[0-8]|9[0-8])`)
+)
+
+// bankDetails is a BSB with the account number printed nearest to it.
+type bankDetails struct {
+	bsb, account             *number
+	bsbWeight, accountWeight float64
+	// preference is what the surrounding text says about paying into this account.
+	preference float64
+}
+
+func findBankDetails(layout *document.Layout, numbers []*number, supplier Supplier) (bsb, account Field[string]) {
+	var candidates []*bankDetails
+	for _, current := range numbers {
+		if candidate := readBankDetails(layout, current, numbers); candidate != nil {
+			candidates = append(candidates, candidate)
+		}
+	}
+	best := selectBest(candidates, func(candidate *bankDetails) float64 {
+		return 1 + candidate.bsbWeight + candidate.accountWeight + candidate.preference
+	})
+	if best == nil {
+		return bsb, account
+	}
+	// A second set of details is a trust account, a superseded account, a misreading or a forgery.
+	ceiling := confidenceCertain
+	if slices.ContainsFunc(candidates, best.conflictsWith) {
+		ceiling = confidenceLow
+	}
+	bsb = newField(best.bsb.digits, best.bsb.span, min(ceiling, rateBankNumber(best.bsb, best.bsbWeight, supplier.BSB)))
+	if !best.bsb.isExact() && !bsbPrefixPattern.MatchString(bsb.Value) {
+		bsb.Confidence = min(bsb.Confidence, confidenceLow)
+	}
+	if best.account == nil {
+		return bsb, account
+	}
+	account = newField(best.account.digits, best.account.span, min(ceiling, rateBankNumber(best.account, best.accountWeight, supplier.AccountNumber)))
+	if len(account.Value) < minAccountLength || len(account.Value) > maxAccountLength {
+		account.Confidence = min(account.Confidence, confidenceLow)
+	}
+	return bsb, account
+}
+
+func (d *bankDetails) conflictsWith(other *bankDetails) bool {
+	hasOtherAccount := d.account != nil && other.account != nil && d.account.digits != other.account.digits
+	return other.bsbWeight >= reliableWeight && (d.bsb.digits != other.bsb.digits || hasOtherAccount)
+}
+
+// rateBankNumber uses knownDigits, from the supplier's earlier invoices, to rate a number but never to correct it.
+func rateBankNumber(value *number, labelWeight float64, knownDigits string) float64 {
+	switch {
+	case value.digits == knownDigits:
+		return confidenceCertain
+	case labelWeight < reliableWeight, knownDigits != "":
+		return min(confidenceDoubtful, value.rateCharacters(minBankOCRConfidence))
+	default:
+		return value.rateCharacters(minBankOCRConfidence)
+	}
+}
+
+// readBankDetails returns the details that start with candidate, or nil when it is not a BSB.
+func readBankDetails(layout *document.Layout, candidate *number, numbers []*number) *bankDetails {
+	weight, _, isLabelled := matchLabels(candidate.labels, bsbRules)
+	leading, rest := candidate.run.SplitAfter(bsbLength)
+	if leading == nil {
+		return splitUnseparatedDetails(candidate, weight)
+	}
+	details := &bankDetails{bsb: newNumber(candidate.phrase, leading), bsbWeight: weight}
+	if !isLabelled {
+		accountWeight, _, _ := matchLabels(candidate.labels, accountRules)
+		isWholeAccountNumber := accountWeight >= reliableWeight && len(candidate.digits) <= maxAccountLength
+		if !isWholeAccountNumber && bsbShapePattern.MatchString(details.bsb.getText()) && bankContextPattern.MatchString(readContext(layout, candidate.span)) {
+			details.bsbWeight = 0.5
+		}
+	}
+	if details.bsbWeight == 0 {
+		return nil
+	}
+	if len(rest.JoinDigits()) >= minNumberLength {
+		details.account, details.accountWeight = newNumber(candidate.phrase, rest), details.bsbWeight
+	} else {
+		details.account, details.accountWeight = findAccountNumber(candidate, numbers)
+		if len(rest) > 0 {
+			details.bsbWeight = min(details.bsbWeight, 0.6)
+		}
+	}
+	if details.account == nil && !isLabelled {
+		return nil
+	}
+	context := readContext(layout, candidate.span)
+	details.preference = measurePreference(context)
+	return details
+}
+
+// splitUnseparatedDetails handles a BSB and an account number printed as one number under a BSB label.
+func splitUnseparatedDetails(candidate *number, labelWeight float64) *bankDetails {
+	if accountLength := len(candidate.digits) - bsbLength; labelWeight < reliableWeight || accountLength < minAccountLength || accountLength > maxAccountLength {
+		return nil
+	}
+	bsb, account := *candidate, *candidate
+	bsb.digits, account.digits = candidate.digits[:bsbLength], candidate.digits[bsbLength:]
+	return &bankDetails{bsb: &bsb, account: &account, bsbWeight: 0.6, accountWeight: 0.6}
+}
+
+// findAccountNumber returns the best account number near bsb, with a weight that is reliable only when no
+// other number could be it.
+func findAccountNumber(bsb *number, numbers []*number) (*number, float64) {
+	weights, scores := map[*number]float64{}, map[*number]float64{}
+	for _, candidate := range numbers {
+		distance := measureDistance(bsb.span, candidate.span)
+		if candidate == bsb || distance > maxAccountDistance || len(candidate.digits) > maxAccountLength+3 {
+			continue
+		}
+		weight, _, isLabelled := matchLabels(candidate.labels, accountRules)
+		followsBSB := candidate.phrase == bsb.phrase && candidate.Start > bsb.End && candidate.Start-bsb.End <= len(" / ")
+		switch {
+		case followsBSB:
+			weight = 1
+		case !isLabelled && distance <= 3 && len(candidate.digits) >= minAccountLength && len(candidate.digits) <= maxAccountLength:
+			weight = 0.4
+		}
+		weights[candidate], scores[candidate] = weight, weighIf(weight > 0, weight-0.04*distance)
+	}
+	best := selectBest(numbers, func(candidate *number) float64 { return scores[candidate] })
+	if best == nil {
+		return nil, 0
+	}
+	hasRival := slices.ContainsFunc(numbers, func(other *number) bool {
+		return other.digits != best.digits && scores[other] > scores[best]-0.1
+	})
+	if hasRival || measureDistance(bsb.span, best.span) > 5 {
+		return best, min(weights[best], 0.6)
+	}
+	return best, weights[best]
+}
+
+// measurePreference follows the last statement in context about which account this is.
+func measurePreference(context string) float64 {
+	findLastIndex := func(pattern *regexp.Regexp) int {
+		matches := pattern.FindAllStringIndex(context, -1)
+		if matches == nil {
+			return -1
+		}
+		return matches[len(matches)-1][0]
+	}
+	ownIndex, otherIndex := findLastIndex(ownAccountPattern), findLastIndex(otherAccountPattern)
+	return weighIf(ownIndex > otherIndex, 0.2) - weighIf(otherIndex > ownIndex, 0.4)
+}
+
+// readContext returns the few lines that lead up to value in its column, ending with its own.
+func readContext(layout *document.Layout, value span) string {
+	context, pageIndex, box := value.getTextBefore(), value.phrase.PageIndex, value.phrase.Box
+	if left := layout.FindLeft(pageIndex, box); left != nil && value.Start == 0 {
+		context, box = left.Text, box.Union(left.Box)
+	}
+	for range 3 {
+		above := layout.FindAbove(pageIndex, box, 1.5*value.getLineHeight())
+		if above == nil {
+			break
+		}
+		context, box = above.Text+"\n"+context, box.Union(above.Box)
+	}
+	return context
+}

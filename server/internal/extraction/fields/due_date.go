@@ -1,0 +1,200 @@
+package fields
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+	"time"
+
+	"billwren/internal/extraction/document"
+	"billwren/internal/extraction/parse"
+)
+
+const (
+	minDateOCRConfidence = 0.5
+	maxCreditPeriod      = 200 * 24 * time.Hour
+)
+
+var (
+	dueDateRules = []rule{
+		newRule(0, `\b(next|service|delivery|inspection|renewal|return|test|previous|last|was|2nd|3rd|4th|second|third|fourth)( \w+){0,2} due( date| on| by)?$|\b(paid|received|last payment)( on| date)?$`),
+		newRule(1, `\b(due date|date due|(pay|payment|payable|due) (by|before)( date)?|due( for payment)?( on| on or before)?|payment deadline|last day (for payment|to pay))( for payment)?$`),
+		newRule(0.9, `\b(pay|paid|payment|payable|due|remit|settle\w*|transfer|funds|owing|debit\w*)\b.* (by|before|later than)( cob| close business| \d+ ?pm)?( on)?$|\b(debited|charged|deducted|payable|due)\b.* on( or (after|about))?$|\bdebit date$`),
+		newRule(0.6, `\b(payment date|terms|due \w+)$`),
+	}
+	issueDateRules = []rule{
+		newRule(0, `\b(due|order|delivery|delivered|ship|shipped|despatch|dispatch|service|start|end|job|work|supply|event|payment|paid|read|reading|po|completion|expiry|print|printed|from|to)( date| on)?$`),
+		newRule(1, `\b(invoice|issue|bill|billing|claim|tax|document|statement|notice) date$|\bdate (issue|issued|invoice|invoiced|notice)$|\b(issued|invoiced|dated)( on| date)?$`),
+		newRule(0.9, `\bdate$`),
+		newRule(0.7, `\b(created|sent|raised)( on)?$`),
+	}
+	weekdayPattern       = regexp.MustCompile(` ?\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?$`)
+	termsContextPattern  = regexp.MustCompile(`(?i)\b(terms?|pay\w*|paid|due|settle\w*|strictly|nett?|eom|remit\w*|account)\b`)
+	otherPeriodPattern   = regexp.MustCompile(`(?i)\b(claims?|returns?|returned|warranty|disputes?|disputed|quer(y|ies)|valid|overdue|interest|discount|allow|notice|schedule|cancel\w*|refunds?|late|unpaid|not|review|assess\w*)\b`)
+	clauseStartPattern   = regexp.MustCompile(`^.*[.;!] `)
+	clauseEndPattern     = regexp.MustCompile(`[.;!,] .*$`)
+	termsKeywordsPattern = regexp.MustCompile(`(?i)day|net|eom|e\.o\.m|month|receipt|c\.?o\.?d|deliver|immediate`)
+)
+
+type date struct {
+	span
+	parsed                 parse.Date
+	dueWeight, issueWeight float64
+}
+
+// findDueDate returns the printed due date, or else the one that follows from the issue date and the terms.
+func findDueDate(layout *document.Layout, isForeign bool) Field[string] {
+	dates := findDates(layout)
+	issue := selectBest(dates, func(candidate *date) float64 { return weighIf(candidate.parsed.Year > 0, candidate.issueWeight) })
+	completeYears(dates, issue)
+	isPlausible := func(candidate *date) bool {
+		if issue == nil {
+			return true
+		}
+		period := candidate.parsed.ConvertToTime().Sub(issue.parsed.ConvertToTime())
+		return period >= 0 && period <= maxCreditPeriod
+	}
+	computeScore := func(candidate *date) float64 {
+		return weighIf(candidate.parsed.Year > 0 && candidate.dueWeight > 0, candidate.dueWeight-weighIf(!isPlausible(candidate), 0.45))
+	}
+	best := selectBest(dates, computeScore)
+	if best == nil {
+		return deriveDueDate(layout, issue)
+	}
+	confidence := best.rateCharacters(minDateOCRConfidence)
+	hasRival := slices.ContainsFunc(dates, func(other *date) bool {
+		return !other.parsed.ConvertToTime().Equal(best.parsed.ConvertToTime()) && computeScore(other) > computeScore(best)-0.15
+	})
+	isOrderUncertain := isForeign && best.parsed.IsNumeric && best.parsed.Day <= 12
+	if hasRival || isOrderUncertain || computeScore(best) < reliableWeight {
+		confidence = min(confidence, confidenceDoubtful)
+	}
+	return newField(best.parsed.ConvertToTime().Format(time.DateOnly), best.span, confidence)
+}
+
+func findDates(layout *document.Layout) []*date {
+	var dates []*date
+	for _, passage := range layout.Passages {
+		for _, parsed := range parse.FindDates(passage.Text) {
+			found := &date{span: newSpan(passage, parsed.Range), parsed: parsed}
+			found.assignWeights(layout)
+			dates = append(dates, found)
+		}
+	}
+	// One date that is valid only month first shows the convention of the whole document.
+	var monthFirstCount, dayFirstCount int
+	for _, current := range dates {
+		if current.parsed.IsNumeric && current.parsed.Month > 12 {
+			monthFirstCount++
+		} else if current.parsed.IsNumeric && current.parsed.Day > 12 {
+			dayFirstCount++
+		}
+	}
+	for _, current := range dates {
+		if current.parsed.IsNumeric && monthFirstCount > dayFirstCount {
+			current.parsed = current.parsed.SwapDayAndMonth()
+		}
+	}
+	return slices.DeleteFunc(dates, func(current *date) bool { return !current.parsed.IsValid() })
+}
+
+// assignWeights lets the first label that names any kind of date decide.
+func (d *date) assignWeights(layout *document.Layout) {
+	for _, candidate := range findLabels(layout, d.span) {
+		candidate.text = weekdayPattern.ReplaceAllString(candidate.text, "")
+		dueWeight, _, isDueLabel := matchLabels([]label{candidate}, dueDateRules)
+		issueWeight, _, isIssueLabel := matchLabels([]label{candidate}, issueDateRules)
+		if isDueLabel {
+			d.dueWeight = dueWeight
+			return
+		}
+		if isIssueLabel {
+			d.issueWeight = issueWeight - weighIf(issueWeight > 0 && candidate.placement == placedAbove && d.isInColumnOfDates(layout), 0.6)
+			return
+		}
+	}
+	// A letter has its date alone on a line near the top.
+	isNearTop := d.phrase.PageIndex == 0 && d.box.Top < 0.45*layout.Pages[0].Height
+	d.issueWeight = weighIf(isNearTop, 0.2+weighIf(strings.TrimSpace(d.getTextAfter()) == "" && len(d.phrase.Words) <= 8, 0.3))
+}
+
+func (d *date) isInColumnOfDates(layout *document.Layout) bool {
+	below := layout.FindBelow(d.phrase.PageIndex, d.box, 2*d.getLineHeight())
+	return below != nil && len(parse.FindDates(below.Text)) > 0
+}
+
+// completeYears gives each date without a year its first occurrence on or after the issue date.
+func completeYears(dates []*date, issue *date) {
+	if issue == nil {
+		issue = selectBest(dates, func(candidate *date) float64 { return float64(candidate.parsed.Year) })
+	}
+	for _, current := range dates {
+		if issue == nil || current.parsed.Year > 0 {
+			continue
+		}
+		current.parsed.Year = issue.parsed.Year
+		if current.parsed.ConvertToTime().Before(issue.parsed.ConvertToTime()) {
+			current.parsed.Year++
+		}
+	}
+}
+
+type paymentTerms struct {
+	span
+	parsed parse.Terms
+	weight float64
+}
+
+func deriveDueDate(layout *document.Layout, issue *date) Field[string] {
+	if issue == nil {
+		return Field[string]{}
+	}
+	candidates := findPaymentTerms(layout)
+	best := selectBest(candidates, func(candidate *paymentTerms) float64 { return candidate.weight })
+	if best == nil {
+		return Field[string]{}
+	}
+	confidence := min(confidenceHigh, best.rateCharacters(minDateOCRConfidence))
+	verification, ocrConfidence := issue.getVerification()
+	hasRival := slices.ContainsFunc(candidates, func(other *paymentTerms) bool {
+		return other.parsed.DayCount != best.parsed.DayCount && other.weight >= best.weight
+	})
+	if hasRival || best.parsed.Kind != parse.CalendarDays || issue.issueWeight < 0.5 || verification == document.Disputed || ocrConfidence < 0.8 {
+		confidence = min(confidence, confidenceDoubtful)
+	}
+	return newField(best.parsed.ComputeDueDate(issue.parsed.ConvertToTime()).Format(time.DateOnly), best.span, confidence)
+}
+
+func findPaymentTerms(layout *document.Layout) []*paymentTerms {
+	var candidates []*paymentTerms
+	for _, passage := range layout.Passages {
+		if !termsKeywordsPattern.MatchString(passage.Text) {
+			continue
+		}
+		for offset := 0; offset < len(passage.Text); {
+			sentence, _, _ := strings.Cut(passage.Text[offset:], ". ")
+			if parsed, isFound := parse.FindTerms(sentence); isFound {
+				found := &paymentTerms{span: newSpan(passage, parse.Range{Start: offset + parsed.Start, End: offset + parsed.End}), parsed: parsed}
+				if found.weight = weighTerms(layout, found); found.weight > 0 {
+					candidates = append(candidates, found)
+				}
+			}
+			offset += len(sentence) + len(". ")
+		}
+	}
+	return candidates
+}
+
+// weighTerms tells payment terms from the other periods on an invoice, such as for claims or returns.
+func weighTerms(layout *document.Layout, terms *paymentTerms) float64 {
+	kindPenalty := weighIf(terms.parsed.Kind == parse.OnReceipt, 0.3)
+	for _, candidate := range findLabels(layout, terms.span) {
+		if strings.HasSuffix(candidate.text, "terms") || strings.HasSuffix(candidate.text, "due") || strings.HasSuffix(candidate.text, "due date") {
+			return 1 - kindPenalty
+		}
+	}
+	before := clauseStartPattern.ReplaceAllString(terms.getTextBefore(), "")
+	clause := before + terms.getText() + clauseEndPattern.ReplaceAllString(terms.getTextAfter(), "")
+	isAgeingHeading := len(terms.phrase.Words) <= 3 && strings.Contains(strings.ToLower(terms.getTextAfter()), "due")
+	return weighIf(termsContextPattern.MatchString(clause) && !otherPeriodPattern.MatchString(before) && !isAgeingHeading, 0.8-kindPenalty)
+}

@@ -1,0 +1,161 @@
+package fields
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+	"unicode"
+
+	"billwren/internal/extraction/document"
+	"billwren/internal/extraction/parse"
+)
+
+const (
+	minInvoiceNumberOCRConfidence = 0.6
+	maxInvoiceNumberLength        = 30
+)
+
+var (
+	invoiceNumberRules = []rule{
+		newRule(0, `\b(previous|original|last|prior|replaces|against|related|overdue|earlier|deposit|paid|received)( \w+)? invoice( no)?$`),
+		newRule(1, `\binvoice (no|ref|code)( no)?$|\binvoice (\w+ )?(\w+ )?no$`),
+		newRule(0.9, `^(\w+ ){0,2}invoice$|\btax invoice$`),
+		newRule(0.85, `\b(bill|document|doc|credit note|adjustment note|fee note|rcti) (no|ref)$|^(credit|adjustment) note$`),
+		newRule(0.7, `\binvoice$`),
+		newRule(0.6, `\b(statement|docket|receipt|notice|claim|transaction|sale|folio) no$|^(no|bill|receipt|docket)$`),
+		newRule(0, `\b(order|po|purchase|customer|client|account|job|quote|abn|acn|bsb|phone|ph|tel|fax|mob|mobile|code|licen[cs]e|lic|policy|matter|member|page|box|contract|project|your|rego|serial|item|part|bpay|date|total|due|unit|suite|level|shop|card|meter|nmi)( no| ref)?$`),
+		newRule(0.5, `\b(our|payment) ref( no)?$|^ref no$`),
+		newRule(0.4, `\bref$|\bquote$|\bno$`),
+	}
+	codePattern = regexp.MustCompile(`[A-Za-z\d]+(?:(?:[-/_.]|- | -)[A-Za-z\d]+)*`)
+	// attachedLabelPattern matches a label printed without a space before its value.
+	attachedLabelPattern = regexp.MustCompile(`^(?i:no\.|invoice ?-? ?|number ?- ?|no ?- ?)`)
+	spacedPrefixPattern  = regexp.MustCompile(`(^|[:#.] ?|(?i:invoice|number|no) )([A-Z]{1,4} )$`)
+	labelWordPattern     = regexp.MustCompile(`^(NO|NUM|NR|ID|REF|TAX|ABN|ACN|BSB|PO|PH|BILL|DATE|IS|OF|FOR) $`)
+	spacedSuffixPattern  = regexp.MustCompile(`^( \d{2,})+$`)
+	invoicePrefixPattern = regexp.MustCompile(`^(?i:inv)[-/_ ]?[A-Z]*[-/]?\d`)
+	quantityPattern      = regexp.MustCompile(`^(?i: ?(%|days?\b|of \d|pages?\b|(\w+ ){1,2}(st|street|rd|road|ave|avenue|lane|drive|way|parade)\b))`)
+
+	misreadPrefixPattern = regexp.MustCompile(`^[1l|]([A-Z][A-Z\d-])|^([A-Z]+)l(\d|-)`)
+	misreadZeroPattern   = regexp.MustCompile(`(^INV|^IV|\d|-)[Oo]+\d`)
+)
+
+type invoiceNumberCandidate struct {
+	span
+	code   string
+	weight float64
+}
+
+func findInvoiceNumber(layout *document.Layout, supplier Supplier) Field[string] {
+	var candidates []*invoiceNumberCandidate
+	occurrenceCounts := map[string]int{}
+	for _, passage := range layout.Passages {
+		for _, value := range findCodes(passage) {
+			candidate := &invoiceNumberCandidate{span: value, code: readCode(value)}
+			occurrenceCounts[candidate.code]++
+			if candidate.weight = weighInvoiceNumber(layout, candidate); candidate.weight > 0 {
+				candidates = append(candidates, candidate)
+			}
+		}
+	}
+	followsEarlierNumbers := func(candidate *invoiceNumberCandidate) bool {
+		return slices.ContainsFunc(supplier.InvoiceNumbers, func(earlier string) bool { return maskDigits(earlier) == maskDigits(candidate.code) })
+	}
+	computeScore := func(candidate *invoiceNumberCandidate) float64 {
+		return candidate.weight + weighIf(invoicePrefixPattern.MatchString(candidate.code), 0.1) + weighIf(followsEarlierNumbers(candidate), 0.25) +
+			weighIf(len(candidate.code) > 2, 0.05*float64(min(occurrenceCounts[candidate.code], 3)))
+	}
+	best := selectBest(candidates, computeScore)
+	if best == nil {
+		return Field[string]{}
+	}
+	confidence := best.rateCharacters(minInvoiceNumberOCRConfidence)
+	if occurrenceCounts[best.code] > 1 {
+		confidence = max(confidence, confidenceHigh)
+	}
+	hasRival := slices.ContainsFunc(candidates, func(other *invoiceNumberCandidate) bool {
+		return other.code != best.code && computeScore(other) > computeScore(best)-0.12
+	})
+	if hasRival || computeScore(best) < 0.75 {
+		confidence = min(confidence, confidenceDoubtful)
+	}
+	return newField(best.code, best.span, confidence)
+}
+
+// findCodes returns the words of passage that contain a digit and are not a date or an amount.
+func findCodes(passage *document.Phrase) []span {
+	text := passage.Text
+	if !hasDigit(text) {
+		return nil
+	}
+	var otherValues []parse.Range
+	for _, found := range parse.FindDates(text) {
+		otherValues = append(otherValues, found.Range)
+	}
+	for _, found := range parse.FindAmounts(text) {
+		otherValues = append(otherValues, found.Range)
+	}
+	var codes []span
+	for _, match := range codePattern.FindAllStringIndex(text, -1) {
+		bounds := parse.Range{Start: match[0] + len(attachedLabelPattern.FindString(text[match[0]:match[1]])), End: match[1]}
+		isOtherValue := slices.ContainsFunc(otherValues, func(other parse.Range) bool { return other.Start <= bounds.Start && other.End >= bounds.End })
+		code, after := text[bounds.Start:bounds.End], text[bounds.End:]
+		if isOtherValue || !hasDigit(code) || len(code) > maxInvoiceNumberLength || quantityPattern.MatchString(after) {
+			continue
+		}
+		if prefix := spacedPrefixPattern.FindStringSubmatch(text[:bounds.Start]); prefix != nil && !labelWordPattern.MatchString(prefix[2]) && unicode.IsDigit(rune(code[0])) {
+			bounds.Start -= len(prefix[2])
+		}
+		if spacedSuffixPattern.MatchString(after) {
+			bounds.End = len(text)
+		}
+		codes = append(codes, newSpan(passage, bounds))
+	}
+	return codes
+}
+
+// readCode undoes the usual OCR confusions: 1 or l for I in a prefix, and O for 0 among digits.
+func readCode(value span) string {
+	code := strings.NewReplacer("- ", "-", " -", "-").Replace(value.getText())
+	if value.isExact() {
+		return code
+	}
+	code = misreadPrefixPattern.ReplaceAllString(code, "${2}I${1}${3}")
+	return misreadZeroPattern.ReplaceAllStringFunc(code, strings.NewReplacer("O", "0", "o", "0").Replace)
+}
+
+func weighInvoiceNumber(layout *document.Layout, candidate *invoiceNumberCandidate) float64 {
+	labels := findLabels(layout, candidate.span)
+	weight, matched, isLabelled := matchLabels(labels, invoiceNumberRules)
+	hasInvoicePrefix := invoicePrefixPattern.MatchString(candidate.code)
+	if weight == 0 {
+		return weighIf(hasInvoicePrefix, 0.6-weighIf(isLabelled, 0.3))
+	}
+	if matched.placement == placedInline {
+		// "No. 42" or "#42" is the invoice's own number when it stands with the title.
+		if matched.text == "no" && slices.ContainsFunc(labels, func(other label) bool { return strings.Contains(other.text, "invoice") }) {
+			return 0.9
+		}
+		return weight
+	}
+	isAloneInCell := len(candidate.getTextAfter()) <= 1 || strings.HasSuffix(matched.text, "no")
+	isColumnOfInvoices := matched.placement == placedAbove && startsColumnOfCodes(layout, candidate)
+	isBareTitle := strings.HasSuffix(matched.text, "invoice") && !hasInvoicePrefix
+	return weight - weighIf(!isAloneInCell, 0.45) - weighIf(isColumnOfInvoices, 0.45) - weighIf(isBareTitle, 0.1) - weighIf(len(candidate.code) < 3, 0.2)
+}
+
+// startsColumnOfCodes reports whether candidate is the first row of a list of invoices, as on a statement.
+func startsColumnOfCodes(layout *document.Layout, candidate *invoiceNumberCandidate) bool {
+	below := layout.FindBelow(candidate.phrase.PageIndex, candidate.box, 1.5*candidate.getLineHeight())
+	return below != nil && maskDigits(below.Text) == maskDigits(candidate.code)
+}
+
+// maskDigits returns the shape of a code: "INV-0042" becomes "INV-9999".
+func maskDigits(code string) string {
+	return strings.Map(func(character rune) rune {
+		if unicode.IsDigit(character) {
+			return '9'
+		}
+		return unicode.ToUpper(character)
+	}, code)
+}

@@ -1,0 +1,150 @@
+package fields
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+
+	"billwren/internal/extraction/document"
+)
+
+const (
+	minNameOCRConfidence = 0.6
+	// minReliableNameScore takes at least two strong signs.
+	minReliableNameScore = 0.75
+	// maxMentionCount bounds the comparisons on a long document. The strongest mentions are kept.
+	maxMentionCount = 60
+)
+
+var domainPattern = regexp.MustCompile(`(?i)(?:@|www\.)([a-z\d-]{4,})\.|\b([a-z\d-]{4,})\.(?:com|net|org|gov|example)\b`)
+
+// nameSigns is the evidence that a name is the supplier's. Each member is a weight.
+type nameSigns struct {
+	label, payee, legalSuffix, prominence, position, nearABN, address, domain float64
+}
+
+func (s nameSigns) merge(other nameSigns) nameSigns {
+	return nameSigns{
+		max(s.label, other.label), max(s.payee, other.payee), max(s.legalSuffix, other.legalSuffix), max(s.prominence, other.prominence),
+		max(s.position, other.position), max(s.nearABN, other.nearABN), max(s.address, other.address), max(s.domain, other.domain),
+	}
+}
+
+func (s nameSigns) sum() float64 {
+	return s.label + s.payee + s.legalSuffix + s.prominence + s.position + s.nearABN + s.address + s.domain
+}
+
+type nameCandidate struct {
+	*mention
+	signs nameSigns
+	// score adds the signs of the other mentions of the same name, and spellingCount counts identical ones.
+	score         float64
+	spellingCount int
+}
+
+// findSupplierName weighs every name on the invoice. abnNumber is the supplier's ABN, or nil.
+func findSupplierName(layout *document.Layout, customer customerBlock, abnNumber *number, payerName string) Field[string] {
+	domains := findDomains(layout)
+	var candidates []*nameCandidate
+	for _, found := range findMentions(layout) {
+		isPayer := mentionsName(found.name, payerName) || len(found.key) >= 8 && strings.HasPrefix(computeNameKey(payerName), found.key)
+		if isPayer || customer.contains(found.span) && !found.isSupplier && !found.isPayee {
+			continue
+		}
+		if signs := collectNameSigns(layout, found, abnNumber, domains); signs.sum() > 0 {
+			candidates = append(candidates, &nameCandidate{mention: found, signs: signs})
+		}
+	}
+	slices.SortStableFunc(candidates, func(first, second *nameCandidate) int { return int(1000 * (second.signs.sum() - first.signs.sum())) })
+	candidates = candidates[:min(len(candidates), maxMentionCount)]
+	for _, candidate := range candidates {
+		candidate.poolSigns(candidates)
+	}
+	best := selectBest(candidates, func(candidate *nameCandidate) float64 {
+		// The small terms choose among the spellings of one name.
+		_, ocrConfidence := candidate.getVerification()
+		return candidate.score + 0.02*float64(min(candidate.spellingCount, 3)) + candidate.signs.legalSuffix/20 + ocrConfidence/50 +
+			weighIf(candidate.name != strings.ToUpper(candidate.name), 0.005)
+	})
+	if best == nil {
+		return Field[string]{}
+	}
+	return newField(best.name, best.span, rateName(best, candidates))
+}
+
+// poolSigns credits the candidate with its other mentions, and with a logo that abbreviates it.
+func (c *nameCandidate) poolSigns(candidates []*nameCandidate) {
+	signs, mentionCount := c.signs, 0
+	isFullName := c.signs.legalSuffix+c.signs.payee+c.signs.nearABN+c.signs.label > 0
+	for _, other := range candidates {
+		switch {
+		case other.key == c.key || !(c.isExact() && other.isExact()) && isSameName(other.key, c.key):
+			signs = signs.merge(other.signs)
+			mentionCount++
+			if other.key == c.key {
+				c.spellingCount++
+			}
+		case isFullName && other.signs.prominence > 0 && other.signs.legalSuffix == 0 && strings.HasPrefix(c.key, other.key):
+			signs = signs.merge(nameSigns{prominence: other.signs.prominence * 0.9, position: other.signs.position})
+		}
+	}
+	c.score = signs.sum() + 0.1*float64(min(mentionCount-1, 2))
+}
+
+func rateName(best *nameCandidate, candidates []*nameCandidate) float64 {
+	confidence := min(confidenceHigh, best.rateCharacters(minNameOCRConfidence))
+	if best.spellingCount > 1 {
+		confidence = confidenceHigh
+	}
+	// A trading name and the legal name beside it are both right, so only a name printed elsewhere is a rival.
+	hasRival := slices.ContainsFunc(candidates, func(other *nameCandidate) bool {
+		isRelated := isSameName(other.key, best.key) || strings.HasPrefix(best.key, other.key) || other.isTradingName || best.isTradingName ||
+			other.signs.nearABN > 0 && best.signs.nearABN > 0
+		return !isRelated && other.score > best.score-0.1
+	})
+	if hasRival || best.score < minReliableNameScore {
+		return min(confidence, confidenceDoubtful)
+	}
+	return confidence
+}
+
+func collectNameSigns(layout *document.Layout, found *mention, abnNumber *number, domains []string) nameSigns {
+	pageIndex, height := found.phrase.PageIndex, found.getLineHeight()
+	relativeTop := found.box.Top / layout.Pages[pageIndex].Height
+	isLetterhead := pageIndex == 0 && found.Start == 0 && (relativeTop < 0.3 || found.box.Top < layout.Phrases[0].Box.Top+8*layout.BodyHeight)
+	signs := nameSigns{
+		label:       weighIf(found.isSupplier, 0.6) + weighIf(found.isTradingName, 0.3),
+		payee:       weighIf(found.isPayee, 0.4),
+		legalSuffix: weighIf(legalSuffixPattern.MatchString(found.name), 0.35),
+		domain: weighIf(slices.ContainsFunc(domains, func(domain string) bool {
+			return len(found.key) >= 5 && strings.HasPrefix(domain, found.key) || strings.HasPrefix(found.key, domain)
+		}), 0.2),
+	}
+	if sizeRatio := height / layout.BodyHeight; isLetterhead && sizeRatio > 1.15 {
+		signs.prominence = min(0.5, 0.15+0.45*(sizeRatio-1.15)) * min(1, float64(len(found.key))/6)
+	}
+	if !isCapitalised(found.name) && signs.prominence < 0.3 && signs.legalSuffix == 0 {
+		return nameSigns{payee: signs.payee / 2}
+	}
+	signs.position = weighIf(isLetterhead, 0.2-0.4*min(relativeTop, 0.3))
+	lines := listAddressLines(layout, found.phrase)
+	signs.address = weighIf(found.Start == 0 && slices.ContainsFunc(lines[:min(len(lines), 3)], func(line *document.Phrase) bool {
+		return addressPattern.MatchString(line.Text)
+	}), 0.12)
+	if abnNumber != nil && abnNumber.phrase.PageIndex == pageIndex {
+		isOnSameLine := found.phrase.Box.OverlapY(abnNumber.box) > height/3 && found.phrase.Box.OverlapX(abnNumber.phrase.Box) > -3*height
+		isAboveInBlock := found.Start == 0 && customerBlock(lines).contains(abnNumber.span)
+		signs.nearABN = max(weighIf(isOnSameLine && found.box.Left < abnNumber.box.Left, 0.4), weighIf(isAboveInBlock, 0.3))
+	}
+	return signs
+}
+
+func findDomains(layout *document.Layout) []string {
+	var domains []string
+	for _, phrase := range layout.Phrases {
+		for _, match := range domainPattern.FindAllStringSubmatch(phrase.Text, -1) {
+			domains = append(domains, computeNameKey(match[1]+match[2]))
+		}
+	}
+	return domains
+}

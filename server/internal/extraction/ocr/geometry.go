@@ -1,0 +1,145 @@
+package ocr
+
+import (
+	"image"
+	"math"
+	"slices"
+
+	"billwren/internal/extraction/raster"
+)
+
+const (
+	minLetterHeight = 6
+	maxLetterHeight = 220
+	// maxLetterCount bounds the work on an image that is all texture.
+	maxLetterCount = 20_000
+	maxSkewDegrees = 20
+)
+
+// selectLetters returns the components that are shaped and inked like printed letters.
+func selectLetters(components []raster.Component) []raster.Component {
+	var letters []raster.Component
+	for _, component := range components {
+		shortSide, longSide := min(component.Dx(), component.Dy()), max(component.Dx(), component.Dy())
+		if longSide >= 8 && longSide <= 90 && longSide <= 3*shortSide && component.PeakInk >= 70 && len(letters) < maxLetterCount {
+			letters = append(letters, component)
+		}
+	}
+	return letters
+}
+
+func findCentre(area image.Rectangle) raster.Point {
+	return raster.Point{X: float64(area.Min.X+area.Max.X) / 2, Y: float64(area.Min.Y+area.Max.Y) / 2}
+}
+
+// isSideways reports whether text runs vertically. A letter's nearest neighbour is in its own word.
+// letters must be in order of their top row.
+func isSideways(letters []raster.Component) bool {
+	const searchDistance = 50
+	verticalMajority := 0
+	for index, letter := range letters {
+		centre := findCentre(letter.Rectangle)
+		nearestDistance, vote := float64(searchDistance), 0
+		for _, direction := range []int{-1, 1} {
+			for other := index + direction; other >= 0 && other < len(letters); other += direction {
+				if (letters[other].Min.Y-letter.Min.Y)*direction > searchDistance {
+					break
+				}
+				otherCentre := findCentre(letters[other].Rectangle)
+				distanceX, distanceY := math.Abs(otherCentre.X-centre.X), math.Abs(otherCentre.Y-centre.Y)
+				if distance := max(distanceX, distanceY); distance < nearestDistance {
+					nearestDistance, vote = distance, int(math.Copysign(1, distanceY-distanceX))
+				}
+			}
+		}
+		verticalMajority += vote
+	}
+	return verticalMajority > 0
+}
+
+// skew describes how text lines lie in an image, about its centre: they are turned by angle radians, and
+// perspective changes their slope by convergence for each pixel down the page.
+type skew struct{ angle, convergence float64 }
+
+// apply maps a point of the straightened page to the image. Both are relative to their centres.
+func (s skew) apply(point raster.Point) raster.Point {
+	sine, cosine := math.Sincos(s.angle)
+	y := point.Y * (1 + s.convergence*point.X)
+	return raster.Point{X: point.X*cosine - y*sine, Y: point.X*sine + y*cosine}
+}
+
+// estimateSkew finds the skew that lines up the most letters.
+func estimateSkew(letters []raster.Component, width, height int) skew {
+	const degree = math.Pi / 180
+	convergenceStep := 0.25 * degree / float64(height)
+	best, bestScore := skew{}, measureAlignment(letters, skew{}, width, height)
+	search := func(angleStep float64, angleStepCount int, convergenceStep float64, convergenceStepCount int) {
+		start := best
+		for angleIndex := -angleStepCount; angleIndex <= angleStepCount; angleIndex++ {
+			for convergenceIndex := -convergenceStepCount; convergenceIndex <= convergenceStepCount; convergenceIndex++ {
+				trial := skew{start.angle + float64(angleIndex)*angleStep, start.convergence + float64(convergenceIndex)*convergenceStep}
+				// The margin keeps a straight page exactly straight, which saves resampling it.
+				if score := measureAlignment(letters, trial, width, height); score > bestScore*1.005 {
+					best, bestScore = trial, score
+				}
+			}
+		}
+	}
+	search(0.25*degree, 4*maxSkewDegrees, 0, 0)
+	search(0.25*degree, 10, 3*convergenceStep, 12)
+	search(0.05*degree, 5, convergenceStep/2, 5)
+	return best
+}
+
+// measureAlignment returns the energy of the projection profile of the letters' top and bottom edges.
+func measureAlignment(letters []raster.Component, trial skew, width, height int) float64 {
+	const binHeight = 3
+	binCount := (width + height) / binHeight
+	tops, bottoms := make([]float32, binCount+2), make([]float32, binCount+2)
+	addEdge := func(profile []float32, y float64) {
+		position := min(max(y/binHeight+float64(binCount)/2, 0), float64(binCount))
+		fraction := float32(position - math.Floor(position))
+		profile[int(position)] += 1 - fraction
+		profile[int(position)+1] += fraction
+	}
+	sine, cosine := math.Sincos(trial.angle)
+	for _, letter := range letters {
+		centre := findCentre(letter.Rectangle)
+		x, y := centre.X-float64(width)/2, centre.Y-float64(height)/2
+		straightY := (y*cosine - x*sine) / (1 + trial.convergence*(x*cosine+y*sine))
+		addEdge(tops, straightY-float64(letter.Dy())/2)
+		addEdge(bottoms, straightY+float64(letter.Dy())/2)
+	}
+	var energy float32
+	for index := range tops {
+		energy += tops[index]*tops[index] + bottoms[index]*bottoms[index]
+	}
+	return float64(energy)
+}
+
+// straighten returns grey with its text lines horizontal, enlarged so that no corner is cut off.
+func straighten(grey *raster.Image, lineSkew skew) *raster.Image {
+	if lineSkew == (skew{}) {
+		return grey
+	}
+	sine := math.Abs(math.Sin(lineSkew.angle))
+	width, height := grey.Width+int(float64(grey.Height)*sine), grey.Height+int(float64(grey.Width)*sine)
+	return grey.Warp(width, height, func(point raster.Point) raster.Point {
+		source := lineSkew.apply(raster.Point{X: point.X - float64(width)/2, Y: point.Y - float64(height)/2})
+		return raster.Point{X: source.X + float64(grey.Width)/2, Y: source.Y + float64(grey.Height)/2}
+	})
+}
+
+// findQuantile returns the value at fraction of the sorted, non-empty values. It sorts values in place.
+func findQuantile(values []int, fraction float64) int {
+	slices.Sort(values)
+	return values[int(fraction*float64(len(values)-1)+0.5)]
+}
+
+func measureEach(components []raster.Component, measure func(raster.Component) int) []int {
+	values := make([]int, len(components))
+	for index, component := range components {
+		values[index] = measure(component)
+	}
+	return values
+}

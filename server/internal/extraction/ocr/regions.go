@@ -1,0 +1,207 @@
+package ocr
+
+import (
+	"cmp"
+	"image"
+	"slices"
+
+	"billwren/internal/extraction/raster"
+)
+
+// region is a run of letters on one baseline, in one size and polarity.
+type region struct {
+	bounds   image.Rectangle
+	polarity raster.Polarity
+	letters  []raster.Component
+	marks    []raster.Component
+}
+
+// maxLetterGap, in letter heights, spans a space or a comma in a monospaced font.
+const maxLetterGap = 1.9
+
+// detectRegions finds the text of one polarity, and returns it with the ink image that it refers to.
+func detectRegions(grey *raster.Image, polarity raster.Polarity, letterHeight int) ([]*region, *raster.Image) {
+	ink := grey.MeasureInk(polarity)
+	mask := ink.Binarise()
+	raster.EraseRules(mask, ink, letterHeight)
+	var letters, marks []raster.Component
+	for _, component := range raster.FindComponents(mask, ink) {
+		width, height := component.Dx(), component.Dy()
+		switch {
+		case component.PeakInk < 55 || component.PixelCount < 3 || height > maxLetterHeight:
+		case height < max(minLetterHeight, letterHeight*2/5):
+			if width <= 2*letterHeight {
+				marks = append(marks, component)
+			}
+		case width <= 14*height && height <= 16*width && len(letters) < maxLetterCount:
+			letters = append(letters, component)
+		}
+	}
+	regions := absorbNestedRegions(chainLetters(letters, polarity))
+	regions = slices.DeleteFunc(regions, func(candidate *region) bool { return !candidate.looksLikeText(grey, letterHeight) })
+	for _, current := range regions {
+		current.attachMarks(marks)
+	}
+	return regions, ink
+}
+
+// chainLetters sweeps from left to right and appends each letter to the region that it continues best.
+func chainLetters(letters []raster.Component, polarity raster.Polarity) []*region {
+	slices.SortFunc(letters, func(first, second raster.Component) int { return cmp.Compare(first.Min.X, second.Min.X) })
+	var regions, openRegions []*region
+	for _, letter := range letters {
+		openRegions = slices.DeleteFunc(openRegions, func(candidate *region) bool {
+			return float64(letter.Min.X-candidate.bounds.Max.X) > maxLetterGap*float64(candidate.bounds.Dy())
+		})
+		var best *region
+		bestFit := 0.0
+		for _, candidate := range openRegions {
+			if fit := candidate.measureFit(letter); fit > bestFit {
+				best, bestFit = candidate, fit
+			}
+		}
+		if best == nil {
+			best = &region{polarity: polarity}
+			regions, openRegions = append(regions, best), append(openRegions, best)
+		}
+		best.letters, best.bounds = append(best.letters, letter), best.bounds.Union(letter.Rectangle)
+	}
+	return regions
+}
+
+// measureFit returns how well letter continues the region, or 0 when it does not.
+func (r *region) measureFit(letter raster.Component) float64 {
+	if letter.Min.Y >= r.bounds.Max.Y || letter.Max.Y <= r.bounds.Min.Y {
+		return 0
+	}
+	bestFit := 0.0
+	for _, previous := range r.letters[max(0, len(r.letters)-3):] {
+		shorter, taller := float64(min(previous.Dy(), letter.Dy())), float64(max(previous.Dy(), letter.Dy()))
+		overlap := float64(min(previous.Max.Y, letter.Max.Y) - max(previous.Min.Y, letter.Min.Y))
+		gap := float64(letter.Min.X - r.bounds.Max.X)
+		if overlap >= 0.62*shorter && taller <= 2.1*shorter && gap <= maxLetterGap*min(taller, 1.3*shorter) {
+			bestFit = max(bestFit, overlap/taller)
+		}
+	}
+	return bestFit
+}
+
+// absorbNestedRegions merges a region into a longer one on the same line that overlaps or touches it. Such
+// regions are the punctuation of large type and the pieces of broken letters.
+func absorbNestedRegions(regions []*region) []*region {
+	slices.SortStableFunc(regions, func(first, second *region) int { return cmp.Compare(len(second.letters), len(first.letters)) })
+	var kept []*region
+	for _, current := range regions {
+		hostIndex := slices.IndexFunc(kept, func(host *region) bool {
+			height := host.bounds.Dy()
+			reach := image.Rect(host.bounds.Min.X-height/2, host.bounds.Min.Y, host.bounds.Max.X+height/2, host.bounds.Max.Y)
+			return reach.Intersect(current.bounds).Dy()*2 >= current.bounds.Dy() && current.bounds.Dy()*3 <= height*4
+		})
+		if hostIndex < 0 {
+			kept = append(kept, current)
+			continue
+		}
+		host := kept[hostIndex]
+		host.bounds = host.bounds.Union(current.bounds)
+		if current.bounds.Dy()*2 < host.bounds.Dy() {
+			host.marks = append(host.marks, current.letters...)
+		} else {
+			host.letters = append(host.letters, current.letters...)
+		}
+	}
+	return kept
+}
+
+// looksLikeText rejects wood grain, paper edges, bar codes and the gaps between letters of the other polarity.
+func (r *region) looksLikeText(grey *raster.Image, letterHeight int) bool {
+	height := findQuantile(measureEach(r.letters, raster.Component.Dy), 0.75)
+	width := findQuantile(measureEach(r.letters, raster.Component.Dx), 0.75)
+	switch {
+	case height*2 < letterHeight && len(r.letters) < 4,
+		height > 5*width && (len(r.letters) > 3 || height > 2*letterHeight),
+		r.polarity == raster.LightOnDark && len(r.letters) < 2:
+		return false
+	}
+	var interior []int
+	for x := r.bounds.Min.X; x < r.bounds.Max.X; x++ {
+		interior = append(interior, int(grey.At(x, r.bounds.Min.Y+r.bounds.Dy()*2/5)), int(grey.At(x, r.bounds.Min.Y+r.bounds.Dy()*3/5)))
+	}
+	var border []int
+	outline := r.bounds.Inset(-3)
+	for x := outline.Min.X; x < outline.Max.X; x += 2 {
+		border = append(border, int(grey.At(x, outline.Min.Y)), int(grey.At(x, outline.Max.Y-1)))
+	}
+	for y := outline.Min.Y; y < outline.Max.Y; y += 2 {
+		border = append(border, int(grey.At(outline.Min.X, y)), int(grey.At(outline.Max.X-1, y)))
+	}
+	darkLevel, lightLevel := findQuantile(interior, 0.03), findQuantile(interior, 0.97)
+	if r.polarity == raster.LightOnDark {
+		return lightLevel-darkLevel >= 40 && findQuantile(border, 0.93) < darkLevel+(lightLevel-darkLevel)*2/5
+	}
+	return findQuantile(border, 0.4) > darkLevel+max(22, (lightLevel-darkLevel)/2)
+}
+
+// attachMarks extends the region over adjacent punctuation. It does not follow a row of dot leaders.
+// marks must be in order of their top row.
+func (r *region) attachMarks(marks []raster.Component) {
+	height := r.bounds.Dy()
+	reach := image.Rect(r.bounds.Min.X-height*3/4, r.bounds.Min.Y-height/4, r.bounds.Max.X+height*3/4, r.bounds.Max.Y)
+	first, _ := slices.BinarySearchFunc(marks, reach.Min.Y, func(mark raster.Component, top int) int { return cmp.Compare(mark.Min.Y, top) })
+	for _, mark := range marks[first:] {
+		if mark.Min.Y >= reach.Max.Y {
+			return
+		}
+		if mark.Min.X >= reach.Min.X && mark.Max.X <= reach.Max.X {
+			r.marks, r.bounds = append(r.marks, mark), r.bounds.Union(mark.Rectangle)
+		}
+	}
+}
+
+// measureLine returns the top of the capitals and the baseline.
+func (r *region) measureLine() (capTop, baseline int) {
+	capTop = findQuantile(measureEach(r.letters, func(letter raster.Component) int { return letter.Min.Y }), 0.12)
+	baseline = findQuantile(measureEach(r.letters, func(letter raster.Component) int { return letter.Max.Y }), 0.45)
+	return capTop, max(baseline, capTop+minLetterHeight)
+}
+
+// isUpsideDown relies on Latin text having more ascenders than descenders, and its full stops on the baseline.
+func isUpsideDown(regions []*region) bool {
+	uprightMajority := 0
+	for _, current := range regions {
+		if len(current.letters) < 4 {
+			continue
+		}
+		top := findQuantile(measureEach(current.letters, func(letter raster.Component) int { return letter.Min.Y }), 0.5)
+		bottom := findQuantile(measureEach(current.letters, func(letter raster.Component) int { return letter.Max.Y }), 0.5)
+		tolerance := max(2, (bottom-top)/6)
+		for _, letter := range current.letters {
+			uprightMajority += countTrue(abs(letter.Min.Y-top) > tolerance) - countTrue(abs(letter.Max.Y-bottom) > tolerance)
+		}
+		for _, mark := range current.marks {
+			uprightMajority += countTrue(abs(mark.Max.Y-bottom) <= tolerance) - countTrue(abs(mark.Min.Y-top) <= tolerance)
+		}
+	}
+	return uprightMajority < 0
+}
+
+// turnOver maps the region into its image of the given size after a rotation by 180 degrees.
+func (r *region) turnOver(size image.Point) {
+	turn := func(area image.Rectangle) image.Rectangle {
+		return image.Rectangle{Min: size.Sub(area.Max), Max: size.Sub(area.Min)}
+	}
+	r.bounds = turn(r.bounds)
+	for _, components := range [][]raster.Component{r.letters, r.marks} {
+		for index := range components {
+			components[index].Rectangle = turn(components[index].Rectangle)
+		}
+	}
+}
+
+func abs(value int) int { return max(value, -value) }
+
+func countTrue(condition bool) int {
+	if condition {
+		return 1
+	}
+	return 0
+}
