@@ -12,6 +12,12 @@ import (
 	"billwren/migrations"
 )
 
+// A replica waits up to 10 minutes for another one's migration.
+const (
+	lockRetrySeconds = 1
+	lockRetryCount   = 600
+)
+
 // Migrate applies the pending migrations and returns their count. Replicas may call it concurrently.
 func Migrate(ctx context.Context, db *gorm.DB) (int, error) {
 	provider, err := newMigrationProvider(db)
@@ -46,7 +52,7 @@ func newMigrationProvider(db *gorm.DB) (*goose.Provider, error) {
 	if err != nil {
 		return nil, err
 	}
-	locker, err := lock.NewPostgresSessionLocker()
+	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(lockRetrySeconds, lockRetryCount))
 	if err != nil {
 		return nil, fmt.Errorf("create migration lock: %w", err)
 	}
