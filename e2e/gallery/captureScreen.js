@@ -1,4 +1,3 @@
-import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from '@playwright/test';
 import { buildBusiness, buildUser } from '../../dev/fakes/server/account';
@@ -14,6 +13,7 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 568 },
 ];
+const QUIET_FRAME_COUNT = 10;
 const TAB_NAMES = ['Wallet', 'Payments', 'Instalments', 'Settings'];
 
 /**
@@ -35,7 +35,11 @@ export function captureScreen(name, state) {
       await page.setViewportSize(viewport);
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
-        await saveScreenshot(page, `${name}.${colorScheme}.${viewport.width}.png`);
+        await waitUntilSettled(page);
+        await page.screenshot({
+          path: path.join(OUTPUT_DIRECTORY, `${name}.${colorScheme}.${viewport.width}.png`),
+          animations: 'disabled',
+        });
         if (viewport === VIEWPORTS[0]) {
           (await listAccessibilityProblems(page)).forEach(reportProblem);
         }
@@ -86,7 +90,7 @@ async function openScreen(page, server, state) {
   }
   if (isOffline) {
     await waitForText(page, act ? undefined : expectedText);
-    await captureStableImage(page);
+    await waitUntilSettled(page);
     await page.context().setOffline(true);
   }
   await act?.(page, server);
@@ -100,20 +104,18 @@ async function waitForText(page, text) {
   }
 }
 
-async function saveScreenshot(page, fileName) {
-  const filePath = path.join(OUTPUT_DIRECTORY, fileName);
-  await mkdir(path.dirname(filePath), { recursive: true });
-  await writeFile(filePath, await captureStableImage(page));
-}
-
-/** Captures the page until two consecutive images match, so that no transition is in progress. */
-async function captureStableImage(page) {
-  let image = Buffer.alloc(0);
-  const hasImageChanged = async () => {
-    const previousImage = image;
-    image = await page.screenshot({ animations: 'disabled' });
-    return !image.equals(previousImage);
-  };
-  await expect.poll(hasImageChanged, { intervals: [100] }).toBe(false);
-  return image;
+/** Waits until the page stops changing, so that no transition or relayout is in progress. */
+async function waitUntilSettled(page) {
+  await page.evaluate(async (quietFrameCount) => {
+    let remainingFrameCount = quietFrameCount;
+    const observer = new MutationObserver(() => {
+      remainingFrameCount = quietFrameCount;
+    });
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    while (remainingFrameCount > 0) {
+      await new Promise(requestAnimationFrame);
+      remainingFrameCount -= 1;
+    }
+    observer.disconnect();
+  }, QUIET_FRAME_COUNT);
 }

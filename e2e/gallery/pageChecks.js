@@ -22,6 +22,8 @@ export function watchConsole(page, reportProblem) {
 
 export async function listAccessibilityProblems(page) {
   const { violations } = await new AxeBuilder({ page })
+    // The default mode opens a second page, to merge the results of frames that the app lacks.
+    .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     // React Navigation's inactive screens keep their tab stops in a browser, but not on a phone.
     .disableRules('aria-hidden-focus')

@@ -1,3 +1,4 @@
+/** @jest-environment node */
 import { listContractViolations } from '../../testing/contract';
 import { createId } from './common';
 import { defaultHandlers } from './handlers';

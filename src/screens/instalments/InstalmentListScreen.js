@@ -47,7 +47,7 @@ export function InstalmentListScreen({ navigation }) {
     <EmptyState
       icon="calendar-outline"
       title="No instalments to pay"
-      message="Spread an invoice over as many as 120 days. Your supplier is still paid in full up front."
+      message="Spread an invoice over up to 120 days. Your supplier is still paid in full."
       actionLabel="Pay an invoice"
       onAction={() => navigation.navigate('InvoiceCapture')}
     />

@@ -1,0 +1,169 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
+
+import { buildBusiness } from '../../dev/fakes/server/account';
+import { createId } from '../../dev/fakes/server/common';
+import { createFakeServer } from '../../dev/fakes/server/createFakeServer';
+import { pressButtons } from '../../dev/testing/pressButtons';
+import { renderScreen } from '../../dev/testing/renderScreen';
+import { MoneyActionButton } from '../components/MoneyActionButton';
+import { MoneyActionNotice } from '../components/MoneyActionNotice';
+import { UnconfirmedActions } from '../components/UnconfirmedActions';
+import { getSignOutWarnings, hydrateUserStores, resetUserStores } from '../stores/createUserStore';
+import { useMoneyActionStore } from '../stores/moneyActionStore';
+import { useMoneyAction } from './useMoneyAction';
+
+const ROUTE = 'POST /topups';
+const STORAGE_KEY = 'billwren.moneyActions';
+const REQUEST = { path: '/topups', body: { amountCents: 20000 }, description: 'Top-up of A$200' };
+
+function TopupForm() {
+  const action = useMoneyAction('topup');
+  return (
+    <>
+      <MoneyActionNotice action={action} />
+      <MoneyActionButton action={action} label="Pay" onPress={() => action.submit(REQUEST)} />
+    </>
+  );
+}
+
+const listKeys = (server) =>
+  server.getRequests(ROUTE).map(({ headers }) => headers['idempotency-key']);
+
+async function renderUnconfirmed(breakRoute = 'drop') {
+  const context = await renderScreen(TopupForm);
+  context.server[breakRoute](ROUTE);
+  await pressButtons(context.user, 'Pay');
+  await screen.findByText('This is unconfirmed.');
+  context.server.restore(ROUTE);
+  return context;
+}
+
+/** Discards everything in memory, and keeps what is on disk. */
+async function restartApp() {
+  await screen.unmountAsync();
+  const storedValue = await AsyncStorage.getItem(STORAGE_KEY);
+  resetUserStores();
+  await AsyncStorage.setItem(STORAGE_KEY, storedValue);
+  await hydrateUserStores();
+}
+
+test('stores the request and its key before sending', async () => {
+  const server = createFakeServer();
+  let storedValue;
+  server.respond(ROUTE, async () => {
+    storedValue = await AsyncStorage.getItem(STORAGE_KEY);
+    return {};
+  });
+  const { user } = await renderScreen(TopupForm, { server });
+
+  await pressButtons(user, 'Pay');
+  await screen.findByRole('button', { name: 'Pay', busy: false });
+
+  expect(JSON.parse(storedValue).state.records).toMatchObject([
+    { ...REQUEST, idempotencyKey: listKeys(server)[0] },
+  ]);
+});
+
+test('sends nothing when the request cannot be stored', async () => {
+  const { user, server } = await renderScreen(TopupForm);
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+
+  await pressButtons(user, 'Pay');
+
+  expect(await screen.findByText(/couldn't save this request/)).toBeOnTheScreen();
+  expect(listKeys(server)).toEqual([]);
+});
+
+test('sends one request when submitted twice at once', async () => {
+  let action;
+  function ActionProbe() {
+    action = useMoneyAction('topup');
+    return null;
+  }
+  const { server } = await renderScreen(ActionProbe);
+
+  await act(() => Promise.all([action.submit(REQUEST), action.submit(REQUEST)]));
+
+  expect(listKeys(server)).toHaveLength(1);
+});
+
+test.each(['drop', 'fail'])('checks again with the same key after a %s', async (breakRoute) => {
+  const { user, server } = await renderUnconfirmed(breakRoute);
+
+  await pressButtons(user, 'Check again');
+  await screen.findByRole('button', { name: 'Pay' });
+
+  const [firstKey] = listKeys(server);
+  expect(listKeys(server)).toEqual([firstKey, firstKey]);
+});
+
+test('checks again with the same key and body after a restart', async () => {
+  const { server } = await renderUnconfirmed();
+  await restartApp();
+  const { user } = await renderScreen(UnconfirmedActions, { server });
+
+  await pressButtons(user, 'Check again');
+  await screen.findByText('Top-up of A$200 went through');
+
+  const [firstRequest, secondRequest] = server.getRequests(ROUTE);
+  expect(secondRequest).toEqual(firstRequest);
+});
+
+test('uses a new key after a refusal', async () => {
+  const { user, server } = await renderScreen(TopupForm);
+  server.refuse(ROUTE, { code: 'cards_unavailable', message: 'Cards are unavailable.' });
+  await pressButtons(user, 'Pay');
+  await screen.findByText('Cards are unavailable.');
+
+  await pressButtons(user, 'Pay');
+  await screen.findByText('Cards are unavailable.');
+
+  expect(new Set(listKeys(server)).size).toBe(2);
+});
+
+test('stays unconfirmed when the check is rate-limited', async () => {
+  const { user, server } = await renderUnconfirmed();
+  server.refuse(ROUTE, { status: 429, code: 'rate_limited', message: 'Slow down.' });
+
+  await pressButtons(user, 'Check again');
+
+  expect(await screen.findByRole('button', { name: 'Check again', busy: false })).toBeEnabled();
+});
+
+test('blocks the action offline, with the cached balance', async () => {
+  const { user, server, setOnline, queryClient } = await renderScreen(TopupForm);
+  queryClient.setQueryData([createId(1), buildBusiness().id, '/wallet', {}], {
+    balanceCents: 50000,
+  });
+  await setOnline(false);
+
+  await pressButtons(user, 'Pay');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/while offline.*balance is A\$500\.00/);
+  expect(listKeys(server)).toEqual([]);
+});
+
+test('does not resend on reconnect', async () => {
+  const { server, setOnline } = await renderUnconfirmed();
+
+  await setOnline(false);
+  await setOnline(true);
+
+  expect(listKeys(server)).toHaveLength(1);
+});
+
+test('warns at sign-out while an action is unconfirmed', async () => {
+  await renderUnconfirmed();
+
+  expect(getSignOutWarnings()).toEqual([expect.stringContaining('Top-up of A$200')]);
+});
+
+test("hides another business's unconfirmed action", async () => {
+  const record = { ...REQUEST, scope: 'topup', businessId: createId(99), idempotencyKey: 'key' };
+  useMoneyActionStore.getState().addRecord(record);
+
+  await renderScreen(UnconfirmedActions);
+
+  expect(screen.queryByText(/unconfirmed/)).toBeNull();
+});

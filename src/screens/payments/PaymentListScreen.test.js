@@ -1,0 +1,86 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildPage } from '../../../dev/fakes/server/common';
+import { createFakeServer } from '../../../dev/fakes/server/createFakeServer';
+import { failedPayment, paidPayment } from '../../../dev/fakes/server/paymentExamples';
+import { pressButtons } from '../../../dev/testing/pressButtons';
+import { renderScreen } from '../../../dev/testing/renderScreen';
+import { PaymentListScreen } from './PaymentListScreen';
+
+const ROUTE = 'GET /payments';
+
+function renderPayments(bodyOrHandler) {
+  const server = createFakeServer();
+  server.respond(ROUTE, bodyOrHandler);
+  return renderScreen(PaymentListScreen, { server });
+}
+
+const getLatestQuery = (server) => server.getRequests(ROUTE).at(-1).query;
+
+test('opens the pressed payment', async () => {
+  const { user, getCurrentRoute } = await renderScreen(PaymentListScreen);
+
+  await pressButtons(user, /Ironbark Electrical/);
+
+  expect(getCurrentRoute()).toEqual({
+    name: 'PaymentDetail',
+    params: { paymentId: failedPayment.id },
+  });
+});
+
+test('asks the server for the chosen state', async () => {
+  const { user, server } = await renderScreen(PaymentListScreen);
+
+  await user.press(screen.getByRole('radio', { name: 'Failed' }));
+
+  await waitFor(() => expect(getLatestQuery(server)).toEqual({ state: 'failed' }));
+});
+
+test('sends the search text as typed, without the outer spaces', async () => {
+  const { user, server } = await renderScreen(PaymentListScreen);
+
+  await user.paste(screen.getByRole('searchbox'), ' Café 100% & Co ');
+
+  await waitFor(() => expect(getLatestQuery(server)).toEqual({ search: 'Café 100% & Co' }));
+});
+
+test('clears a search that finds nothing', async () => {
+  const { user } = await renderPayments(({ query }) =>
+    buildPage(query.search ? [] : [paidPayment]),
+  );
+  await user.paste(screen.getByRole('searchbox'), 'zzz');
+
+  await pressButtons(user, 'Show all payments');
+
+  expect(await screen.findByText('Banksia Greens')).toBeOnTheScreen();
+});
+
+test('loads the next page at the end of the list', async () => {
+  await renderPayments(({ query }) =>
+    query.cursor === 'next'
+      ? buildPage([paidPayment])
+      : buildPage([failedPayment], { nextCursor: 'next' }),
+  );
+
+  expect(await screen.findByText('Banksia Greens')).toBeOnTheScreen();
+});
+
+test('offers to retry a page that failed to load', async () => {
+  await renderPayments(({ query }) =>
+    query.cursor
+      ? new Response(null, { status: 500 })
+      : buildPage([failedPayment], { nextCursor: 'next' }),
+  );
+
+  expect(await screen.findByRole('button', { name: /Couldn't load more/ })).toBeEnabled();
+});
+
+test('says that a filter without a cached result is unavailable offline', async () => {
+  const { user, setOnline } = await renderScreen(PaymentListScreen);
+  await screen.findByText('Ironbark Electrical');
+  await setOnline(false);
+
+  await user.press(screen.getByRole('radio', { name: 'Paid' }));
+
+  expect(screen.getByText('Not available offline')).toBeOnTheScreen();
+});
