@@ -5,6 +5,12 @@ import { browserInvoiceFiles } from './browserInvoiceFiles';
 import { createFakeInvoiceDevice } from './invoiceDevice';
 import { createFakeOnDeviceOcr } from './onDeviceOcr';
 
+// expo-image-picker always grants camera access in a browser, so a stored flag simulates a denial.
+const browserInvoicePicker = {
+  ...invoicePicker,
+  requestCameraAccess: async () => localStorage.getItem('isCameraDenied') !== 'true',
+};
+
 export function createFakeInvoiceServices() {
   return { ...createFakeInvoiceDevice(), onDeviceOcr: createFakeOnDeviceOcr() };
 }
@@ -12,7 +18,7 @@ export function createFakeInvoiceServices() {
 export function createDevInvoiceServices() {
   return {
     imageConverter,
-    invoicePicker,
+    invoicePicker: isBrowser ? browserInvoicePicker : invoicePicker,
     invoiceFiles: isBrowser
       ? browserInvoiceFiles
       : require('../../src/services/invoiceFiles').invoiceFiles,

@@ -74,6 +74,14 @@ captureScreen('invoices/capture-waiting-list', {
   expectedText: 'Reading the details…',
 });
 
+captureScreen('invoices/capture-camera-denied', {
+  ...capture,
+  arrange: (_server, page) =>
+    page.addInitScript(() => localStorage.setItem('isCameraDenied', 'true')),
+  act: (page) => getButton(page, 'Take a photo').click(),
+  expectedText: 'Camera access is off',
+});
+
 captureScreen('invoices/capture-wrong-type', {
   ...capture,
   act: (page) => chooseFile(page, { ...PDF_FILE, buffer: Buffer.from('Not a PDF') }),

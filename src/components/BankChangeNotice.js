@@ -25,7 +25,15 @@ function BankAccount({ label, bsb, accountNumber, color }) {
 }
 
 /** Compares the bank details with those last paid. `children` follows the comparison. */
-export function BankChangeNotice({ supplierName, payeeCheck, bsb, accountNumber, children }) {
+export function BankChangeNotice({
+  supplierName,
+  payeeCheck,
+  bsb,
+  accountNumber,
+  previousLabel = 'Last paid to',
+  currentLabel = 'This invoice',
+  children,
+}) {
   const styles = useThemedStyles(createStyles);
 
   if (payeeCheck?.status === 'same') {
@@ -43,11 +51,11 @@ export function BankChangeNotice({ supplierName, payeeCheck, bsb, accountNumber,
     >
       <AdaptiveRow minItemWidth={118} gap={8} style={styles.comparison}>
         <BankAccount
-          label="Last paid to"
+          label={previousLabel}
           bsb={payeeCheck.previousBsb}
           accountNumber={payeeCheck.previousAccountNumber}
         />
-        <BankAccount label="This invoice" bsb={bsb} accountNumber={accountNumber} color="danger" />
+        <BankAccount label={currentLabel} bsb={bsb} accountNumber={accountNumber} color="danger" />
       </AdaptiveRow>
       {children}
     </Notice>

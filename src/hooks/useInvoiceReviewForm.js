@@ -23,6 +23,17 @@ function mapFields(getText) {
   return Object.fromEntries(INVOICE_FIELD_NAMES.map((name) => [name, getText(name)]));
 }
 
+// The resolver is asynchronous, and would show an invalid reading as valid for one frame.
+function fillField(form, name, text) {
+  const issue = invoiceSchema.shape[name].safeParse(text).error?.issues[0];
+  form.setValue(name, text);
+  if (issue) {
+    form.setError(name, { type: issue.code, message: issue.message });
+  } else {
+    form.clearErrors(name);
+  }
+}
+
 /**
  * The review form. It stores each edit on the draft, and fills unedited fields as readings arrive.
  * `invoice` is undefined until the server has the invoice.
@@ -36,15 +47,13 @@ export function useInvoiceReviewForm(draft, invoice) {
     return mapFields((name) => normaliseFieldText(name, values[name]));
   });
   const form = useForm({ resolver, defaultValues, mode: 'onChange' });
-  const { setValue, trigger } = form;
 
   useEffect(() => {
     const edits = getEdits(id);
-    INVOICE_FIELD_NAMES.filter((name) => edits[name] === undefined).forEach((name) =>
-      setValue(name, readings[name].text),
-    );
-    trigger();
-  }, [id, readings, setValue, trigger]);
+    for (const name of INVOICE_FIELD_NAMES) {
+      fillField(form, name, edits[name] === undefined ? readings[name].text : form.getValues(name));
+    }
+  }, [form, id, readings]);
 
   /** An edit withdraws an earlier Continue that the server has not received yet. */
   function saveEdit(name, text) {
@@ -55,8 +64,7 @@ export function useInvoiceReviewForm(draft, invoice) {
 
   function confirmValue(name, text) {
     saveEdit(name, text);
-    setValue(name, text);
-    trigger();
+    fillField(form, name, text);
   }
 
   /** Queues `reviewedFields` for the server, and returns the params of the payment options route. */

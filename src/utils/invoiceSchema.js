@@ -44,20 +44,14 @@ function allowBlank(schema) {
 }
 
 /** Converts the review form's text to the API's `InvoiceFields`. */
-export const invoiceSchema = z
-  .object({
-    supplierName: createTextSchema("Enter the supplier's name.", 200),
-    supplierAbn: allowBlank(abnSchema),
-    invoiceNumber: createTextSchema('Enter the invoice number.', 60),
-    bsb: bsbSchema,
-    accountNumber: accountNumberSchema,
-    amountCents: createAmountSchema({ minCents: MIN_AMOUNT_CENTS, maxCents: MAX_AMOUNT_CENTS }),
-    gstCents: allowBlank(createAmountSchema({ minCents: 0, maxCents: MAX_AMOUNT_CENTS })),
-    dueDate: allowBlank(dateSchema),
-  })
-  .refine(({ amountCents, gstCents }) => gstCents <= amountCents, {
-    path: ['gstCents'],
-    message: "GST can't be more than the amount.",
-    // By default zod skips this check while any other field is invalid.
-    when: ({ value }) => Number.isInteger(value.amountCents) && Number.isInteger(value.gstCents),
-  });
+export const invoiceSchema = z.object({
+  supplierName: createTextSchema("Enter the supplier's name.", 200),
+  supplierAbn: allowBlank(abnSchema),
+  invoiceNumber: createTextSchema('Enter the invoice number.', 60),
+  bsb: bsbSchema,
+  accountNumber: accountNumberSchema,
+  amountCents: createAmountSchema({ minCents: MIN_AMOUNT_CENTS, maxCents: MAX_AMOUNT_CENTS }),
+  // GST is what is printed, so after a deposit it can exceed the amount that is still due.
+  gstCents: allowBlank(createAmountSchema({ minCents: 0, maxCents: MAX_AMOUNT_CENTS })),
+  dueDate: allowBlank(dateSchema),
+});

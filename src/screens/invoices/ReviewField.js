@@ -15,18 +15,9 @@ const INPUTS = {
   invoiceNumber: { autoCapitalize: 'characters' },
   bsb: { inputMode: 'numeric', formatText: formatBsb },
   accountNumber: { inputMode: 'numeric' },
-  amountCents: { Input: AmountField, dependentNames: ['gstCents'] },
+  amountCents: { Input: AmountField },
   gstCents: { Input: AmountField, isOptional: true },
   dueDate: { keyboardType: 'numbers-and-punctuation', isOptional: true, example: 'DD/MM/YYYY' },
-};
-
-// The "Check" badge fits beside this many characters in a half-width field.
-const MAX_LENGTH_BESIDE_BADGE = {
-  accountNumber: 8,
-  amountCents: 6,
-  gstCents: 6,
-  supplierAbn: 8,
-  invoiceNumber: 8,
 };
 
 function getPlaceholder({ isReading, isNotFound, isOptional, example }) {
@@ -44,28 +35,20 @@ function getPlaceholder({ isReading, isNotFound, isOptional, example }) {
 
 export function ReviewField({ name, review, onSelect }) {
   const { form, draft, invoice, readings, saveEdit } = review;
-  const {
-    Input = TextField,
-    formatText,
-    dependentNames,
-    isOptional,
-    example,
-    ...inputProps
-  } = INPUTS[name];
+  const { Input = TextField, formatText, isOptional, example, ...inputProps } = INPUTS[name];
   const {
     field: { ref, value, onChange, onBlur },
-    fieldState: { error, isTouched },
-  } = useController({ control: form.control, name, rules: { deps: dependentNames } });
+    fieldState: { error },
+  } = useController({ control: form.control, name });
   const isEdited = useIsFieldEdited(draft.id, name);
   const [isFirstEntry, setIsFirstEntry] = useState(false);
 
   const isBlank = value === '';
+  const isReading = review.isReading && !isEdited;
   const isFlagged = readings[name].isFlagged && !isEdited;
   const isNotFound = invoice?.status === 'needs_review' && isBlank && !isEdited && !isOptional;
   // A value that is still being typed for the first time is incomplete rather than wrong.
-  const isErrorVisible = isFirstEntry
-    ? error?.type === 'too_big'
-    : isEdited || !isBlank || (isTouched && !review.isReading);
+  const isErrorVisible = isFirstEntry ? error?.type === 'too_big' : isEdited || !isBlank;
   const nextName = INVOICE_FIELD_NAMES[INVOICE_FIELD_NAMES.indexOf(name) + 1];
 
   function handleChangeText(typedText) {
@@ -85,29 +68,24 @@ export function ReviewField({ name, review, onSelect }) {
     onBlur();
   }
 
+  const marker = !isBlank && !error && (
+    <ConfidenceMarker
+      name={name}
+      text={value}
+      isFlagged={isFlagged}
+      isUserValue={isEdited || invoice?.source === 'manual'}
+    />
+  );
+
   return (
     <Input
       ref={ref}
       label={INVOICE_FIELDS[name].label}
       value={value}
       error={isErrorVisible ? error?.message : undefined}
-      isFlagged={(isFlagged && !review.isReading) || isNotFound}
-      placeholder={getPlaceholder({
-        isReading: review.isReading && !isEdited,
-        isNotFound,
-        isOptional,
-        example,
-      })}
-      trailing={
-        !isBlank && !error ? (
-          <ConfidenceMarker
-            name={name}
-            isFlagged={isFlagged}
-            isUserValue={isEdited || invoice?.source === 'manual'}
-            isCompact={value.length > MAX_LENGTH_BESIDE_BADGE[name]}
-          />
-        ) : null
-      }
+      isFlagged={(isFlagged && !isReading) || isNotFound}
+      placeholder={getPlaceholder({ isReading, isNotFound, isOptional, example })}
+      trailing={marker}
       autoCorrect={false}
       autoComplete="off"
       enterKeyHint={nextName ? 'next' : 'done'}

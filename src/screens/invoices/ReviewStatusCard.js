@@ -26,7 +26,7 @@ function describeStatus({ draft, invoice, isReading }, issueCount) {
         title: `${formatCount(issueCount, 'detail')} to check`,
         subtitle: 'Tap one to see it on the invoice',
       }
-    : { title: 'Ready to continue', subtitle: 'Tap a detail to see it on the invoice' };
+    : { title: "We've read your invoice", subtitle: 'Tap a detail to see it on the invoice' };
 }
 
 export function ReviewStatusCard({ review }) {

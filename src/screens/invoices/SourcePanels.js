@@ -9,14 +9,20 @@ import { playSelectionHaptic } from '../../utils/haptics';
 import { INVOICE_FIELDS, listReviewIssues, normaliseFieldText } from '../../utils/invoiceReview';
 import { SourceCrop } from './SourceCrop';
 
+function contradictsReading(name, reading, editedText) {
+  return (
+    editedText !== undefined &&
+    !reading.isFlagged &&
+    normaliseFieldText(name, editedText) !== reading.text
+  );
+}
+
 function getPrompt({ name, reading, editedText, isFlagged }) {
   const { noun } = INVOICE_FIELDS[name];
   if (isFlagged) {
     return { text: `Does the ${noun} match?`, actionLabel: 'Yes, it matches' };
   }
-  const differsFromReading =
-    editedText !== undefined && normaliseFieldText(name, editedText) !== reading.text;
-  return differsFromReading && !reading.isFlagged
+  return contradictsReading(name, reading, editedText)
     ? { text: `We read ${reading.text}`, actionLabel: 'Use this' }
     : { text: `The ${noun} on the invoice` };
 }
@@ -56,7 +62,10 @@ function SourcePanel({ name, review, editedText, isFlagged, onResolved }) {
   );
 }
 
-/** Shows the source of the selected field, and of the next flagged one, if they are in `names`. */
+/**
+ * Shows the source of each field in `names` that is selected, is the next flagged one, or decides
+ * where money goes and was edited away from a confident reading.
+ */
 export function SourcePanels({ names, selectedName, review, onResolved }) {
   const edits = useDraftEdits(review.draft.id);
   const flaggedIssues = listReviewIssues(review.readings, edits).filter(
@@ -66,8 +75,12 @@ export function SourcePanels({ names, selectedName, review, onResolved }) {
   const nextIssue = flaggedIssues.find((issue) => issue.isBlocking) ?? flaggedIssues[0];
   const flaggedName = (selectedIssue ?? (review.isReading ? null : nextIssue))?.name;
 
+  const isDisputed = (name) =>
+    INVOICE_FIELDS[name].requiresConfirmation &&
+    contradictsReading(name, review.readings[name], edits[name]);
+
   return names
-    .filter((name) => name === selectedName || name === flaggedName)
+    .filter((name) => name === selectedName || name === flaggedName || isDisputed(name))
     .map((name) => (
       <SourcePanel
         key={name}
