@@ -43,6 +43,11 @@ export function formatFieldValue(name, value) {
   return formatValue(value);
 }
 
+/** Adds the currency that an amount input shows outside its text. */
+export function describeFieldText(name, text) {
+  return INVOICE_FIELDS[name].formatValue === formatAmountInput ? `A$${text}` : text;
+}
+
 /** Returns typed text in its standard form, or unchanged when it is invalid. */
 export function normaliseFieldText(name, text) {
   const result = invoiceSchema.shape[name].safeParse(text);

@@ -89,7 +89,7 @@ export function CaptureOptions({ onQueued, onEnterDetails }) {
         <PickerRow
           icon="document-attach-outline"
           title="Upload a file"
-          subtitle="PDF, JPG or PNG, up to 10 MB"
+          subtitle={'PDF, JPG or PNG, up to 10\u00A0MB'}
           isBusy={activePicker === 'file'}
           onPress={() => startCapture('file')}
         />

@@ -2,14 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import uuid from 'react-native-uuid';
 
-import { ListCard } from '../../components/ListCard';
 import { ListCardItem } from '../../components/ListCardItem';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
-import { QueryStates } from '../../components/QueryStates';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { SkeletonList } from '../../components/SkeletonList';
 import { StackHeader } from '../../components/StackHeader';
 import { useLocalDrafts, useWaitingInvoices } from '../../hooks/useInvoices';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -18,18 +13,7 @@ import { layoutTokens, listContentStyle } from '../../styles/layoutTokens';
 import { CaptureOptions } from './CaptureOptions';
 import { LocalDraftRow } from './LocalDraftRow';
 import { WaitingInvoiceRow } from './WaitingInvoiceRow';
-
-function NothingWaiting() {
-  return (
-    <ListCard>
-      <ListRow
-        leading={<IconTile icon="checkmark-done" tone="success" />}
-        title="You're all caught up"
-        subtitle="Invoices you add or email in wait here until they're paid."
-      />
-    </ListCard>
-  );
-}
+import { WaitingListStatus } from './WaitingListStatus';
 
 export function InvoiceCaptureScreen({ navigation }) {
   const query = useWaitingInvoices();
@@ -83,18 +67,7 @@ export function InvoiceCaptureScreen({ navigation }) {
             <SectionHeader title="Waiting for you" />
           </View>
         }
-        ListFooterComponent={
-          <View style={rows.length > 0 && styles.footer}>
-            <QueryStates
-              query={query}
-              skeleton={<SkeletonList rowCount={2} />}
-              isEmpty={() => rows.length === 0}
-              empty={<NothingWaiting />}
-            >
-              {() => query.isFetchingNextPage && <SkeletonList rowCount={1} />}
-            </QueryStates>
-          </View>
-        }
+        ListFooterComponent={<WaitingListStatus query={query} hasRows={rows.length > 0} />}
         {...refreshProps}
       />
     </Screen>
@@ -103,5 +76,4 @@ export function InvoiceCaptureScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   header: { gap: layoutTokens.gap, paddingBottom: layoutTokens.gap },
-  footer: { paddingTop: layoutTokens.gap },
 });

@@ -10,14 +10,14 @@ import { useInvoiceDraft } from '../../hooks/useInvoiceDraft';
 import { layoutTokens } from '../../styles/layoutTokens';
 import { isInvoiceReadOnly } from '../../utils/invoiceReview';
 import { ReadOnlyInvoice } from './ReadOnlyInvoice';
-import { FIELD_ROWS, ReviewForm } from './ReviewForm';
+import { FIELD_ROWS, MIN_FIELD_WIDTH, ReviewForm } from './ReviewForm';
 
 function ReviewSkeleton() {
   return (
     <>
       <SkeletonList rowCount={1} />
       {FIELD_ROWS.map((names) => (
-        <AdaptiveRow key={names[0]}>
+        <AdaptiveRow key={names[0]} minItemWidth={MIN_FIELD_WIDTH}>
           {names.map((name) => (
             <View key={name} style={styles.skeletonField}>
               <Skeleton width={84} height={12} />

@@ -78,7 +78,7 @@ describe('readings', () => {
 
     await updateInvoice(buildInvoice({ amountCents: 18000 }));
 
-    expect(await screen.findByText('We read 180.00')).toBeOnTheScreen();
+    expect(await screen.findByText('We read A$180.00')).toBeOnTheScreen();
   });
 
   test('shows the source of the focused field', async () => {

@@ -8,7 +8,12 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { SummaryRows } from '../../components/SummaryRows';
-import { INVOICE_FIELDS, INVOICE_FIELD_NAMES, formatFieldValue } from '../../utils/invoiceReview';
+import {
+  INVOICE_FIELDS,
+  INVOICE_FIELD_NAMES,
+  describeFieldText,
+  formatFieldValue,
+} from '../../utils/invoiceReview';
 import { formatCount } from '../../utils/text';
 
 const LOCKED_NOTICE = {
@@ -24,8 +29,7 @@ const CLOSED_NOTICES = {
 
 function buildRow(invoice, name) {
   const text = formatFieldValue(name, invoice[name]);
-  const value = name.endsWith('Cents') ? `A$${text}` : text;
-  return text && { label: INVOICE_FIELDS[name].label, value };
+  return text && { label: INVOICE_FIELDS[name].label, value: describeFieldText(name, text) };
 }
 
 export function ReadOnlyInvoice({ query }) {

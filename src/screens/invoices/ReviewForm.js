@@ -23,6 +23,17 @@ export const FIELD_ROWS = [
   ['dueDate'],
 ];
 
+// The width of an ABN with its marker. A longer invoice number needs the whole row.
+export const MIN_FIELD_WIDTH = 168;
+const MAX_PAIRED_INVOICE_NUMBER_LENGTH = 11;
+
+function getMinFieldWidth(names, readings) {
+  const needsWholeRow =
+    names.includes('invoiceNumber') &&
+    readings.invoiceNumber.text.length > MAX_PAIRED_INVOICE_NUMBER_LENGTH;
+  return needsWholeRow ? 2 * MIN_FIELD_WIDTH : MIN_FIELD_WIDTH;
+}
+
 /** Typing re-renders only the field and the parts that subscribe to the draft's edits. */
 export function ReviewForm({ draft, query }) {
   const navigation = useNavigation();
@@ -59,7 +70,7 @@ export function ReviewForm({ draft, query }) {
       <DuplicateCheck review={review} />
       {FIELD_ROWS.map((names) => (
         <Fragment key={names[0]}>
-          <AdaptiveRow minItemWidth={160}>
+          <AdaptiveRow minItemWidth={getMinFieldWidth(names, review.readings)}>
             {names.map((name) => (
               <ReviewField key={name} name={name} review={review} onSelect={setSelectedName} />
             ))}

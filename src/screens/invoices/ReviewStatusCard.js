@@ -13,10 +13,10 @@ import { formatCount } from '../../utils/text';
 
 function describeStatus({ draft, invoice, isReading }, issueCount) {
   if (isReading) {
-    return { title: 'Reading your invoice', subtitle: 'You can start typing. We keep your edits.' };
+    return { title: 'Reading your invoice', subtitle: 'You can start typing now' };
   }
   if (draft.fileName) {
-    return { title: 'Waiting to upload', subtitle: 'Saved on this phone. You can carry on.' };
+    return { title: 'Waiting to upload', subtitle: 'Saved on this phone' };
   }
   if (invoice.status === 'extracting' || invoice.status === 'failed') {
     return { title: 'Your file is saved', subtitle: 'It stays with this invoice' };

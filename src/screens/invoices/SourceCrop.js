@@ -62,6 +62,8 @@ const createStyles = (palette) =>
       justifyContent: 'center',
       overflow: 'hidden',
       borderRadius: 8,
+      borderWidth: 1,
+      borderColor: palette.border,
       backgroundColor: palette.muted,
     },
     page: { position: 'absolute' },

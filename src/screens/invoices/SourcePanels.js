@@ -6,7 +6,12 @@ import { useDraftEdits } from '../../hooks/useInvoiceDraft';
 import { layoutTokens } from '../../styles/layoutTokens';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { playSelectionHaptic } from '../../utils/haptics';
-import { INVOICE_FIELDS, listReviewIssues, normaliseFieldText } from '../../utils/invoiceReview';
+import {
+  INVOICE_FIELDS,
+  describeFieldText,
+  listReviewIssues,
+  normaliseFieldText,
+} from '../../utils/invoiceReview';
 import { SourceCrop } from './SourceCrop';
 
 function contradictsReading(name, reading, editedText) {
@@ -23,7 +28,7 @@ function getPrompt({ name, reading, editedText, isFlagged }) {
     return { text: `Does the ${noun} match?`, actionLabel: 'Yes, it matches' };
   }
   return contradictsReading(name, reading, editedText)
-    ? { text: `We read ${reading.text}`, actionLabel: 'Use this' }
+    ? { text: `We read ${describeFieldText(name, reading.text)}`, actionLabel: 'Use this' }
     : { text: `The ${noun} on the invoice` };
 }
 
