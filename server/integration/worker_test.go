@@ -4,6 +4,9 @@ import (
 	"context"
 	"fmt"
 	"net/http"
+	"slices"
+	"sync"
+	"sync/atomic"
 	"testing"
 	"time"
 
@@ -87,4 +90,31 @@ func TestPanickingJobDoesNotStopTheOthers(t *testing.T) {
 
 	require.ErrorContains(t, err, "panic: bad row")
 	assert.Len(t, h.Mail.ListMessages("sam@example.test"), 1)
+}
+
+func TestExtractionBacklogIsBoundedAndDelaysNoSignIn(t *testing.T) {
+	t.Parallel()
+	h := harness.Start(t)
+	var startedCount atomic.Int32
+	workerContext, stopWorker := context.WithCancel(t.Context())
+	h.App.Worker.RegisterHandler("test.extract", worker.QueueExtraction, func(context.Context, outbox.Job) error {
+		startedCount.Add(1)
+		<-workerContext.Done()
+		return nil
+	})
+	backlog := slices.Repeat([]outbox.Message{{Kind: "test.extract", TargetID: database.NewID()}}, 50)
+	require.NoError(t, outbox.Enqueue(h.App.DB, h.Clock.Now(), backlog...))
+	var group sync.WaitGroup
+	group.Go(func() { assert.NoError(t, h.App.Worker.Run(workerContext)) })
+	t.Cleanup(func() {
+		stopWorker()
+		group.Wait()
+		h.DeleteRedisKeys()
+	})
+	h.WaitUntil("extraction is saturated", func() bool { return startedCount.Load() >= 2 })
+
+	requestSignInCode(h, "sam@example.test").RequireStatus(http.StatusAccepted)
+
+	h.WaitUntil("the code has arrived", func() bool { return len(h.Mail.ListMessages("sam@example.test")) == 1 })
+	assert.Equal(t, int32(2), startedCount.Load())
 }

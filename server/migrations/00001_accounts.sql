@@ -60,7 +60,7 @@ CREATE TABLE outbox_messages (
     kind           text NOT NULL,
     target_id      uuid NOT NULL,
     attempt_count  integer NOT NULL DEFAULT 0,
-    -- No attempt starts before run_after: it holds the delay, the running attempt's lease or the backoff.
+    -- No attempt starts before run_after: it holds the running attempt's lease or the backoff.
     run_after      timestamptz NOT NULL,
     -- The row is enqueued, or enqueued again, from dispatch_after.
     dispatch_after timestamptz NOT NULL

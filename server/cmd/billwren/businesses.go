@@ -9,11 +9,12 @@ import (
 	"billwren/internal/account"
 	"billwren/internal/app"
 	"billwren/internal/money"
+	"billwren/internal/payment"
 )
 
 func newBusinessesCommand() *cobra.Command {
 	command := &cobra.Command{Use: "businesses", Short: "Create, inspect and close businesses"}
-	command.AddCommand(newCreateBusinessCommand(), newListBusinessesCommand(), newShowBusinessCommand(), newSetLimitCommand())
+	command.AddCommand(newCreateBusinessCommand(), newListBusinessesCommand(), newShowBusinessCommand(), newSetLimitCommand(), newWithdrawCommand())
 	return command
 }
 
@@ -89,6 +90,27 @@ func newSetLimitCommand() *cobra.Command {
 			return printBusiness(command, business)
 		}),
 	}
+}
+
+func newWithdrawCommand() *cobra.Command {
+	var bankAccount payment.BankAccount
+	command := &cobra.Command{
+		Use:   "withdraw BUSINESS_ID",
+		Short: "Pay a closing business's whole balance back to it, in the next ABA file",
+		Args:  cobra.ExactArgs(1),
+		RunE: runWithBusiness(func(command *cobra.Command, application *app.App, business account.Business, _ []string) error {
+			payout, err := application.Payments.WithdrawBalance(command.Context(), business.ID, bankAccount)
+			if err != nil {
+				return err
+			}
+			return printPayouts(command, []payment.Payout{payout})
+		}),
+	}
+	command.Flags().StringVar(&bankAccount.Name, "account-name", "", "name of the business's bank account")
+	command.Flags().StringVar(&bankAccount.BSB, "bsb", "", "BSB of that account")
+	command.Flags().StringVar(&bankAccount.Number, "account", "", "number of that account")
+	markFlagsRequired(command, "account-name", "bsb", "account")
+	return command
 }
 
 // runWithBusiness adapts a command whose first argument is a business's ID, and passes on the others.

@@ -8,7 +8,6 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
-	"strings"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
@@ -25,7 +24,7 @@ func main() {
 	// After the first signal, a second one ends the process at once.
 	context.AfterFunc(ctx, stop)
 	if err := newRootCommand().ExecuteContext(ctx); err != nil {
-		for line := range strings.SplitSeq(strings.TrimSpace(err.Error()), "\n") {
+		for _, line := range describeError(err) {
 			fmt.Fprintln(os.Stderr, "billwren:", line)
 		}
 		os.Exit(1)

@@ -1,11 +1,16 @@
 package main
 
 import (
+	"errors"
 	"fmt"
+	"maps"
+	"slices"
 	"strings"
 	"text/tabwriter"
 
 	"github.com/spf13/cobra"
+
+	"billwren/internal/apperror"
 )
 
 const columnGap = 2
@@ -28,4 +33,17 @@ func markFlagsRequired(command *cobra.Command, names ...string) {
 			panic(err)
 		}
 	}
+}
+
+// describeError returns the lines to print for err. A refusal of several fields gets one line for each.
+func describeError(err error) []string {
+	refusal, ok := errors.AsType[*apperror.Error](err)
+	if !ok || len(refusal.Fields) == 0 {
+		return strings.Split(err.Error(), "\n")
+	}
+	var lines []string
+	for _, field := range slices.Sorted(maps.Keys(refusal.Fields)) {
+		lines = append(lines, field+": "+refusal.Fields[field])
+	}
+	return lines
 }

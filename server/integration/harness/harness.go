@@ -10,6 +10,7 @@ import (
 	"maps"
 	"os"
 	"strconv"
+	"sync"
 	"testing"
 	"time"
 
@@ -55,7 +56,8 @@ type Harness struct {
 	// Environment holds the settings that the server runs with.
 	Environment map[string]string
 
-	t testing.TB
+	t          testing.TB
+	stopServer func()
 }
 
 // Start runs a server with the default options until the test ends.
@@ -133,13 +135,19 @@ func (h *Harness) startServer(runsWorker bool) {
 		h.t.Cleanup(h.DeleteRedisKeys)
 		serve = application.Serve
 	}
-	ctx, stopServer := context.WithCancel(context.Background())
+	ctx, cancel := context.WithCancel(context.Background())
 	serveResult := make(chan error, 1)
 	go func() { serveResult <- serve(ctx, listener) }()
-	h.t.Cleanup(func() {
-		stopServer()
+	h.stopServer = sync.OnceFunc(func() {
+		cancel()
 		assert.NoError(h.t, <-serveResult)
 	})
+	h.t.Cleanup(h.stopServer)
+}
+
+// StopServer shuts the server down as SIGTERM does, and waits until it has stopped.
+func (h *Harness) StopServer() {
+	h.stopServer()
 }
 
 // RunDueWork runs every periodic task and job that is due, and fails the test if one fails. A test that

@@ -12,6 +12,7 @@ import (
 
 	"billwren/internal/account"
 	"billwren/internal/auth"
+	"billwren/internal/invoice"
 	"billwren/internal/mail"
 	"billwren/internal/money"
 	"billwren/internal/notification"
@@ -73,6 +74,9 @@ func (s *Service) eraseUnlessBlocked(tx *gorm.DB, request Request) (string, erro
 		return "", err
 	}
 	if err := auth.EraseCredentials(tx, user.ID, email); err != nil {
+		return "", err
+	}
+	if err := invoice.EraseSender(tx, businessIDs, email); err != nil {
 		return "", err
 	}
 	if err := notification.DeleteAllInboxes(tx, user.ID); err != nil {

@@ -76,6 +76,11 @@ func (g *requestGuard) checkRequest(c fiber.Ctx) error {
 	if err := validateRequest(ctx, route, pathParameters, request, c.Request().Body()); err != nil {
 		return err
 	}
+	// The generated binder refuses an absent JSON body even where it is optional.
+	if len(c.Request().Body()) == 0 && declaresMediaType(route, fiber.MIMEApplicationJSON) {
+		c.Request().Header.SetContentType(fiber.MIMEApplicationJSON)
+		c.Request().SetBodyString("{}")
+	}
 	c.SetContext(ctx)
 	return c.Next()
 }

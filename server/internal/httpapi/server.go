@@ -57,7 +57,6 @@ type Options struct {
 type handlers struct {
 	Services
 	hub *event.Hub
-	openapi.StrictServerInterface
 }
 
 // Serve answers requests on listener until ctx ends, and then waits for those in progress.

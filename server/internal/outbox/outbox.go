@@ -17,8 +17,6 @@ import (
 type Message struct {
 	Kind     string
 	TargetID uuid.UUID
-	// Delay postpones the first attempt.
-	Delay time.Duration
 }
 
 // Job is one attempt at a message.
@@ -51,16 +49,14 @@ func AddToBatch(batch *database.Batch, now time.Time, messages ...Message) {
 	ids := make([]uuid.UUID, len(messages))
 	kinds := make([]string, len(messages))
 	targetIDs := make([]uuid.UUID, len(messages))
-	runTimes := make([]time.Time, len(messages))
 	for index, message := range messages {
 		ids[index] = database.NewID()
 		kinds[index] = message.Kind
 		targetIDs[index] = message.TargetID
-		runTimes[index] = now.Add(message.Delay)
 	}
 	batch.Add(`
 		INSERT INTO outbox_messages (id, kind, target_id, run_after, dispatch_after)
-		SELECT id, kind, target_id, run_after, run_after
-		FROM unnest(?::uuid[], ?::text[], ?::uuid[], ?::timestamptz[]) AS message (id, kind, target_id, run_after)`,
-		database.NewUUIDArray(ids), database.NewArray(kinds), database.NewUUIDArray(targetIDs), database.NewArray(runTimes))
+		SELECT id, kind, target_id, ?::timestamptz, ?::timestamptz
+		FROM unnest(?::uuid[], ?::text[], ?::uuid[]) AS message (id, kind, target_id)`,
+		now, now, database.NewUUIDArray(ids), database.NewArray(kinds), database.NewUUIDArray(targetIDs))
 }
