@@ -5,6 +5,7 @@ import { App } from '../App';
 import { requestRoute } from '../src/stores/pendingRouteStore';
 import { createDevServices } from './createDevServices';
 import { SimulatedBiometricPrompt } from './fakes/SimulatedBiometricPrompt';
+import { SimulatedPaymentSheet } from './fakes/SimulatedPaymentSheet';
 import { SimulatedPushBanner } from './fakes/SimulatedPushBanner';
 
 const services = createDevServices();
@@ -17,6 +18,7 @@ function DevApp() {
     <View style={styles.root}>
       <App services={services} />
       <SimulatedPushBanner pushService={services.pushService} />
+      <SimulatedPaymentSheet />
       <SimulatedBiometricPrompt />
     </View>
   );

@@ -41,10 +41,17 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// react-query notifies components from a timer, outside the act() of the event that caused it.
-notifyManager.setNotifyFunction((notify) =>
-  globalThis.IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify(),
-);
+function runInAct(callback) {
+  return globalThis.IS_REACT_ACT_ENVIRONMENT ? act(() => void callback()) : callback();
+}
+
+// react-query, the navigators and FlashList update components from timers, outside the act() of the
+// event that caused the update. The worklets mock replaces requestAnimationFrame, so it loads first.
+require('react-native-worklets');
+notifyManager.setNotifyFunction(runInAct);
+globalThis.requestAnimationFrame = (callback) =>
+  setTimeout(() => runInAct(() => callback(performance.now())));
+globalThis.cancelAnimationFrame = (timer) => clearTimeout(timer);
 
 beforeEach(async () => {
   resetUserStores();

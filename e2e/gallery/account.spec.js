@@ -6,7 +6,7 @@ import {
   buildUser,
 } from '../../dev/fakes/server/account';
 import { createId } from '../../dev/fakes/server/common';
-import { seedSession } from '../support/app';
+import { backgroundApp, seedSession } from '../support/app';
 import { captureQueryStates, captureScreen } from './captureScreen';
 
 const businesses = [
@@ -58,6 +58,18 @@ captureScreen('account/inbox-empty', {
   route: 'Inbox',
   arrange: (server) => server.respond('GET /notifications', buildInbox([])),
   expectedText: 'all caught up',
+});
+
+captureScreen('account/inbox-push-denied', {
+  route: 'Inbox',
+  act: async (page) => {
+    await page.getByText('Needs you').waitFor();
+    await page.evaluate(() => {
+      globalThis.billwrenDev.services.pushService.isAllowed = false;
+    });
+    await backgroundApp(page, { minutes: 1 });
+  },
+  expectedText: 'Notifications are off',
 });
 
 const settings = { route: 'Settings', arrange: listBusinesses, expectedText: 'Saved cards' };

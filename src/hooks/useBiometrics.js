@@ -51,7 +51,7 @@ export function useUpdateLockSetting(options) {
   return useMutation({
     mutationFn: async (isEnabled) => {
       if (isEnabled && (await biometrics.authenticate({ allowsPasscode: false })) !== 'success') {
-        return;
+        throw new Error("We couldn't confirm it's you, so the lock is still off.");
       }
       await api.PATCH('/me', { body: { biometricEnabled: isEnabled } });
       setLockEnabled(isEnabled);

@@ -14,7 +14,7 @@ export function buildBusiness(overrides) {
   return {
     id: createId(2),
     name: 'Harbour Lane Cafe',
-    abn: '53004085616',
+    abn: '33990417101',
     role: 'owner',
     balanceCents: 1842055,
     inboundEmail: 'k7m2q9xw4tbe@example.com',
@@ -29,7 +29,7 @@ export function buildSecondBusiness(overrides) {
   return buildBusiness({
     id: createId(3),
     name: 'Ridgeline Builders',
-    abn: '83914571673',
+    abn: '56990417263',
     role: 'approver',
     balanceCents: 314000,
     ...overrides,

@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ListCardItem } from '../../components/ListCardItem';
 import { Notice } from '../../components/Notice';
-import { QueryStates } from '../../components/QueryStates';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/SkeletonList';
@@ -16,10 +15,8 @@ import {
   useMarkNotificationRead,
   useNotifications,
 } from '../../hooks/useNotifications';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { usePushRegistration } from '../../hooks/usePushNotifications';
 import { showToast } from '../../stores/toastStore';
-import { listContentStyle } from '../../styles/layoutTokens';
 import { getNotificationRoute } from '../../utils/notificationRoutes';
 import { NotificationRow } from './NotificationRow';
 
@@ -44,6 +41,7 @@ function PushDeniedNotice() {
         message="Everything still arrives here."
         actionLabel="Turn them on in Settings"
         onAction={systemSettings.openSettings}
+        style={styles.notice}
       />
     )
   );
@@ -53,7 +51,6 @@ export function InboxScreen({ navigation }) {
   const query = useNotifications();
   const markRead = useMarkNotificationRead();
   const markAllRead = useMarkAllNotificationsRead();
-  const refreshProps = usePullToRefresh(query.refetch);
   const rows = [
     ...buildSectionRows(
       'Needs you',
@@ -64,7 +61,6 @@ export function InboxScreen({ navigation }) {
       query.items.filter((item) => !item.needsAction),
     ),
   ];
-  const hasRows = rows.length > 0;
 
   function openNotification(notification) {
     if (!notification.readAt) {
@@ -114,44 +110,36 @@ export function InboxScreen({ navigation }) {
   return (
     <Screen
       header={<StackHeader title="Inbox" action={markAllButton} />}
-      isScrollable={!hasRows}
+      isScrollable={false}
       updatedAt={query.dataUpdatedAt}
-      onRefresh={query.refetch}
     >
-      {!hasRows && <PushDeniedNotice />}
-      <QueryStates
+      <PagedList
         query={query}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => (row.title ? 'heading' : 'notification')}
+        ListHeaderComponent={PushDeniedNotice}
         skeleton={<SkeletonList rowCount={5} />}
-        isEmpty={() => !hasRows}
         empty={
-          <EmptyState
-            icon="notifications-outline"
-            title="You're all caught up"
-            message="We'll tell you here when a payment, an invoice or your balance needs you."
-            actionLabel="Back to wallet"
-            onAction={() => navigation.popTo('Tabs', { screen: 'Wallet' })}
-          />
+          <>
+            <PushDeniedNotice />
+            <EmptyState
+              icon="notifications-outline"
+              title="You're all caught up"
+              message="We'll tell you here when a payment, an invoice or your balance needs you."
+              actionLabel="Back to wallet"
+              onAction={() => navigation.popTo('Tabs', { screen: 'Wallet' })}
+            />
+          </>
         }
-      >
-        {() => (
-          <FlashList
-            data={rows}
-            renderItem={renderRow}
-            keyExtractor={(row) => row.key}
-            getItemType={(row) => (row.title ? 'heading' : 'notification')}
-            ListHeaderComponent={PushDeniedNotice}
-            contentContainerStyle={listContentStyle}
-            maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={query.loadMore}
-            {...refreshProps}
-          />
-        )}
-      </QueryStates>
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  notice: { marginBottom: 12 },
   section: { paddingBottom: 10 },
   laterSection: { paddingTop: 20 },
 });

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { layoutTokens } from '../../styles/layoutTokens';
 import { useThemedStyles } from '../../styles/useThemedStyles';
+import { SignInIllustration } from './SignInIllustration';
 
 const wrenImage = require('../../../assets/splash-icon.png');
 
@@ -28,9 +29,10 @@ export function SignInHero() {
           Billwren
         </AppText>
       </View>
+      {isRoomy && <SignInIllustration />}
       <View style={styles.message}>
         <AppText
-          variant={isRoomy ? 'amount' : 'title'}
+          variant={isRoomy ? 'display' : 'title'}
           color="onButton"
           maxFontSizeMultiplier={1.3}
         >
@@ -62,7 +64,7 @@ const createStyles = (palette) =>
       borderRadius: layoutTokens.radius.sheet,
       backgroundColor: palette.button,
     },
-    wordmark: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    wordmark: { flexDirection: 'row', alignItems: 'center', gap: 4, marginTop: -6, marginLeft: -6 },
     wren: { width: 44, height: 44 },
     message: { gap: layoutTokens.gap },
     benefit: { flexDirection: 'row', alignItems: 'center', gap: layoutTokens.gap },

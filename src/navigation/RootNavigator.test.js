@@ -1,0 +1,202 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  buildBusiness,
+  buildNotification,
+  buildSecondBusiness,
+} from '../../dev/fakes/server/account';
+import { createFakeServer } from '../../dev/fakes/server/createFakeServer';
+import { buildWallet } from '../../dev/fakes/server/wallet';
+import { renderApp } from '../../dev/testing/renderApp';
+import { createUserStore } from '../stores/createUserStore';
+
+const businessA = buildBusiness();
+const businessB = buildSecondBusiness();
+const session = { businesses: [businessA, businessB] };
+const BALANCE_A = /A\$1,111/;
+const BALANCE_B = /A\$2,222/;
+
+const useUploadStore = createUserStore('testUploads', () => ({ uploadCount: 0 }), {
+  getSignOutWarning: ({ uploadCount }) => (uploadCount > 0 ? 'An invoice is unsent.' : null),
+});
+
+function getWalletFor({ headers }) {
+  return buildWallet({ balanceCents: headers['x-business-id'] === businessA.id ? 111100 : 222200 });
+}
+
+async function renderWallet(options) {
+  const server = createFakeServer();
+  server.respond('GET /wallet', getWalletFor);
+  const context = await renderApp({ server, session, ...options });
+  await screen.findByText(BALANCE_A);
+  return context;
+}
+
+function sendServerEvent(services, businessId) {
+  const data = JSON.stringify({ businessId, type: 'wallet', id: businessId });
+  return act(async () => services.sockets.at(-1).onmessage({ data }));
+}
+
+async function switchToBusinessB(user) {
+  await user.press(screen.getByRole('button', { name: /Harbour Lane Cafe/ }));
+  await user.press(await screen.findByRole('button', { name: /^Ridgeline Builders/ }));
+}
+
+async function openSignOutDialog(user) {
+  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await user.press(await screen.findByRole('button', { name: 'Sign out' }));
+}
+
+describe('sign-in', () => {
+  test('the link in the email signs the user in', async () => {
+    const { services, server } = await renderApp({ isSignedIn: false });
+    await screen.findByLabelText('Email');
+
+    await act(async () =>
+      services.links.emit('billwren://sign-in?email=a%40example.com&code=048120'),
+    );
+
+    expect(await screen.findByRole('tab', { name: 'Wallet' })).toBeSelected();
+    expect(server.getRequests('POST /auth/verify')).toMatchObject([
+      { body: { email: 'a@example.com', code: '048120' } },
+    ]);
+  });
+
+  test('a 401 returns to Sign-in and keeps unsent work', async () => {
+    const { services, server } = await renderWallet();
+    useUploadStore.setState({ uploadCount: 1 });
+    server.refuse('GET /wallet', { status: 401, code: 'unauthenticated', message: 'Sign in.' });
+
+    await sendServerEvent(services, businessA.id);
+
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue('owner@example.com');
+    expect(useUploadStore.getState().uploadCount).toBe(1);
+  });
+
+  test('a completed deletion clears the phone and says so', async () => {
+    const { services, server } = await renderWallet();
+    server.refuse('GET /businesses', { status: 401, code: 'account_deleted', message: 'Deleted.' });
+
+    await act(async () => services.sockets.at(-1).onclose());
+
+    expect(await screen.findByText('Your personal data has been deleted.')).toBeOnTheScreen();
+    expect(await AsyncStorage.getItem('billwren.session')).not.toContain('owner@example.com');
+  });
+});
+
+describe('business switch', () => {
+  test("shows nothing of the previous business while the next one's data loads", async () => {
+    const { user, server } = await renderWallet();
+    server.hang('GET /wallet');
+
+    await switchToBusinessB(user);
+
+    expect(screen.queryByText(BALANCE_A, { includeHiddenElements: true })).toBeNull();
+  });
+
+  test("ignores the previous business's late response", async () => {
+    const { user, server, services } = await renderWallet();
+    let sendLateResponse;
+    server.respond('GET /wallet', (request) =>
+      request.headers['x-business-id'] === businessA.id
+        ? new Promise((resolve) => (sendLateResponse = () => resolve(getWalletFor(request))))
+        : getWalletFor(request),
+    );
+    await sendServerEvent(services, businessA.id);
+    await waitFor(() => expect(sendLateResponse).toBeDefined());
+    await switchToBusinessB(user);
+    await screen.findByText(BALANCE_B);
+
+    await act(async () => sendLateResponse());
+
+    expect(screen.getByText(BALANCE_B)).toBeOnTheScreen();
+    expect(screen.queryByText(BALANCE_A, { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('a tapped push opens its screen in its own business', async () => {
+    const { services, server } = await renderWallet();
+    const { id: notificationId, kind, targetId } = buildNotification();
+    const data = { notificationId, kind, targetId, businessId: businessB.id };
+
+    await act(async () => services.pushService.tapPush({ data }));
+
+    await waitFor(() =>
+      expect(server.getRequests('GET /payments/{id}')[0]).toMatchObject({
+        params: { id: targetId },
+        headers: { 'x-business-id': businessB.id },
+      }),
+    );
+  });
+});
+
+describe('live updates', () => {
+  test('a server event refreshes the balance', async () => {
+    const { services, server } = await renderWallet();
+    server.respond('GET /wallet', buildWallet({ balanceCents: 333300 }));
+
+    await sendServerEvent(services, businessA.id);
+
+    expect(await screen.findByText(/A\$3,333/)).toBeOnTheScreen();
+  });
+
+  test('an event during the first request is not lost', async () => {
+    const server = createFakeServer();
+    server.hang('GET /wallet');
+    const { services } = await renderApp({ server });
+    await waitFor(() => expect(server.getRequests('GET /wallet')).toHaveLength(1));
+    server.respond('GET /wallet', getWalletFor);
+
+    await sendServerEvent(services, businessA.id);
+
+    expect(await screen.findByText(BALANCE_A)).toBeOnTheScreen();
+  });
+
+  test('the socket opens again when the connection returns', async () => {
+    const { services, setOnline } = await renderWallet();
+    await setOnline(false);
+
+    await setOnline(true);
+
+    expect(services.sockets).toHaveLength(2);
+  });
+});
+
+test('an offline cold start shows the cached balance and its age', async () => {
+  await renderWallet();
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem('billwren.queries')).toContain('111100'),
+  );
+  await screen.unmountAsync();
+
+  await renderApp({ session, isOnline: false });
+
+  expect(await screen.findByText(BALANCE_A)).toBeOnTheScreen();
+  expect(screen.getByText(/Last updated/)).toBeOnTheScreen();
+});
+
+describe('sign-out', () => {
+  test('warns about unsent work first', async () => {
+    const { user } = await renderWallet();
+    useUploadStore.setState({ uploadCount: 1 });
+
+    await openSignOutDialog(user);
+
+    expect(screen.getByText('An invoice is unsent.')).toBeOnTheScreen();
+  });
+
+  test('revokes the session and removes the cached data', async () => {
+    const { user, server } = await renderWallet();
+    await openSignOutDialog(user);
+
+    await user.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+
+    await screen.findByLabelText('Email');
+    expect(server.getRequests('POST /auth/sign-out')).toHaveLength(1);
+    await waitFor(async () =>
+      expect(
+        JSON.parse(await AsyncStorage.getItem('billwren.queries')).clientState.queries,
+      ).toEqual([]),
+    );
+  });
+});
