@@ -53,6 +53,7 @@ module.exports = defineConfig({
       testDir: 'e2e/gallery',
       use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
     },
-    { name: 'acceptance', testDir: 'e2e/acceptance' },
+    { name: 'server-build', testDir: 'e2e/acceptance', testMatch: 'server.setup.js' },
+    { name: 'acceptance', testDir: 'e2e/acceptance', dependencies: ['server-build'] },
   ],
 });
