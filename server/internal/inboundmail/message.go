@@ -86,7 +86,7 @@ func getSender(root *enmime.Part, envelopeSender string) string {
 	if len(sender) > maxAddressLength {
 		sender = ""
 	}
-	return cmp.Or(plaintext.NormaliseLine(sender), "an unknown sender")
+	return cmp.Or(strings.ToLower(plaintext.NormaliseLine(sender)), "an unknown sender")
 }
 
 // parseMediaType reports every text type as binary, because converting its character set would corrupt
