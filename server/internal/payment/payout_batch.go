@@ -2,7 +2,6 @@ package payment
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -102,24 +101,38 @@ func (s *Service) createPayoutBatch(tx *gorm.DB, originator aba.Originator) (*Pa
 	return &batch, nil
 }
 
+// ListUnansweredPayoutIDs returns the payouts of a batch that the bank has neither accepted nor rejected.
+func (s *Service) ListUnansweredPayoutIDs(ctx context.Context, batchID uuid.UUID) ([]uuid.UUID, error) {
+	payouts, err := s.ListPayouts(ctx, PayoutFilter{BatchID: &batchID})
+	if err != nil {
+		return nil, err
+	}
+	if len(payouts) == 0 {
+		return nil, fmt.Errorf("batch %s does not exist", batchID)
+	}
+	var payoutIDs []uuid.UUID
+	for _, payout := range payouts {
+		if payout.Status == PayoutSent {
+			payoutIDs = append(payoutIDs, payout.ID)
+		}
+	}
+	return payoutIDs, nil
+}
+
 // GetUnansweredBatch returns a batch as it was first written. It refuses once the bank has answered for any of its
 // payouts, because the bank has then processed the file and another upload would pay twice.
 func (s *Service) GetUnansweredBatch(ctx context.Context, batchID uuid.UUID) (PayoutBatch, error) {
-	var batch PayoutBatch
-	err := s.db.WithContext(ctx).Take(&batch, "id = ?", batchID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return PayoutBatch{}, fmt.Errorf("batch %s does not exist", batchID)
-	}
-	if err != nil {
-		return PayoutBatch{}, fmt.Errorf("get payout batch id=%s: %w", batchID, err)
-	}
-	answered, err := s.ListPayouts(ctx, PayoutFilter{BatchID: &batchID, Statuses: []PayoutStatus{PayoutSettled, PayoutRejected}})
+	unansweredIDs, err := s.ListUnansweredPayoutIDs(ctx, batchID)
 	if err != nil {
 		return PayoutBatch{}, err
 	}
-	if len(answered) > 0 {
+	var batch PayoutBatch
+	if err := s.db.WithContext(ctx).Take(&batch, "id = ?", batchID).Error; err != nil {
+		return PayoutBatch{}, fmt.Errorf("get payout batch id=%s: %w", batchID, err)
+	}
+	if answeredCount := batch.PayoutCount - len(unansweredIDs); answeredCount > 0 {
 		return PayoutBatch{}, fmt.Errorf("batch %s cannot be written again: the bank has answered for %d of its %d payouts",
-			batchID, len(answered), batch.PayoutCount)
+			batchID, answeredCount, batch.PayoutCount)
 	}
 	return batch, nil
 }
