@@ -92,6 +92,16 @@ captureScreen('wallet/home-partial-error', {
   expectedText: "We couldn't load the chart.",
 });
 
+captureScreen('wallet/home-chart-drag', {
+  act: async (page) => {
+    const chart = await page.getByRole('img', { name: /^Balance over/ }).boundingBox();
+    await page.mouse.move(chart.x + 20, chart.y + 40);
+    await page.mouse.down();
+    await page.mouse.move(chart.x + chart.width / 2, chart.y + 40, { steps: 8 });
+  },
+  expectedText: /^\w{3} \d+ Jan$/,
+});
+
 captureScreen('wallet/home-month-sheet', {
   act: (page) => page.getByRole('button', { name: /^This month/ }).click(),
   expectedText: 'Money out',

@@ -1,6 +1,5 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
-import { useIsLargeText } from '../hooks/useIsLargeText';
 import { layoutTokens } from '../styles/layoutTokens';
 import { useThemedStyles } from '../styles/useThemedStyles';
 import { playSelectionHaptic } from '../utils/haptics';
@@ -8,17 +7,20 @@ import { AppText } from './AppText';
 import { PressableSurface } from './PressableSurface';
 
 const TILE_GAP = 8;
-// The width of a tile's border and padding, and an upper estimate of one character's width.
+// The width of a tile's border and padding, and the estimated width of one character.
 const TILE_INSET = 8;
-const CHARACTER_WIDTH = 8;
+const LABEL_CHARACTER_WIDTH = 8.5;
+const CAPTION_CHARACTER_WIDTH = 7;
 
 function useHasSingleRow(options) {
-  const { width } = useWindowDimensions();
-  const isLargeText = useIsLargeText();
-  const textLengths = options.flatMap(({ label, caption }) => [label.length, caption?.length ?? 0]);
-  const tileWidth = Math.max(...textLengths) * CHARACTER_WIDTH + TILE_INSET;
+  const { width, fontScale } = useWindowDimensions();
+  const textWidths = options.flatMap(({ label, caption }) => [
+    label.length * LABEL_CHARACTER_WIDTH,
+    (caption?.length ?? 0) * CAPTION_CHARACTER_WIDTH,
+  ]);
+  const tileWidth = Math.max(...textWidths) * fontScale + TILE_INSET;
   const rowWidth = options.length * (tileWidth + TILE_GAP) - TILE_GAP;
-  return !isLargeText && rowWidth <= width - 2 * layoutTokens.gutter;
+  return rowWidth <= width - 2 * layoutTokens.gutter;
 }
 
 /** One choice among a few, in a single row or, where that does not fit, in two columns. */

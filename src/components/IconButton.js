@@ -49,8 +49,8 @@ const createStyles = (palette) =>
     },
     badge: {
       position: 'absolute',
-      top: 2,
-      right: 0,
+      top: 0,
+      right: -2,
       minWidth: 21,
       paddingHorizontal: 4,
       paddingVertical: 0.5,

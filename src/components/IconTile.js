@@ -5,7 +5,15 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 /** A decorative tile that holds `icon`, or else a short `text`. */
-export function IconTile({ icon, text, tone = 'primary', size = 40, isRound, isSolid }) {
+export function IconTile({
+  icon,
+  text,
+  tone = 'primary',
+  size = 40,
+  iconSize = size / 2,
+  isRound,
+  isSolid,
+}) {
   const palette = usePalette();
   const color = isSolid ? 'onButton' : tone;
   const tileStyle = {
@@ -18,7 +26,7 @@ export function IconTile({ icon, text, tone = 'primary', size = 40, isRound, isS
   return (
     <View aria-hidden style={[styles.tile, tileStyle]}>
       {icon ? (
-        <Icon name={icon} size={size / 2} color={color} />
+        <Icon name={icon} size={iconSize} color={color} />
       ) : (
         <AppText
           variant="bodyStrong"

@@ -55,7 +55,13 @@ export function ListRow({
         {Boolean(value || badge) && (
           <View style={isStacked ? styles.stackedValue : styles.inlineValue}>
             {Boolean(value) && (
-              <AppText variant="bodyStrong" color={valueColor} isTabular>
+              <AppText
+                variant="bodyStrong"
+                color={valueColor}
+                isTabular
+                numberOfLines={1}
+                adjustsFontSizeToFit={isStacked}
+              >
                 {value}
               </AppText>
             )}

@@ -7,8 +7,8 @@ import { IconTile } from './IconTile';
 import { SuccessTick } from './SuccessTick';
 
 const STATUS_TILES = {
-  pending: { icon: 'time-outline', tone: 'primary' },
-  failure: { icon: 'close', tone: 'danger' },
+  pending: { icon: 'time', tone: 'primary' },
+  failure: { icon: 'close-circle', tone: 'danger' },
 };
 
 /** The outcome of a money action. `status` is 'success', 'pending' or 'failure'. */
@@ -23,7 +23,7 @@ export function ResultPanel({ status = 'success', title, message, cents, childre
         {status === 'success' ? (
           <SuccessTick />
         ) : (
-          <IconTile {...STATUS_TILES[status]} size={72} isRound />
+          <IconTile {...STATUS_TILES[status]} size={72} iconSize={54} isRound />
         )}
         <AppText role="heading" variant="heading" align="center" style={styles.title}>
           {title}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -46,7 +46,11 @@ function ScreenFooter({ note, bottomInset, onLayout, children }) {
       onLayout={onLayout}
       style={[styles.footer, { paddingBottom: bottomInset + layoutTokens.gap }]}
     >
-      <View style={styles.footerContent}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.footerContent}
+      >
         {Boolean(note) && (
           <AppText
             aria-live="polite"
@@ -59,7 +63,7 @@ function ScreenFooter({ note, bottomInset, onLayout, children }) {
           </AppText>
         )}
         {children}
-      </View>
+      </ScrollView>
     </KeyboardStickyView>
   );
 }
@@ -127,7 +131,9 @@ const createStyles = (palette) =>
     fill: { flex: 1 },
     fixedBody: { ...columnStyle, flex: 1 },
     scrollContent: { ...columnStyle, ...listContentStyle, flexGrow: 1, gap: layoutTokens.gap },
+    // With large text a notice can outgrow the footer, which then scrolls.
     footer: {
+      maxHeight: '60%',
       backgroundColor: palette.surface,
       borderTopWidth: 1,
       borderTopColor: palette.border,

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { layoutTokens } from '../styles/layoutTokens';
@@ -8,9 +8,14 @@ import { AppText } from './AppText';
 import { PressableSurface } from './PressableSurface';
 
 const SLIDE_DURATION_MS = 180;
+const COMPACT_SEGMENT_WIDTH = 70;
+const COMPACT_MAX_FONT_SCALE = 1.2;
 
 export function SegmentedControl({ label, options, value, onChange, isCompact, style }) {
   const styles = useThemedStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
+  const compactWidth =
+    options.length * COMPACT_SEGMENT_WIDTH * Math.min(fontScale, COMPACT_MAX_FONT_SCALE);
   const segmentPercent = 100 / options.length;
   const selectedIndex = options.findIndex((option) => option.value === value);
   const slideStyle = useAnimatedStyle(() => ({
@@ -25,7 +30,7 @@ export function SegmentedControl({ label, options, value, onChange, isCompact, s
   }
 
   return (
-    <View style={[isCompact && { width: options.length * 70 }, style]}>
+    <View style={[isCompact && { width: compactWidth }, style]}>
       <View style={[styles.track, isCompact && styles.compactTrack]}>
         <View style={styles.rail}>
           <Animated.View style={[styles.thumb, { width: `${segmentPercent}%` }, slideStyle]} />
@@ -44,7 +49,7 @@ export function SegmentedControl({ label, options, value, onChange, isCompact, s
               variant={isCompact ? 'captionStrong' : 'calloutStrong'}
               color={option.value === value ? 'text' : 'textSecondary'}
               align="center"
-              maxFontSizeMultiplier={isCompact ? 1.2 : 1.6}
+              maxFontSizeMultiplier={isCompact ? COMPACT_MAX_FONT_SCALE : 1.4}
             >
               {option.label}
             </AppText>

@@ -1,16 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { renderScreen } from '../../dev/testing/renderScreen';
 import { Sheet } from './Sheet';
 
 async function renderSheet(props) {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   const onClose = jest.fn();
-  await renderScreen(() => <Sheet isVisible title="Details" onClose={onClose} {...props} />);
+  render(<Sheet isVisible title="Details" onClose={onClose} {...props} />);
   await screen.findByText('Details');
-  const listeners = addListener.mock.calls.map(([, listener]) => listener);
-  const pressBack = () => act(async () => listeners.findLast((listener) => listener()));
+  const pressBack = addListener.mock.lastCall[1];
   return { onClose, pressBack };
 }
 
@@ -19,7 +17,7 @@ afterEach(() => jest.restoreAllMocks());
 test('closes on Android back', async () => {
   const { onClose, pressBack } = await renderSheet();
 
-  await pressBack();
+  pressBack();
 
   expect(onClose).toHaveBeenCalledTimes(1);
 });
@@ -27,7 +25,7 @@ test('closes on Android back', async () => {
 test('stays open on Android back while it is not dismissible', async () => {
   const { onClose, pressBack } = await renderSheet({ isDismissible: false });
 
-  await pressBack();
+  pressBack();
 
   expect(onClose).not.toHaveBeenCalled();
 });

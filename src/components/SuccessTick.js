@@ -15,7 +15,7 @@ export function SuccessTick({ size = 72 }) {
 
   return (
     <Animated.View style={[{ alignSelf: 'center' }, scaleStyle]}>
-      <IconTile icon="checkmark" tone="success" size={size} isRound />
+      <IconTile icon="checkmark-circle" tone="success" size={size} iconSize={size * 0.75} isRound />
     </Animated.View>
   );
 }

@@ -1,16 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useServices } from '../context/ServicesContext';
+import { findRecord, useMoneyActionStore } from '../stores/moneyActionStore';
 import { formatMoney } from '../utils/money';
 import { useBusinessQuery } from './useBusinessQuery';
 import { useMoneyAction } from './useMoneyAction';
+import { useSession } from './useSession';
 
+const TOPUP_SCOPE = 'topup';
 // A live event normally reports the confirmation first. Polling covers a dropped socket.
 const PENDING_POLL_INTERVAL_MS = 5000;
 
 /** Charges the saved card `cardId`, or else the card chosen in the device payment sheet. */
 export function useCreateTopup() {
-  const action = useMoneyAction('topup');
+  const action = useMoneyAction(TOPUP_SCOPE);
   const { paymentSheet } = useServices();
 
   function submitTopup(body) {
@@ -42,6 +45,12 @@ export function useCreateTopup() {
   }
 
   return { action, createTopup, isSheetOpen: sheetCharge.isPending, sheetError: sheetCharge.error };
+}
+
+/** Returns the request body of a top-up whose outcome is still unknown, if there is one. */
+export function useUnresolvedTopup() {
+  const { business } = useSession();
+  return useMoneyActionStore((state) => findRecord(state, business.id, TOPUP_SCOPE))?.body;
 }
 
 /** Returns the latest state of the top-up that was created as `createdEntry`. */

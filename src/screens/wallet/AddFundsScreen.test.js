@@ -125,6 +125,19 @@ test('starts on bank transfer for a shortfall above the card limit', async () =>
   expect(screen.getByRole('tab', { name: 'Bank transfer' })).toBeSelected();
 });
 
+test('reopens on the amount of an unconfirmed top-up', async () => {
+  const { user, server, navigationRef } = await renderAddFunds();
+  server.fail('POST /topups');
+  await submitAmount(user, '200');
+  await screen.findByRole('button', { name: 'Check again' });
+
+  await act(async () =>
+    navigationRef.reset({ routes: [{ name: 'Subject', params: { amountCents: 99900 } }] }),
+  );
+
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('200.00');
+});
+
 test('does not open the payment sheet offline', async () => {
   const chooseToken = jest.fn();
   const { user, setOnline } = await renderAddFunds({
@@ -152,7 +165,7 @@ test('tells a viewer why the button is disabled', async () => {
   await renderAddFunds({ role: 'viewer' });
 
   expect(screen.getByRole('button', { name: 'Add funds' })).toBeDisabled();
-  expect(screen.getByText('Only an owner or approver can add funds by card.')).toBeOnTheScreen();
+  expect(screen.getByText('Only an owner or approver can use a card.')).toBeOnTheScreen();
 });
 
 test('offers bank transfer when the server has no card processor', async () => {

@@ -84,6 +84,7 @@ function AutoRefillForm({ wallet, screenProps }) {
           <FormAmountField
             control={control}
             name="trigger"
+            deps={values.amount ? ['amount'] : undefined}
             label="When the balance falls below"
             editable={canMoveMoney}
           />

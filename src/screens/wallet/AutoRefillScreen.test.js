@@ -75,6 +75,18 @@ test('refuses a refill smaller than the trigger', async () => {
   expect(server.getRequests(SAVE_ROUTE)).toEqual([]);
 });
 
+test('clears that error when the trigger is lowered', async () => {
+  const { user } = await renderAutoRefill(REFILL_OFF);
+  await enableRefill(user, { trigger: '500', amount: '400' });
+  await chooseVisa(user);
+  await pressSave(user);
+  await screen.findByText('The refill must be at least the amount above.');
+
+  await user.paste(screen.getByLabelText('When the balance falls below'), '300');
+
+  await waitFor(() => expect(screen.queryByText(/must be at least/)).not.toBeOnTheScreen());
+});
+
 test('requires a card', async () => {
   const { user } = await renderAutoRefill(REFILL_OFF);
   await enableRefill(user, { trigger: '500', amount: '2000' });

@@ -5,7 +5,6 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { HeadlineAmount } from '../../components/HeadlineAmount';
-import { Icon } from '../../components/Icon';
 import { LoadingState } from '../../components/LoadingState';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
@@ -19,25 +18,14 @@ const RANGE_OPTIONS = [
   { value: 30, label: '30 days' },
 ];
 
-function StatusLine({ icon, color, children }) {
-  return (
-    <View style={styles.statusLine}>
-      <Icon name={icon} size={16} color={color} />
-      <AppText variant="captionStrong" color={color} style={styles.statusText}>
-        {children}
-      </AppText>
-    </View>
-  );
-}
-
 function CoverageLine({ forecast }) {
   if (forecast.shortfall) {
     return null;
   }
   return forecast.scheduledCents > 0 ? (
-    <StatusLine icon="checkmark-circle" color="success">
+    <AppText variant="captionStrong" color="success">
       Covers the next 30 days of payments
-    </StatusLine>
+    </AppText>
   ) : (
     <AppText variant="caption" color="textSecondary">
       No payments due in the next 30 days
@@ -81,9 +69,9 @@ export function BalanceCard({ wallet, balancesQuery }) {
       <HeadlineAmount cents={wallet.balanceCents} style={styles.balance} />
       <CoverageLine forecast={wallet.forecast} />
       {wallet.pendingCents > 0 && (
-        <StatusLine icon="time" color="primary">
+        <AppText variant="captionStrong" color="primary" style={styles.pending}>
           {formatMoney(wallet.pendingCents)} pending
-        </StatusLine>
+        </AppText>
       )}
       <View style={styles.trend}>
         <BalanceTrend
@@ -107,7 +95,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   balance: { marginTop: -2 },
-  statusLine: { flexDirection: 'row', alignItems: 'center', gap: 4, marginTop: 2 },
-  statusText: { flex: 1 },
+  pending: { marginTop: 2 },
   trend: { marginTop: 8, marginBottom: 12 },
 });

@@ -82,6 +82,7 @@ function CursorLayer({ balances, points, width }) {
 
 export function BalanceChart({ balances, thresholdCents }) {
   const [width, setWidth] = useState(0);
+  const isEmpty = balances.every((balance) => balance.closingCents === 0);
   const layout = buildChartLayout({
     values: balances.map((balance) => balance.closingCents),
     thresholdCents,
@@ -97,6 +98,17 @@ export function BalanceChart({ balances, thresholdCents }) {
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       <View style={styles.plotArea}>
+        {isEmpty && (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            style={styles.emptyMessage}
+          >
+            Add funds to see your trend
+          </AppText>
+        )}
         {width > 0 && (
           <>
             <ChartPlot
@@ -124,5 +136,6 @@ export function BalanceChart({ balances, thresholdCents }) {
 
 const styles = StyleSheet.create({
   plotArea: { height: CHART_HEIGHT },
+  emptyMessage: { position: 'absolute', top: 44, left: 0, right: 0 },
   axis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 4 },
 });

@@ -45,8 +45,8 @@ export function ChartPlot({ layout, width, height, thresholdCents, isBelowThresh
       <Svg width={width} height={height}>
         <Defs>
           <LinearGradient id="balanceFill" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={palette.primary} stopOpacity={0.24} />
-            <Stop offset="1" stopColor={palette.primary} stopOpacity={0} />
+            <Stop offset="0" stopColor={palette.button} stopOpacity={palette.isDark ? 0.4 : 0.24} />
+            <Stop offset="1" stopColor={palette.button} stopOpacity={0} />
           </LinearGradient>
         </Defs>
         <Path d={areaPath} fill="url(#balanceFill)" />

@@ -2,12 +2,12 @@ import { useController } from 'react-hook-form';
 
 import { AmountField } from '../../components/AmountField';
 
-/** An AmountField bound to the react-hook-form field `name`. */
-export function FormAmountField({ control, name, ...props }) {
+/** An AmountField bound to the react-hook-form field `name`. An edit also revalidates `deps`. */
+export function FormAmountField({ control, name, deps, ...props }) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps } });
 
   return (
     <AmountField

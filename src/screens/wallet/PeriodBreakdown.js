@@ -17,7 +17,15 @@ function FlowBar({ label, cents, largestCents }) {
     <View>
       <SummaryRow label={label} value={formatSignedMoney(cents)} valueColor={color} />
       <View style={[styles.track, { backgroundColor: palette.track }]}>
-        <View style={[styles.bar, { width: `${percent}%`, backgroundColor: palette[color] }]} />
+        <View
+          style={[
+            styles.bar,
+            {
+              width: `${percent}%`,
+              backgroundColor: cents > 0 ? palette.success : palette.textSecondary,
+            },
+          ]}
+        />
       </View>
     </View>
   );

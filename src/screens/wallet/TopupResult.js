@@ -15,8 +15,7 @@ function describeOutcome({ status, failureReason }) {
     return {
       status: 'pending',
       title: 'Top-up pending',
-      message:
-        'We are waiting for your card to be confirmed. You can leave this screen, and your balance will update by itself.',
+      message: 'Your balance updates as soon as the card is confirmed. You can leave this screen.',
     };
   }
   if (status === 'failed') {

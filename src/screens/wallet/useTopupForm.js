@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 import { useCards } from '../../hooks/useCards';
 import { usePaymentSheet } from '../../hooks/usePaymentSheet';
 import { useSession } from '../../hooks/useSession';
-import { useCreateTopup } from '../../hooks/useTopup';
+import { useCreateTopup, useUnresolvedTopup } from '../../hooks/useTopup';
 import { formatAmountInput } from '../../utils/money';
 import { TOPUP_LIMITS, topupSchema } from '../../utils/walletSchemas';
 import { isCardExpired } from '../../utils/walletSummaries';
@@ -17,15 +17,16 @@ export function useTopupForm({ suggestedCents, currentDate }) {
   const paymentSheet = usePaymentSheet();
   const cardsQuery = useCards();
   const { action, createTopup, isSheetOpen, sheetError } = useCreateTopup();
-  const [chosenCardId, setChosenCardId] = useState(null);
+  // "Check again" repeats an unresolved request, so the form must show that request's values.
+  const unresolvedTopup = useUnresolvedTopup();
+  const initialCents = unresolvedTopup?.amountCents ?? suggestedCents;
+  const [chosenCardId, setChosenCardId] = useState(unresolvedTopup?.cardId ?? null);
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(topupSchema),
     mode: 'onTouched',
     defaultValues: {
-      amount: suggestedCents
-        ? formatAmountInput(Math.max(suggestedCents, TOPUP_LIMITS.minCents))
-        : '',
-      saveCard: false,
+      amount: formatAmountInput(initialCents && Math.max(initialCents, TOPUP_LIMITS.minCents)),
+      saveCard: unresolvedTopup?.saveCard ?? false,
     },
   });
   const amountText = useWatch({ control, name: 'amount' });
@@ -37,7 +38,7 @@ export function useTopupForm({ suggestedCents, currentDate }) {
 
   function getDisabledReason() {
     if (!canMoveMoney) {
-      return 'Only an owner or approver can add funds by card.';
+      return 'Only an owner or approver can use a card.';
     }
     return cardId || paymentSheet.isAvailable
       ? null
