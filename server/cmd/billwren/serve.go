@@ -10,6 +10,7 @@ import (
 
 	"billwren/internal/app"
 	"billwren/internal/database"
+	"billwren/internal/worker"
 )
 
 const migrationConnectionCount = 2
@@ -27,6 +28,7 @@ func newServeCommand() *cobra.Command {
 			if err != nil {
 				return err
 			}
+			worker.SetRedisLogger(application.Logger)
 			application.Logger.Info("server started", "address", listener.Addr().String())
 			if err := application.Serve(command.Context(), listener); err != nil {
 				return err
