@@ -19,18 +19,19 @@ func (p Page) IsLegible() bool {
 		if isGarbled(word.Text) {
 			garbledCount++
 		}
-		if len(word.Text) >= 4 && word.Box.Height() > word.Box.Width() {
+		if index == 0 {
+			continue
+		}
+		switch previous := p.Words[index-1].Box; {
+		case word.Box.Top == previous.Top && word.Box.Left > previous.Left:
+			forwardCount++
+		case word.Box.Top == previous.Top:
+			backwardCount++
+		case word.Box.Left == previous.Left && word.Box.Right == previous.Right && len(word.Text) != len(p.Words[index-1].Text):
 			sidewaysCount++
 		}
-		if index > 0 && word.Box.Top == p.Words[index-1].Box.Top {
-			if word.Box.Left > p.Words[index-1].Box.Left {
-				forwardCount++
-			} else {
-				backwardCount++
-			}
-		}
 	}
-	return commonCount > 0 && garbledCount*10 <= len(p.Words) && sidewaysCount*4 <= len(p.Words) && backwardCount <= forwardCount
+	return commonCount > 0 && garbledCount*10 <= len(p.Words) && sidewaysCount+backwardCount <= forwardCount
 }
 
 // isGarbled ignores a word of one character, since bullets and icons come from private-use code points.

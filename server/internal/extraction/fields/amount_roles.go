@@ -55,7 +55,7 @@ var roleRules = []roleRule{
 	{roleSubtotal, newRule(0.4, `\b(excl|before|pre|without|net) `+taxWord+`\b|\b`+taxWord+` excl\b`)},
 	{roleExcluded, newRule(0, `\b`+taxWord+` (free|exempt)\b|\b(taxable|subject to `+taxWord+`|no `+taxWord+`)\b`)},
 	{rolePrevious, newRule(0, `\b(previous|previously|prior|opening|brought|forward|bf|fwd|last (bill|invoice|statement|account)|arrears)\b|^(amount |balance |total )?(overdue|past due)`)},
-	{roleGSTOrTotal, newRule(0.9, `^(\w+ )?incl `+taxWord+`( 10)?( amount)? of$|\bincludes( \w+){0,2} `+taxWord+`\b|\b`+taxWord+`( \w+){0,2} includes\b|^incl( 10)? `+taxWord)},
+	{roleGSTOrTotal, newRule(0.9, `^(\w+ )?incl `+taxWord+`( 10)?( amount)? of$|\bincludes( \w+){0,2} `+taxWord+`\b|\b`+taxWord+`( \w+){0,2} includes\b|^incl( 10)? `+taxWord+`|^`+taxWord+` incl\b`)},
 	{roleDue, newRule(1, `\b`+dueWord+`\b.* (incl|with|plus)( 10)? `+taxWord+`|\b`+dueWord+` `+taxWord+` incl`)},
 	{roleTotal, newRule(0.8, `\b(total|amount|invoice|claim|price)\b.* (incl|with|after)( 10)? `+taxWord+`|\b(total|amount|price)\b.* `+taxWord+` incl\b`)},
 	{roleTotal, newRule(0.5, `\bincl( 10)? `+taxWord+`|\b`+taxWord+` incl\b`)},

@@ -27,7 +27,7 @@ var (
 		newRule(0, `\b(abn|acn|ph|phone|tel|fax|mob|mobile|call|biller code|ref|invoice( no)?|order( no)?|licen[cs]e( no)?|sort code)$`),
 	}
 	accountRules = []rule{
-		newRule(0, `\b(customer|client|your|member|debtor|trade|trading|billing|supply|service|tenant) account( no| code)?$`),
+		newRule(0, `\b(quot(e|ing)|customer|client|your|member|debtor|trade|trading|billing|supply|service|tenant) account( no| code)?$`),
 		newRule(1, `\baccount( no)?( no)?$`),
 		newRule(0, `\b(abn|acn|ph|phone|tel|fax|mob|mobile|call|code|ref|crn|invoice|order|licen[cs]e|bsb|payid|customer|job|quote|matter|policy|box)( no)?$`),
 		newRule(0.85, `^no$|\d no$`),
@@ -110,7 +110,7 @@ func readBankDetails(layout *document.Layout, candidate *number, numbers []*numb
 	if !isLabelled {
 		accountWeight, _, _ := matchLabels(candidate.labels, accountRules)
 		isWholeAccountNumber := accountWeight >= reliableWeight && len(candidate.digits) <= maxAccountLength
-		if !isWholeAccountNumber && bsbShapePattern.MatchString(details.bsb.getText()) && bankContextPattern.MatchString(readContext(layout, candidate.span)) {
+		if !isWholeAccountNumber && bsbShapePattern.MatchString(details.bsb.getText()) && bankContextPattern.MatchString(readContext(layout, candidate.span)+candidate.getTextAfter()) {
 			details.bsbWeight = 0.5
 		}
 	}
@@ -128,8 +128,7 @@ func readBankDetails(layout *document.Layout, candidate *number, numbers []*numb
 	if details.account == nil && !isLabelled {
 		return nil
 	}
-	context := readContext(layout, candidate.span)
-	details.preference = measurePreference(context)
+	details.preference = measurePreference(readContext(layout, candidate.span))
 	return details
 }
 

@@ -109,10 +109,14 @@ func readMention(layout *document.Layout, phrase *document.Phrase, bounds parse.
 		name = strings.TrimRight(name, ")")
 	}
 	bounds.End = bounds.Start + len(name)
-	if !looksLikeName(name) || otherEntityPattern.MatchString(phrase.Text[:bounds.Start]) {
+	if !looksLikeName(name) || strings.HasSuffix(text, ":") || otherEntityPattern.MatchString(phrase.Text[:bounds.Start]) {
 		return nil
 	}
-	found := &mention{span: newSpan(phrase, bounds), name: name, key: computeNameKey(name)}
+	found := &mention{span: newSpan(phrase, bounds), name: name}
+	if !found.isExact() {
+		found.name = repairName(name)
+	}
+	found.key = computeNameKey(found.name)
 	found.isTradingName = tradingAsPattern.MatchString(found.getTextBefore())
 	for _, candidate := range findLabels(layout, found.span) {
 		labelText := strings.TrimSpace(candidate.rawText)

@@ -33,7 +33,8 @@ phone email fax web original copy duplicate summary charges new previous progres
 sold issue issued name address contact australia job service services period incl excl overdue reminder final rent rental renewal fee fees
 professional memorandum costs monthly electricity gas water internet online person transfer electronic funds recipient created pro forma proforma
 docket sales sale cash work works completed labour materials parts hours project site attention enquiries instalment now draft quote pty ltd
-office trust family trustee thank you regards kind cheers sincerely yours faithfully adjustment commercial booking guest matter disbursements`)
+office trust family trustee thank you regards kind cheers sincerely yours faithfully adjustment commercial booking guest matter disbursements
+deliverable activity product particulars value cost discount done share back close cancel inbox`)
 
 func buildWordSet(words string) map[string]bool {
 	set := map[string]bool{}
@@ -84,4 +85,15 @@ func isCapitalised(text string) bool {
 		}
 	}
 	return true
+}
+
+var (
+	misreadCapitalIPattern = regexp.MustCompile(`(^| )[l1|]([b-df-hj-np-tv-xz]\pL)`)
+	misreadSmallLPattern   = regexp.MustCompile(`(\pL)[I|](\p{Ll}{2})`)
+)
+
+// repairName undoes OCR's confusion of I and l, which are the same shape in most sans-serif fonts.
+func repairName(name string) string {
+	name = misreadCapitalIPattern.ReplaceAllString(name, "${1}I${2}")
+	return misreadSmallLPattern.ReplaceAllString(name, "${1}l${2}")
 }

@@ -1,6 +1,7 @@
 package fields
 
 import (
+	"math"
 	"regexp"
 	"strings"
 
@@ -127,12 +128,20 @@ func findLabels(layout *document.Layout, value span) []label {
 	if above == nil {
 		return labels
 	}
-	labels = append(labels, newLabel(placedAbove, above.Text+" "+before, above))
-	// A heading in a narrow column wraps onto two lines.
-	if upper := layout.FindAbove(pageIndex, above.Box, 0.5*above.Box.Height()); upper != nil && len(above.Words) <= 2 && !hasDigit(upper.Text) {
+	if upper := findFirstLineOfHeading(layout, above); upper != nil {
 		labels = append(labels, newLabel(placedAbove, upper.Text+" "+above.Text+" "+before, above))
 	}
-	return labels
+	return append(labels, newLabel(placedAbove, above.Text+" "+before, above))
+}
+
+// findFirstLineOfHeading returns the line from which a heading in a narrow column wraps, or nil.
+func findFirstLineOfHeading(layout *document.Layout, heading *document.Phrase) *document.Phrase {
+	height := heading.Box.Height()
+	upper := layout.FindAbove(heading.PageIndex, heading.Box, 0.5*height)
+	if upper == nil || len(heading.Words) > 2 || len(upper.Words) > 2 || hasDigit(upper.Text) || math.Abs(upper.Box.Height()-height) > 0.2*height {
+		return nil
+	}
+	return upper
 }
 
 // findHeading returns the phrase above value. A heading aligned to the other side of its cell need not

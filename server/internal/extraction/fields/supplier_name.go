@@ -10,8 +10,8 @@ import (
 
 const (
 	minNameOCRConfidence = 0.6
-	// minReliableNameScore takes at least two strong signs.
-	minReliableNameScore = 0.75
+	// minReliableNameScore takes at least two signs.
+	minReliableNameScore = 0.55
 	// maxMentionCount bounds the comparisons on a long document. The strongest mentions are kept.
 	maxMentionCount = 60
 )

@@ -71,12 +71,22 @@ func normaliseLabel(text string) string {
 	return strings.Join(words, " ")
 }
 
-var joinedWordsPattern = regexp.MustCompile(`^(tax|invoice|inv|account|acc|acct|due|amount|total|balance|issue|bsb)(invoice|no|number|date|due|gst|name|payable)$`)
+// joinableWords are the label words that splitJoinedWords recognises.
+var joinableWords = buildWordSet(`tax invoice inv account acc acct due amount total balance issue bsb no number date gst name payable
+plus less paid claim this inc incl ex excl aud payment pay by to net sub terms bill abn our ref 10`)
 
-// splitJoinedWords restores the space that OCR drops in tightly set labels.
+// splitJoinedWords restores the spaces that OCR drops in tightly set labels: "totalgst" becomes "total", "gst".
 func splitJoinedWords(token string) []string {
-	if match := joinedWordsPattern.FindStringSubmatch(token); match != nil {
-		return match[1:]
+	if joinableWords[token] || len(token) < 5 || len(token) > 24 {
+		return []string{token}
+	}
+	for length := len(token) - 2; length >= 2; length-- {
+		if !joinableWords[token[:length]] {
+			continue
+		}
+		if rest := splitJoinedWords(token[length:]); joinableWords[rest[0]] {
+			return append([]string{token[:length]}, rest...)
+		}
 	}
 	return []string{token}
 }

@@ -15,7 +15,7 @@ const (
 	minWorkingPixelCount = 3_500_000
 	maxWorkingPixelCount = 6_500_000
 	maxEnlargement       = 3
-	// maxRegionCount bounds the recognition time of one page. The longest regions are kept.
+	// maxRegionCount bounds the recognition time of one page. The largest regions are kept.
 	maxRegionCount = 900
 )
 
@@ -87,8 +87,6 @@ func resolvePolarity(regions []*region) []*region {
 			kept = append(kept, current)
 		}
 	}
-	// Reading order gives the recogniser's language model the context that it was trained on.
-	slices.SortStableFunc(kept, func(first, second *region) int { return cmp.Compare(first.bounds.Max.Y, second.bounds.Max.Y) })
 	return kept
 }
 
@@ -106,5 +104,4 @@ func (l *layout) turnOver() {
 	for _, current := range l.regions {
 		current.turnOver(l.measureSize())
 	}
-	slices.Reverse(l.regions)
 }

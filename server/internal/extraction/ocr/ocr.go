@@ -65,8 +65,14 @@ func recogniseLayout(ctx context.Context, page *layout) (*Scan, error) {
 	for index, current := range page.regions {
 		tiles[index] = page.drawTile(current, standardRendering)
 	}
-	readings, err := recogniseTiles(ctx, tiles)
-	return &Scan{page, readings}, err
+	if err := recogniseTiles(ctx, tiles); err != nil {
+		return nil, err
+	}
+	scan := &Scan{layout: page}
+	for _, current := range tiles {
+		scan.readings = append(scan.readings, current.words)
+	}
+	return scan, nil
 }
 
 // countCharacters counts the characters in words of three or more, and those among them read with confidence.
@@ -108,7 +114,7 @@ func isNoise(reading []document.Word) bool {
 		characterCount += len(word.Text)
 	}
 	confidence := averageConfidence(reading)
-	return confidence < 0.6 && characterCount <= 2 || confidence < 0.3 && countDigits(reading) < 4
+	return confidence < 0.6 && characterCount <= 2 || confidence < 0.3 && countDigits(reading) < 4 && characterCount < 8
 }
 
 // MapToUpright converts a box of Page to fractions of the upright image, which is rotated but not straightened.

@@ -19,6 +19,8 @@ type region struct {
 // maxLetterGap, in letter heights, spans a space or a comma in a monospaced font.
 const maxLetterGap = 1.9
 
+const maxFragmentLetterCount = 3
+
 // detectRegions finds the text of one polarity, and returns it with the ink image that it refers to.
 func detectRegions(grey *raster.Image, polarity raster.Polarity, letterHeight int) ([]*region, *raster.Image) {
 	ink := grey.MeasureInk(polarity)
@@ -37,8 +39,11 @@ func detectRegions(grey *raster.Image, polarity raster.Polarity, letterHeight in
 			letters = append(letters, component)
 		}
 	}
-	regions := absorbNestedRegions(chainLetters(letters, polarity))
-	regions = slices.DeleteFunc(regions, func(candidate *region) bool { return !candidate.looksLikeText(grey, letterHeight) })
+	// A long region of texture must go before it can absorb text. A short one may be part of a line.
+	regions := slices.DeleteFunc(chainLetters(letters, polarity), func(candidate *region) bool {
+		return len(candidate.letters) > maxFragmentLetterCount && !candidate.looksLikeText(grey, letterHeight)
+	})
+	regions = slices.DeleteFunc(absorbFragments(regions), func(candidate *region) bool { return !candidate.looksLikeText(grey, letterHeight) })
 	for _, current := range regions {
 		current.attachMarks(marks)
 	}
@@ -86,30 +91,33 @@ func (r *region) measureFit(letter raster.Component) float64 {
 	return bestFit
 }
 
-// absorbNestedRegions merges a region into a longer one on the same line that overlaps or touches it. Such
+// absorbFragments merges a region into a longer one on the same line that overlaps or touches it. Such
 // regions are the punctuation of large type and the pieces of broken letters.
-func absorbNestedRegions(regions []*region) []*region {
+func absorbFragments(regions []*region) []*region {
 	slices.SortStableFunc(regions, func(first, second *region) int { return cmp.Compare(len(second.letters), len(first.letters)) })
-	var kept []*region
+	var hosts []*region
+	// reaches stay fixed, or a host would grow with each fragment until it covered the page.
+	var reaches []image.Rectangle
 	for _, current := range regions {
-		hostIndex := slices.IndexFunc(kept, func(host *region) bool {
-			height := host.bounds.Dy()
-			reach := image.Rect(host.bounds.Min.X-height/2, host.bounds.Min.Y, host.bounds.Max.X+height/2, host.bounds.Max.Y)
-			return reach.Intersect(current.bounds).Dy()*2 >= current.bounds.Dy() && current.bounds.Dy()*3 <= height*4
+		height := current.bounds.Dy()
+		hostIndex := slices.IndexFunc(reaches, func(reach image.Rectangle) bool {
+			isSimilarSize := len(current.letters) <= maxFragmentLetterCount || height*2 >= reach.Dy()
+			return isSimilarSize && reach.Intersect(current.bounds).Dy()*2 >= height && height*3 <= reach.Dy()*4
 		})
 		if hostIndex < 0 {
-			kept = append(kept, current)
+			hosts = append(hosts, current)
+			reaches = append(reaches, image.Rect(current.bounds.Min.X-height/2, current.bounds.Min.Y, current.bounds.Max.X+height/2, current.bounds.Max.Y))
 			continue
 		}
-		host := kept[hostIndex]
+		host := hosts[hostIndex]
 		host.bounds = host.bounds.Union(current.bounds)
-		if current.bounds.Dy()*2 < host.bounds.Dy() {
+		if height*2 < reaches[hostIndex].Dy() {
 			host.marks = append(host.marks, current.letters...)
 		} else {
 			host.letters = append(host.letters, current.letters...)
 		}
 	}
-	return kept
+	return hosts
 }
 
 // looksLikeText rejects wood grain, paper edges, bar codes and the gaps between letters of the other polarity.
@@ -118,6 +126,7 @@ func (r *region) looksLikeText(grey *raster.Image, letterHeight int) bool {
 	width := findQuantile(measureEach(r.letters, raster.Component.Dx), 0.75)
 	switch {
 	case height*2 < letterHeight && len(r.letters) < 4,
+		r.bounds.Dy() > 3*height+r.bounds.Dx()/50,
 		height > 5*width && (len(r.letters) > 3 || height > 2*letterHeight),
 		r.polarity == raster.LightOnDark && len(r.letters) < 2:
 		return false
@@ -138,7 +147,7 @@ func (r *region) looksLikeText(grey *raster.Image, letterHeight int) bool {
 	if r.polarity == raster.LightOnDark {
 		return lightLevel-darkLevel >= 40 && findQuantile(border, 0.93) < darkLevel+(lightLevel-darkLevel)*2/5
 	}
-	return findQuantile(border, 0.4) > darkLevel+max(22, (lightLevel-darkLevel)/2)
+	return findQuantile(border, 0.65) > darkLevel+max(22, (lightLevel-darkLevel)/2)
 }
 
 // attachMarks extends the region over adjacent punctuation. It does not follow a row of dot leaders.

@@ -32,14 +32,13 @@ func (s *Scan) Reread(ctx context.Context, boxes []document.Box) error {
 			tiles = append(tiles, s.layout.drawTile(s.layout.regions[index], style))
 		}
 	}
-	alternatives, err := recogniseTiles(ctx, tiles)
-	if err != nil {
+	if err := recogniseTiles(ctx, tiles); err != nil {
 		return err
 	}
 	for position, index := range indexes {
 		readings := [][]document.Word{s.readings[index]}
 		for styleIndex := range alternativeRenderings {
-			readings = append(readings, alternatives[styleIndex*len(indexes)+position])
+			readings = append(readings, tiles[styleIndex*len(indexes)+position].words)
 		}
 		s.readings[index] = reconcileReadings(readings)
 	}

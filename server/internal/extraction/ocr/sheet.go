@@ -2,8 +2,9 @@ package ocr
 
 import (
 	"context"
-	"image"
 	"slices"
+
+	"golang.org/x/sync/errgroup"
 
 	"billwren/internal/extraction/document"
 	"billwren/internal/extraction/raster"
@@ -18,10 +19,19 @@ const (
 	sheetCapHeight = 24
 	sheetRowHeight = 60
 	sheetBaseline  = 40
-	sheetGap       = 44
-	sheetRowWidth  = 1500
+	sheetMargin    = 20
+	maxTileWidth   = 6000
 	// Tesseract refuses an image with a side above 32,767 pixels.
-	maxSheetSide = 30_000
+	maxSheetRowCount   = 500
+	maxSheetPixelCount = 12_000_000
+)
+
+// Recognition time is measured in pixels of tile width.
+const (
+	rowCost = 40
+	// minSheetCost is about the time that Tesseract takes to start.
+	minSheetCost     = 3000
+	sheetConcurrency = 2
 )
 
 // rendering is one way to draw a region. Different renderings make different recognition errors.
@@ -38,8 +48,8 @@ type tile struct {
 	image  *raster.Image
 	// origin and step map a pixel of image to the page.
 	origin, step raster.Point
-	// position is the top left corner of image on the sheet.
-	position image.Point
+	// words have their boxes on the page.
+	words []document.Word
 }
 
 // drawTile draws a region as black text on white, with capitals sheetCapHeight high.
@@ -47,7 +57,7 @@ func (l *layout) drawTile(source *region, style rendering) *tile {
 	capTop, baseline := source.measureLine()
 	stepY := float64(baseline-capTop) / sheetCapHeight
 	bounds := source.bounds.Inset(-2)
-	step := raster.Point{X: max(stepY/style.stretch, float64(bounds.Dx())/(maxSheetSide/4)), Y: stepY}
+	step := raster.Point{X: max(stepY/style.stretch, float64(bounds.Dx())/maxTileWidth), Y: stepY}
 	origin := raster.Point{X: float64(bounds.Min.X), Y: float64(baseline) - sheetBaseline*stepY}
 	drawn := l.inks[source.polarity].ResampleCubic(origin, step, int(float64(bounds.Dx())/step.X)+1, sheetRowHeight)
 
@@ -71,56 +81,74 @@ func (l *layout) drawTile(source *region, style rendering) *tile {
 	return &tile{region: source, image: drawn, origin: origin, step: step}
 }
 
-// composeSheet packs tiles into rows of uniform text, which spares Tesseract the page layout analysis that
-// causes most of its errors on forms. It sets each tile's position.
+// composeSheet stacks tiles into one column of uniform text. That spares Tesseract the page layout analysis,
+// which causes most of its errors on forms. Several tiles in a row would make it drop spaces.
 func composeSheet(tiles []*tile) *raster.Image {
-	cursor, width := image.Pt(sheetGap, 0), 0
+	width := 0
 	for _, current := range tiles {
-		if cursor.X > sheetGap && cursor.X+current.image.Width > sheetRowWidth {
-			cursor = image.Pt(sheetGap, cursor.Y+sheetRowHeight)
-		}
-		current.position = cursor
-		cursor.X += current.image.Width + sheetGap
-		width = max(width, cursor.X)
+		width = max(width, current.image.Width+2*sheetMargin)
 	}
-	height := min(cursor.Y+sheetRowHeight, maxSheetSide)
+	height := len(tiles) * sheetRowHeight
 	sheet := &raster.Image{Width: width, Height: height, Pixels: slices.Repeat([]uint8{raster.White}, width*height)}
-	for _, current := range tiles {
-		for y := range min(sheetRowHeight, height-current.position.Y) {
-			copy(sheet.Row(current.position.Y + y)[current.position.X:], current.image.Row(y))
+	for index, current := range tiles {
+		for y := range sheetRowHeight {
+			copy(sheet.Row(index*sheetRowHeight + y)[sheetMargin:], current.image.Row(y))
 		}
 	}
 	return sheet
 }
 
-// recogniseTiles returns the words of each tile, with boxes on the page.
-func recogniseTiles(ctx context.Context, tiles []*tile) ([][]document.Word, error) {
-	readings := make([][]document.Word, len(tiles))
-	if len(tiles) == 0 {
-		return readings, nil
+// divideIntoSheets groups tiles of similar width into sheets that take about equally long to recognise.
+func divideIntoSheets(tiles []*tile) [][]*tile {
+	tiles = slices.SortedStableFunc(slices.Values(tiles), func(first, second *tile) int { return second.image.Width - first.image.Width })
+	totalCost := 0
+	for _, current := range tiles {
+		totalCost += current.image.Width + rowCost
 	}
+	var sheets [][]*tile
+	start, cost := 0, 0
+	for index, current := range tiles {
+		cost += current.image.Width + rowCost
+		rowCount := index + 1 - start
+		isFull := rowCount == maxSheetRowCount || rowCount*sheetRowHeight*tiles[start].image.Width >= maxSheetPixelCount
+		if isFull || cost*sheetConcurrency >= totalCost && cost >= minSheetCost || index == len(tiles)-1 {
+			sheets, start, cost = append(sheets, tiles[start:index+1]), index+1, 0
+		}
+	}
+	return sheets
+}
+
+// recogniseTiles sets the words of each tile.
+func recogniseTiles(ctx context.Context, tiles []*tile) error {
+	group, ctx := errgroup.WithContext(ctx)
+	group.SetLimit(sheetConcurrency)
+	for _, sheetTiles := range divideIntoSheets(tiles) {
+		group.Go(func() error { return recogniseSheet(ctx, sheetTiles) })
+	}
+	return group.Wait()
+}
+
+func recogniseSheet(ctx context.Context, tiles []*tile) error {
 	output, err := subprocess.Run(ctx, composeSheet(tiles).EncodePGM(), Program,
 		"stdin", "stdout", "--psm", "6", "--dpi", "300", "-c", "tessedit_do_invert=0", "tsv")
 	if err != nil {
-		return nil, err
+		return err
 	}
 	for _, word := range document.ParseTSV(output, document.ReadOnce)[1] {
-		centre := image.Pt(int(word.Box.CentreX()), int(word.Box.CentreY()))
-		index := slices.IndexFunc(tiles, func(candidate *tile) bool {
-			return centre.In(image.Rect(-sheetGap/2, 0, candidate.image.Width+sheetGap/2, sheetRowHeight).Add(candidate.position))
-		})
-		if index >= 0 {
-			word.Box = tiles[index].mapToPage(word.Box)
-			readings[index] = append(readings[index], word)
-		}
+		source := tiles[min(int(word.Box.CentreY())/sheetRowHeight, len(tiles)-1)]
+		word.Box = source.mapToPage(word.Box)
+		source.words = append(source.words, word)
 	}
-	return readings, nil
+	for _, current := range tiles {
+		current.region.repairWords(current.words)
+	}
+	return nil
 }
 
 // mapToPage gives every word of a region the height of its font, as the text layer of a PDF does.
 func (t *tile) mapToPage(box document.Box) document.Box {
 	mapX := func(x float64) float64 {
-		return t.origin.X + min(max(x-float64(t.position.X), 0), float64(t.image.Width))*t.step.X
+		return t.origin.X + min(max(x-sheetMargin, 0), float64(t.image.Width))*t.step.X
 	}
 	return document.Box{
 		Left:   mapX(box.Left),

@@ -17,7 +17,7 @@ type Date struct {
 
 const (
 	monthGroup = `(jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|[o0]ct(?:ober)?|nov(?:ember)?|dec(?:ember)?)`
-	dayGroup   = `([0-3o]?\d)(?: ?(?:st|nd|rd|th)|["'*])?`
+	dayGroup   = `([0-3o]?\d|[23]?[li])(?: ?(?:st|nd|rd|th)|["'*])?`
 	yearGroup  = `(20\d\d|\d\d)`
 )
 
@@ -52,7 +52,7 @@ func FindDates(text string) []Date {
 				Range:     Range{indexes[0], indexes[1]},
 				Year:      parseYear(groups[format.year]),
 				Month:     parseMonth(groups[format.month]),
-				Day:       parseInteger(KeepDigits(groups[format.day])),
+				Day:       parseInteger(lookalikeReplacer.Replace(groups[format.day])),
 				IsNumeric: format.day == 1 && len(groups[format.month]) <= 2,
 			}
 			isValid := date.IsValid() || date.IsNumeric && date.SwapDayAndMonth().IsValid()

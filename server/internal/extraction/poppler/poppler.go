@@ -71,7 +71,11 @@ func ReadWords(ctx context.Context, file []byte) (map[int][]document.Word, error
 	if err != nil {
 		return nil, err
 	}
-	return document.ParseTSV(output, document.Exact), nil
+	wordsByPage := document.ParseTSV(output, document.Exact)
+	for _, words := range wordsByPage {
+		correctHeights(words)
+	}
+	return wordsByPage, nil
 }
 
 // ListImages returns the raster images of every page without decoding them.

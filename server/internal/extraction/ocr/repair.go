@@ -1,0 +1,84 @@
+package ocr
+
+import (
+	"cmp"
+	"regexp"
+	"slices"
+	"strings"
+
+	"billwren/internal/extraction/document"
+	"billwren/internal/extraction/raster"
+)
+
+// repairWords corrects, from the region's own letters, what Tesseract reports unreliably.
+func (r *region) repairWords(words []document.Word) {
+	if len(words) == 0 {
+		return
+	}
+	gaps := r.listGaps()
+	words[0].Box.Left, words[len(words)-1].Box.Right = float64(r.bounds.Min.X), float64(r.bounds.Max.X)
+	for index := 1; index < len(words); index++ {
+		snapToWidestGap(&words[index-1].Box, &words[index].Box, gaps)
+	}
+	for index, word := range words {
+		words[index].Text = r.repairCodePrefix(word)
+	}
+}
+
+// gap is a range of columns without ink.
+type gap struct{ left, right float64 }
+
+func (r *region) listGaps() []gap {
+	components := slices.Concat(r.letters, r.marks)
+	slices.SortFunc(components, func(first, second raster.Component) int { return cmp.Compare(first.Min.X, second.Min.X) })
+	var gaps []gap
+	inkEnd := components[0].Max.X
+	for _, component := range components[1:] {
+		if component.Min.X > inkEnd {
+			gaps = append(gaps, gap{float64(inkEnd), float64(component.Min.X)})
+		}
+		inkEnd = max(inkEnd, component.Max.X)
+	}
+	return gaps
+}
+
+// snapToWidestGap moves the facing edges of two adjacent words to the space between them. Tesseract's edges
+// can be a few letters out, which would make a space look like the gap between two columns.
+func snapToWidestGap(first, second *document.Box, gaps []gap) {
+	tolerance := first.Height() / 2
+	from, to := min(first.Right, second.Left)-tolerance, max(first.Right, second.Left)+tolerance
+	var widest gap
+	for _, candidate := range gaps {
+		isBetween := candidate.right >= from && candidate.left <= to && candidate.left > first.Left && candidate.right < second.Right
+		if isBetween && candidate.right-candidate.left > widest.right-widest.left {
+			widest = candidate
+		}
+	}
+	if widest != (gap{}) {
+		first.Right, second.Left = widest.left, widest.right
+	}
+}
+
+// codePrefixPattern matches a code such as SI20431 in which the I may have been read as 1 or l, and the S as $.
+var codePrefixPattern = regexp.MustCompile(`^(#?[A-Z$]{1,3})[1l|]([A-Z]*-?\d{3}[\d/-]*)$`)
+
+// repairCodePrefix returns the text of word with an I where the page shows a plain bar after a letter.
+// Tesseract's language model prefers a digit there, but a printed 1 has a flag.
+func (r *region) repairCodePrefix(word document.Word) string {
+	match := codePrefixPattern.FindStringSubmatch(word.Text)
+	if match == nil {
+		return word.Text
+	}
+	letters := slices.DeleteFunc(slices.Clone(r.letters), func(letter raster.Component) bool {
+		return findCentre(letter.Rectangle).X < word.Box.Left
+	})
+	slices.SortFunc(letters, func(first, second raster.Component) int { return cmp.Compare(first.Min.X, second.Min.X) })
+	if len(letters) <= len(match[1]) || !isPlainBar(letters[len(match[1])]) {
+		return word.Text
+	}
+	return strings.ReplaceAll(match[1], "$", "S") + "I" + match[2]
+}
+
+func isPlainBar(letter raster.Component) bool {
+	return letter.Dx()*3 <= letter.Dy() && letter.PixelCount*4 >= letter.Dx()*letter.Dy()*3
+}
