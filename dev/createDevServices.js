@@ -16,7 +16,9 @@ import { isBrowser } from './runtime';
 
 /** The server runs on the machine that serves the bundle, unless a setting says otherwise. */
 function getServerUrls() {
-  const host = isBrowser ? window.location.hostname : Constants.expoConfig.hostUri.split(':')[0];
+  // Expo Go has a hostUri; a native debug build does not.
+  const phoneHost = Constants.expoConfig.hostUri?.split(':')[0] ?? 'localhost';
+  const host = isBrowser ? window.location.hostname : phoneHost;
   return {
     apiUrl: process.env.EXPO_PUBLIC_API_URL ?? `http://${host}:8080`,
     controlUrl: process.env.EXPO_PUBLIC_CONTROL_URL ?? `http://${host}:8090`,

@@ -68,13 +68,13 @@ test('is unavailable when the phone cannot issue a token', async () => {
 });
 
 test.each([
-  ['addNotificationReceivedListener', notification, false],
-  ['addNotificationResponseReceivedListener', { notification }, true],
-])('delivers the data from %s', (subscribeName, event, wasTapped) => {
+  ['an arriving push', Notifications.addNotificationReceivedListener, notification, false],
+  ['a tapped push', Notifications.addNotificationResponseReceivedListener, { notification }, true],
+])('delivers the data of %s', (_description, addListener, event, wasTapped) => {
   const listener = jest.fn();
   createPushService().onReceive(listener);
 
-  Notifications[subscribeName].mock.lastCall[0](event);
+  addListener.mock.lastCall[0](event);
 
   expect(listener).toHaveBeenCalledWith({ data: expect.objectContaining(data), wasTapped });
 });

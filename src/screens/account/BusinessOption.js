@@ -28,7 +28,8 @@ export function BusinessOption({ business, isActive, onPress }) {
       <ListRow
         title={business.name}
         titleVariant="value"
-        subtitle={`${abn} · ${role}`}
+        overline={role}
+        subtitle={abn}
         leading={<InitialsAvatar name={business.name} size={44} isSolid={isActive} />}
         trailing={
           isActive ? (

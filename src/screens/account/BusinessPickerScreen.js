@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { SignOutDialog } from '../../components/SignOutDialog';
 import { StackHeader } from '../../components/StackHeader';
 import { TabHeader } from '../../components/TabHeader';
+import { TextButton } from '../../components/TextButton';
 import { useBusinesses } from '../../hooks/useBusinesses';
 import { useSession } from '../../hooks/useSession';
 import { switchBusiness } from '../../stores/sessionStore';
@@ -72,8 +73,14 @@ export function BusinessPickerScreen({ navigation }) {
           icon="business-outline"
           title="No businesses"
           message="You're no longer a member of a business on Billwren. Ask its owner to have you added again."
-          actionLabel="Request data deletion"
-          onAction={() => navigation.navigate('DataDeletion')}
+          actionLabel="Check again"
+          onAction={() => query.refetch()}
+        />
+      )}
+      {businesses.length === 0 && (
+        <TextButton
+          label="Request data deletion"
+          onPress={() => navigation.navigate('DataDeletion')}
         />
       )}
       <SignOutDialog isVisible={isSigningOut} onClose={() => setIsSigningOut(false)} />

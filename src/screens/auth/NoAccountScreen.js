@@ -17,7 +17,7 @@ export function NoAccountScreen({ navigation, route }) {
       <AuthHeading
         icon="person-outline"
         tone="warning"
-        title="No account found. Sign up on the web"
+        title={'No account found.\nSign up on the web'}
       >
         <AppText variant="value">{route.params.email}</AppText> isn&apos;t linked to a business on
         Billwren. Once your account is ready, come back and sign in.

@@ -36,7 +36,7 @@ export function SignInHero() {
           color="onButton"
           maxFontSizeMultiplier={1.3}
         >
-          Pay suppliers on your terms
+          {'Pay suppliers\non your terms'}
         </AppText>
         {isRoomy &&
           BENEFITS.map(({ icon, text }) => (

@@ -30,20 +30,16 @@ export function SignInScreen({ navigation }) {
   });
   const submitForm = handleSubmit(({ email }) => requestCode.mutate(email));
   const { error, isPending } = requestCode;
-  const refusedEmailMessage = error?.fields?.email;
 
   return (
     <Screen
       background="surface"
       footer={
-        <>
-          {error && !refusedEmailMessage && <Notice tone="danger" message={error.message} />}
-          <Button
-            label={error?.isOutcomeUnknown ? 'Try again' : 'Email me a code'}
-            isLoading={isPending}
-            onPress={submitForm}
-          />
-        </>
+        <Button
+          label={error?.isOutcomeUnknown ? 'Try again' : 'Email me a code'}
+          isLoading={isPending}
+          onPress={submitForm}
+        />
       }
     >
       <SignInHero />
@@ -63,7 +59,7 @@ export function SignInScreen({ navigation }) {
             label="Email"
             placeholder="name@business.com.au"
             value={field.value}
-            error={fieldState.error?.message ?? refusedEmailMessage}
+            error={fieldState.error?.message ?? error?.fields?.email ?? error?.message}
             inputMode="email"
             autoComplete="email"
             autoCapitalize="none"
