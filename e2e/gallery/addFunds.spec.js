@@ -1,10 +1,11 @@
 import { buildFailedTopup, buildLedgerEntry, buildWallet } from '../../dev/fakes/server/wallet';
 import { captureQueryStates, captureScreen } from './captureScreen';
+import { pressButtons } from './pressButtons';
 
 const route = 'AddFunds';
 const params = { amountCents: 20000 };
 
-const pressAdd = (page) => page.getByRole('button', { name: 'Add A$200.00' }).click();
+const pressAdd = pressButtons('Add A$200.00');
 
 async function chargeSavedCard(page) {
   await page.getByRole('radio', { name: /Visa ending 4242/ }).click();

@@ -77,7 +77,7 @@ captureScreen('wallet/home-extreme', {
       weekChangeCents: 100000000,
       monthChangeCents: -100000000,
       forecast: {
-        scheduledCents: 1,
+        scheduledCents: 200000000,
         shortfall: buildShortfall({ supplierName: LONG_NAME, shortfallCents: 100000000 }),
       },
     });

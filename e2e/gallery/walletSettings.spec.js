@@ -6,6 +6,7 @@ import {
   buildWallet,
 } from '../../dev/fakes/server/wallet';
 import { captureQueryStates, captureScreen } from './captureScreen';
+import { pressButtons } from './pressButtons';
 
 const request = 'GET /wallet';
 const REFILL_OFF = {
@@ -14,8 +15,6 @@ const REFILL_OFF = {
   refillAmountCents: 0,
   refillCardId: null,
 };
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 function arrangeNoCards(server) {
   server.respond(request, buildWallet(REFILL_OFF));
@@ -39,7 +38,7 @@ captureScreen('wallet-settings/refill-empty', {
   arrange: arrangeNoCards,
   act: async (page) => {
     await page.getByRole('switch', { name: 'Auto refill' }).click();
-    await pressButton(page, 'Save');
+    await pressButtons('Save')(page);
   },
   expectedText: 'Choose a card for auto refill.',
 });
@@ -66,7 +65,7 @@ captureScreen('wallet-settings/alert-discard', {
   route: 'LowBalanceAlert',
   act: async (page) => {
     await page.getByLabel('Alert me below').fill('1000000.00');
-    await pressButton(page, 'Back');
+    await pressButtons('Back')(page);
   },
   expectedText: 'Discard your changes?',
 });
@@ -94,7 +93,7 @@ captureScreen('wallet-settings/cards-empty', {
 
 captureScreen('wallet-settings/cards-remove', {
   route: 'SavedCards',
-  act: (page) => pressButton(page, 'Remove Visa ending 4242'),
+  act: pressButtons('Remove Visa ending 4242'),
   expectedText: 'Keep card',
 });
 
@@ -110,7 +109,7 @@ captureScreen('wallet-settings/export-empty', {
     server.respond('GET /statement', () => buildStatementResponse(STATEMENT_HEADER)),
   act: async (page) => {
     await page.getByRole('radio', { name: 'Choose dates' }).click();
-    await pressButton(page, 'Export CSV');
+    await pressButtons('Export CSV')(page);
   },
   expectedText: 'Nothing to export.',
 });

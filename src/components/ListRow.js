@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { PressableSurface } from './PressableSurface';
 
 // The most characters of title and value that share a line and leave the title readable.
-const INLINE_CHARACTER_LIMIT = { narrow: 32, regular: 50 };
+const INLINE_CHARACTER_LIMIT = { narrow: 38, regular: 50 };
 
 function Caption({ children }) {
   return children ? (
@@ -38,12 +38,16 @@ export function ListRow({
   ...buttonProps
 }) {
   const isLargeText = useIsLargeText();
-  const characterLimit = INLINE_CHARACTER_LIMIT[useIsNarrowScreen() ? 'narrow' : 'regular'];
+  const isNarrow = useIsNarrowScreen();
+  const characterLimit = INLINE_CHARACTER_LIMIT[isNarrow ? 'narrow' : 'regular'];
   const isStacked = isLargeText || title?.length + (value?.length ?? 0) > characterLimit;
+
+  // A narrow row has no room for a decorative tile as well as a title and a value.
+  const hasLeading = !(isNarrow && value);
 
   const content = (
     <>
-      {leading}
+      {hasLeading && leading}
       <View style={isStacked ? styles.stackedBody : styles.inlineBody}>
         <View style={!isStacked && styles.inlineText}>
           <Caption>{overline}</Caption>

@@ -18,17 +18,17 @@ const RANGE_OPTIONS = [
   { value: 30, label: '30 days' },
 ];
 
-function CoverageLine({ forecast }) {
-  if (forecast.shortfall) {
-    return null;
+function CoverageLine({ forecast: { scheduledCents, shortfall } }) {
+  if (scheduledCents > 0 && !shortfall) {
+    return (
+      <AppText variant="captionStrong" color="success">
+        Covers the next 30 days of payments
+      </AppText>
+    );
   }
-  return forecast.scheduledCents > 0 ? (
-    <AppText variant="captionStrong" color="success">
-      Covers the next 30 days of payments
-    </AppText>
-  ) : (
+  return (
     <AppText variant="caption" color="textSecondary">
-      No payments due in the next 30 days
+      {scheduledCents > 0 ? formatMoney(scheduledCents) : 'No payments'} due in the next 30 days
     </AppText>
   );
 }

@@ -3,15 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '../../components/AppText';
-import { formatCalendarDate } from '../../utils/calendarDate';
 import { buildChartLayout, findNearestIndex } from '../../utils/chartLayout';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { formatMoney, formatRoundMoney } from '../../utils/money';
+import { ChartAxis } from './ChartAxis';
 import { ChartCursor } from './ChartCursor';
 import { ChartPlot } from './ChartPlot';
 
 const CHART_HEIGHT = 104;
-const DAYS_IN_WEEK = 7;
 const DRAG_ACTIVATION_DISTANCE = 6;
 const SCROLL_ACTIVATION_DISTANCE = 12;
 const HOLD_DURATION_MS = 200;
@@ -23,16 +22,6 @@ function describeChart(balances, thresholdCents) {
     `Balance over ${balances.length} days, from ${formatMoney(values[0])} to ${formatMoney(values.at(-1))}. ` +
     `Lowest ${formatMoney(Math.min(...values))}, highest ${formatMoney(Math.max(...values))}.${alert}`
   );
-}
-
-function listAxisLabels(balances) {
-  const pastLabels =
-    balances.length > DAYS_IN_WEEK
-      ? [balances[0], balances[Math.floor(balances.length / 2)]].map(({ date }) =>
-          formatCalendarDate(date, 'short'),
-        )
-      : balances.slice(0, -1).map(({ date }) => formatCalendarDate(date, 'shortDayName'));
-  return [...pastLabels, 'Today'];
 }
 
 /** Starts on a sideways drag or a hold. A vertical drag fails both, and so scrolls the screen. */
@@ -123,13 +112,7 @@ export function BalanceChart({ balances, thresholdCents }) {
           </>
         )}
       </View>
-      <View style={styles.axis}>
-        {listAxisLabels(balances).map((label) => (
-          <AppText key={label} variant="axis" color="textSecondary" maxFontSizeMultiplier={1.2}>
-            {label}
-          </AppText>
-        ))}
-      </View>
+      <ChartAxis balances={balances} points={layout.points} width={width} />
     </View>
   );
 }
@@ -137,5 +120,4 @@ export function BalanceChart({ balances, thresholdCents }) {
 const styles = StyleSheet.create({
   plotArea: { height: CHART_HEIGHT },
   emptyMessage: { position: 'absolute', top: 44, left: 0, right: 0 },
-  axis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 4 },
 });

@@ -6,10 +6,10 @@ import { useThemedStyles } from '../../styles/useThemedStyles';
 import { formatCalendarDate } from '../../utils/calendarDate';
 import { formatMoney } from '../../utils/money';
 
-const TOOLTIP_WIDTH = 132;
+const TOOLTIP_WIDTH = 208;
 const MARKER_SIZE = 14;
 
-/** Marks one day. The tooltip is above the plot, where the finger does not cover it. */
+/** Marks one day. The tooltip replaces the line of text above the plot, clear of the finger. */
 export function ChartCursor({ balance, point, chartWidth }) {
   const styles = useThemedStyles(createStyles);
   const tooltipLeft = Math.min(
@@ -23,20 +23,15 @@ export function ChartCursor({ balance, point, chartWidth }) {
       <View
         style={[styles.marker, { left: point.x - MARKER_SIZE / 2, top: point.y - MARKER_SIZE / 2 }]}
       />
-      <View style={[styles.tooltip, { left: tooltipLeft }]}>
-        <AppText variant="axis" color="onInverse" maxFontSizeMultiplier={1.2}>
-          {formatCalendarDate(balance.date)}
-        </AppText>
-        <AppText
-          variant="calloutStrong"
-          color="onInverse"
-          isTabular
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.2}
-        >
-          {formatMoney(balance.closingCents)}
-        </AppText>
+      <View style={styles.tooltipStrip}>
+        <View style={[styles.tooltip, { left: tooltipLeft }]}>
+          <AppText variant="caption" color="onInverse" allowFontScaling={false}>
+            {formatCalendarDate(balance.date)}
+          </AppText>
+          <AppText variant="captionStrong" color="onInverse" isTabular allowFontScaling={false}>
+            {formatMoney(balance.closingCents)}
+          </AppText>
+        </View>
       </View>
     </>
   );
@@ -60,13 +55,20 @@ const createStyles = (palette) =>
       borderColor: palette.primary,
       backgroundColor: palette.surface,
     },
-    tooltip: {
+    tooltipStrip: {
       position: 'absolute',
+      left: 0,
+      right: 0,
       bottom: '100%',
+      backgroundColor: palette.surface,
+    },
+    tooltip: {
       width: TOOLTIP_WIDTH,
-      padding: 6,
-      alignItems: 'center',
-      borderRadius: layoutTokens.radius.input,
+      paddingVertical: 4,
+      flexDirection: 'row',
+      justifyContent: 'center',
+      gap: 8,
+      borderRadius: layoutTokens.radius.pill,
       backgroundColor: palette.inverse,
     },
   });
