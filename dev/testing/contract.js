@@ -33,5 +33,6 @@ export function listContractViolations(route, result) {
   if (Object.keys(content).length > 0) {
     return result instanceof Response ? [] : ['must be a Response'];
   }
-  return result === undefined ? [] : ['must have no body'];
+  const isEmpty = result instanceof Response ? result.body === null : result === undefined;
+  return isEmpty ? [] : ['must have no body'];
 }

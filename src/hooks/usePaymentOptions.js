@@ -23,10 +23,10 @@ export function usePaymentOptions({ invoice, invoiceId, draftPayment, onSubmitte
   const [acknowledgedVersion, setAcknowledgedVersion] = useState(null);
 
   const options = { ...choices, termDays: choices.mode === 'full' ? undefined : choices.termDays };
-  const quoteQuery = usePaymentQuote(invoiceId, options);
-  const quote = quoteQuery.data;
   const confirmation = useMoneyAction(`invoice/${invoiceId}`, { onSuccess: handleSuccess });
   const draftSave = useSaveDraftPayment();
+  const quoteQuery = usePaymentQuote(invoiceId, options, confirmation);
+  const quote = quoteQuery.data;
 
   // An edit to the invoice changes its version, which withdraws the acknowledgement.
   const isBankChangeAcknowledged = quote?.invoiceVersion === acknowledgedVersion;
@@ -47,7 +47,9 @@ export function usePaymentOptions({ invoice, invoiceId, draftPayment, onSubmitte
   }
 
   function buildBody() {
-    const { requestedDate, invoiceVersion, totalCents } = quote;
+    const { requestedDate, totalCents } = quote;
+    // The screen shows both the invoice and the quote, so the server must refuse if either is old.
+    const invoiceVersion = Math.min(invoice.version, quote.invoiceVersion);
     return { invoiceId, ...options, firstDate: requestedDate, invoiceVersion, totalCents };
   }
 

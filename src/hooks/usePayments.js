@@ -38,20 +38,26 @@ export function useCachePayment() {
 }
 
 /** `options` is `{ mode, termDays, firstDate }`. A null `invoiceId` defers the request. */
-export function usePaymentQuote(invoiceId, options) {
+export function usePaymentQuote(invoiceId, options, action) {
   const body = { invoiceId, ...options };
   return useQuoteQuery('/payment-quotes', {
     params: body,
     fetchData: (api, signal) => api.POST('/payment-quotes', { body, signal }),
-    enabled: invoiceId !== null,
+    enabled: invoiceId !== null && !isSubmitted(action),
   });
 }
 
 /** Quotes a new date or a retry. Without `date`, the server uses the earliest business day. */
-export function usePaymentDateQuote(paymentId, date) {
+export function usePaymentDateQuote(paymentId, date, action) {
   return useQuoteQuery('/payments/{id}/date-quote', {
     params: { path: { id: paymentId }, query: { date } },
+    enabled: !isSubmitted(action),
   });
+}
+
+// The server refuses a quote once its money action has succeeded, so it is not refetched then.
+function isSubmitted(action) {
+  return action.isPending || Boolean(action.result);
 }
 
 // The previous quote stays on screen, as `isPlaceholderData`, while the next one loads.
@@ -67,10 +73,9 @@ function useQuoteQuery(path, options) {
 }
 
 /** A money action on an existing payment. `operation` is 'cancel', 'reschedule' or 'retry'. */
-export function usePaymentAction(paymentId, operation, { onSuccess, onError }) {
+export function usePaymentAction(paymentId, operation, { onSuccess }) {
   const cachePayment = useCachePayment();
   const action = useMoneyAction(`${getPaymentScope(paymentId)}/${operation}`, {
-    onError,
     onSuccess: (payment) => {
       cachePayment(payment);
       onSuccess(payment);

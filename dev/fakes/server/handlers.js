@@ -9,7 +9,6 @@ import { walletHandlers } from './wallet';
  * takes `{ params, query, headers, body }` and returns a JSON body, a `Response` or nothing.
  */
 export const defaultHandlers = {
-  'HEAD /health': () => undefined,
   ...accountHandlers,
   ...instalmentHandlers,
   ...invoiceHandlers,

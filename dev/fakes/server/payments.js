@@ -15,7 +15,7 @@ const LISTED_PAYMENTS = [
 
 export function buildFullQuote(overrides) {
   return {
-    invoiceVersion: 2,
+    invoiceVersion: 1,
     principalCents: 462000,
     feeCents: 0,
     totalCents: 462000,

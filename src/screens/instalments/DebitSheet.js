@@ -29,15 +29,23 @@ export function DebitSheet({ sheet }) {
     navigation.navigate('AddFunds', { amountCents });
   }
 
+  // Hiding the sheet also reports a dismissal, which must not close it for good.
+  function handleDismiss() {
+    if (navigation.isFocused()) {
+      close();
+    }
+  }
+
   if (!debit) {
     return null;
   }
+  const title = action.isUnconfirmed ? 'Not confirmed yet' : getDebitTitle(debit, currentDate);
   return (
     <Sheet
       isVisible={isOpen && isFocused}
       isDismissible={!action.isPending}
-      title={action.result ? undefined : getDebitTitle(debit, currentDate)}
-      onClose={close}
+      title={action.result ? undefined : title}
+      onClose={handleDismiss}
     >
       {action.result ? (
         <DebitReceipt debit={debit} result={action.result} onClose={close} />
@@ -62,6 +70,7 @@ function DebitForm({ debit, action, onAddFunds, onClose }) {
   const wallet = useWallet().data;
   const shortfallCents = getShortfallCents(debit, wallet, action);
   const isShort = shortfallCents > 0;
+  const isInterrupted = action.isUnconfirmed || action.isBlockedOffline;
 
   return (
     <>
@@ -71,10 +80,10 @@ function DebitForm({ debit, action, onAddFunds, onClose }) {
           {describeDebit(debit)}
         </AppText>
       </View>
-      {wallet && !action.isUnconfirmed && (
+      {wallet && !isInterrupted && (
         <BalanceRows wallet={wallet} amountCents={amountCents} shortfallCents={shortfallCents} />
       )}
-      {!isShort && !action.isUnconfirmed && !hasActivePayout(payment) && (
+      {!isShort && !isInterrupted && !hasActivePayout(payment) && (
         <Notice
           message={`This sends ${payment.supplierName} the full ${formatMoney(payment.principalCents)} now, and can't be cancelled afterwards.`}
         />

@@ -26,7 +26,7 @@ export function PaymentFooter({ payment, onCancel, onPay }) {
   const { canMoveMoney } = useSession();
   const paymentId = payment.id;
 
-  const cancelButton = { label: 'Cancel payment', variant: 'danger', onPress: onCancel };
+  const cancelButton = { label: 'Cancel payment', variant: 'dangerPlain', onPress: onCancel };
   const retryButton = {
     label: 'Retry',
     onPress: () => navigation.navigate('PaymentRetry', { paymentId }),

@@ -17,7 +17,9 @@ import { SkeletonList } from '../../components/SkeletonList';
 import { TabHeader } from '../../components/TabHeader';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { usePayments } from '../../hooks/usePayments';
+import { layoutTokens } from '../../styles/layoutTokens';
 import { formatMoney } from '../../utils/money';
 import { buildPaymentListItems, describePayment, PAYMENT_BADGES } from '../../utils/payments';
 
@@ -34,6 +36,7 @@ export function PaymentListScreen({ navigation }) {
   const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
   const query = usePayments({ state, search });
   const currentDate = useCurrentDate();
+  const isNarrowScreen = useIsNarrowScreen();
   const listItems = useMemo(
     () => buildPaymentListItems(query.items, currentDate),
     [query.items, currentDate],
@@ -54,7 +57,7 @@ export function PaymentListScreen({ navigation }) {
     return (
       <ListCardItem isFirst={isFirst} isLast={isLast}>
         <ListRow
-          leading={<InitialsAvatar name={payment.supplierName} />}
+          leading={!isNarrowScreen && <InitialsAvatar name={payment.supplierName} />}
           title={payment.supplierName}
           subtitle={describePayment(payment, currentDate)}
           value={formatMoney(payment.totalCents)}
@@ -78,11 +81,6 @@ export function PaymentListScreen({ navigation }) {
         value={searchText}
         onChangeText={setSearchText}
       />
-    </TabHeader>
-  );
-
-  return (
-    <Screen header={header} hasTabBar isScrollable={false} updatedAt={query.dataUpdatedAt}>
       <FilterChips
         label="Filter by state"
         options={STATE_OPTIONS}
@@ -90,6 +88,11 @@ export function PaymentListScreen({ navigation }) {
         onChange={setState}
         style={styles.filters}
       />
+    </TabHeader>
+  );
+
+  return (
+    <Screen header={header} hasTabBar isScrollable={false} updatedAt={query.dataUpdatedAt}>
       <PagedList
         key={`${state}/${search}`}
         query={query}
@@ -142,7 +145,7 @@ function PaymentSkeletons() {
 }
 
 const styles = StyleSheet.create({
-  filters: { marginTop: 8 },
+  filters: { marginHorizontal: -layoutTokens.gutter, marginVertical: -6 },
   list: { paddingTop: 0 },
   sectionTitle: { paddingTop: 14, paddingBottom: 8 },
   titleSkeleton: { marginTop: 14 },

@@ -16,7 +16,7 @@ export function getConfirmBlocker(form, { canMoveMoney, isOnline }) {
     return null;
   }
   if (quote?.refusalMessage) {
-    return "These options aren't available for this invoice";
+    return 'Choose Pay in full to continue';
   }
   if (quote?.payeeCheck.status === 'changed' && !form.isBankChangeAcknowledged) {
     return 'Check the new bank details to continue';

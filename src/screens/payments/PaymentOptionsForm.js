@@ -1,21 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { BankChangeNotice } from '../../components/BankChangeNotice';
 import { ChoiceTiles } from '../../components/ChoiceTiles';
 import { DuplicateNotice } from '../../components/DuplicateNotice';
 import { InvoiceWarningNotices } from '../../components/InvoiceWarningNotices';
-import { LoadingState } from '../../components/LoadingState';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { SkeletonList } from '../../components/SkeletonList';
-import { SummaryRows } from '../../components/SummaryRows';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePaymentOptions } from '../../hooks/usePaymentOptions';
 import { useSession } from '../../hooks/useSession';
-import { formatAccountNumber, formatBsb } from '../../utils/identifiers';
 import { formatMoney } from '../../utils/money';
 import { BankChangeAcknowledgement } from './BankChangeAcknowledgement';
+import { MissingQuote } from './MissingQuote';
+import { PayeeCard } from './PayeeCard';
 import { getConfirmBlocker, PaymentOptionsFooter, SaveDraftButton } from './PaymentOptionsFooter';
 import { QuoteDetails } from './QuoteDetails';
 import { SupplierRow } from './SupplierRow';
@@ -88,13 +82,7 @@ export function PaymentOptionsForm({ header, reviewedInvoice, draftPayment, onSu
       ) : (
         <MissingQuote form={form} reviewedInvoice={reviewedInvoice} isOnline={isOnline} />
       )}
-      <SummaryRows
-        rows={[
-          { label: 'BSB', value: formatBsb(bsb) },
-          { label: 'Account number', value: formatAccountNumber(accountNumber) },
-        ]}
-      />
-      {quote?.payeeCheck.status === 'same' && <BankChangeNotice {...payee} />}
+      <PayeeCard {...payee} />
       {canMoveMoney && <SaveDraftButton form={form} isOnline={isOnline} variant="plain" />}
     </Screen>
   );
@@ -106,50 +94,4 @@ function buildTermOptions(quote) {
     const caption = fee && (fee.feeCents > 0 ? formatMoney(fee.feeCents) : 'No fee');
     return { value: termDays, label: `${termDays} days`, caption };
   });
-}
-
-function MissingQuote({ form, reviewedInvoice, isOnline }) {
-  const navigation = useNavigation();
-  const { saveFailure, retrySave } = reviewedInvoice;
-  const { error, refetch } = form.quoteQuery;
-
-  if (!isOnline) {
-    return (
-      <Notice
-        tone="neutral"
-        icon="cloud-offline"
-        title="Your invoice is saved."
-        message="The date, fee and schedule will appear when you are back online."
-      />
-    );
-  }
-  if (saveFailure) {
-    return (
-      <Notice
-        tone="danger"
-        message={saveFailure.message}
-        actionLabel={saveFailure.isPermanent ? 'Back to review' : 'Try again'}
-        onAction={saveFailure.isPermanent ? navigation.goBack : retrySave}
-      />
-    );
-  }
-  if (error) {
-    // A chosen date can expire at midnight, and would then be refused on every attempt.
-    const isDateRefused = error.kind === 'refused' && Boolean(form.choices.firstDate);
-    return (
-      <Notice
-        tone="danger"
-        title="We couldn't get your quote."
-        message={error.message}
-        actionLabel="Try again"
-        onAction={() => (isDateRefused ? form.changeChoices({ firstDate: undefined }) : refetch())}
-      />
-    );
-  }
-  return (
-    <LoadingState>
-      <SkeletonList rowCount={1} />
-      <SkeletonList rowCount={2} />
-    </LoadingState>
-  );
 }

@@ -107,10 +107,19 @@ describe('Confirm', () => {
       mode: 'instalments',
       termDays: 90,
       firstDate: '2027-01-14',
-      invoiceVersion: 2,
+      invoiceVersion: 1,
       totalCents: 468930,
       acknowledgesBankChange: false,
     });
+  });
+
+  test('sends the version of the invoice on screen when the quote is newer', async () => {
+    const { user, server } = await renderOptions({ quote: buildFullQuote({ invoiceVersion: 2 }) });
+
+    await pressButtons(user, CONFIRM_LABEL);
+    await screen.findByText('Payment scheduled');
+
+    expect(getLatestBody(server, CREATE_ROUTE).invoiceVersion).toBe(buildInvoice().version);
   });
 
   test('leaves only the root route under the payment', async () => {

@@ -31,11 +31,9 @@ function RescheduleForm({ header, payment, onDone }) {
   const currentDate = useCurrentDate();
   const dueDate = useInvoice(payment.invoiceId).data?.dueDate;
   const [requestedDate, setRequestedDate] = useState();
-  const query = usePaymentDateQuote(
-    id,
-    requestedDate ?? (firstDate >= currentDate ? firstDate : undefined),
-  );
   const action = usePaymentAction(id, 'reschedule', { onSuccess: handleSuccess });
+  const initialDate = firstDate >= currentDate ? firstDate : undefined;
+  const query = usePaymentDateQuote(id, requestedDate ?? initialDate, action);
 
   const quote = query.isPlaceholderData ? undefined : query.data;
   const isUnchanged = quote?.date === firstDate;

@@ -30,9 +30,9 @@ export function PaymentRetryScreen({ navigation, route }) {
 
 function RetryForm({ header, payment, onDone }) {
   const [requestedDate, setRequestedDate] = useState();
-  const query = usePaymentDateQuote(payment.id, requestedDate);
   const payee = useCorrectedPayee(payment);
   const action = usePaymentAction(payment.id, 'retry', { onSuccess: handleSuccess });
+  const query = usePaymentDateQuote(payment.id, requestedDate, action);
 
   const quote = query.isPlaceholderData ? undefined : query.data;
   const wasReturned = payment.failure?.reason === 'bank_rejected';

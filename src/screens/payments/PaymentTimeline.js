@@ -50,7 +50,7 @@ function TimelineStep({ step, isLast }) {
       </View>
       <View style={[styles.text, !isLast && styles.spacedText]}>
         <AppText
-          variant={step.status === 'noted' ? 'body' : 'bodyStrong'}
+          variant={step.status === 'noted' ? 'callout' : 'bodyStrong'}
           color={isUpcoming ? 'textSecondary' : 'text'}
         >
           {step.title}

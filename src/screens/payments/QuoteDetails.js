@@ -24,8 +24,7 @@ export function QuoteDetails({ quote, invoice, isPlan, disabled, onChangeDate })
       />
       {hasSeveralDebits ? (
         <QuotedSchedule
-          // The row above already explains a move of the first date.
-          instalments={[{ ...instalments[0], movedFromDate: undefined }, ...instalments.slice(1)]}
+          instalments={instalments}
           instalmentCount={instalments.length}
           feeCents={feeCents}
           totalLabel="Total you pay"

@@ -6,9 +6,12 @@ import { ScheduleRow } from '../instalments/ScheduleRow';
 
 /** The instalments of a quote. `instalmentCount` also counts those that are already paid. */
 export function QuotedSchedule({ instalments, instalmentCount, feeCents, totalLabel }) {
+  // QuotedDateRow explains a move of the first date.
+  const rows = [{ ...instalments[0], movedFromDate: undefined }, ...instalments.slice(1)];
+
   return (
     <ListCard>
-      {instalments.map((instalment, index) => (
+      {rows.map((instalment, index) => (
         <ScheduleRow
           key={instalment.seq}
           instalment={instalment}
