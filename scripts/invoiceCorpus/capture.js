@@ -30,7 +30,10 @@ async function takeScreenshot(page, viewport, content, options) {
 /** Returns a PDF of grey, slightly skewed and speckled pages at 150 to 240 dpi. */
 async function simulateScan(page, { pdf, pageCount, size: [width, height] }, random) {
   const pixelsPerMm = drawBetween(random, 150, 240) / 25.4;
-  const viewport = { width: Math.round(width * pixelsPerMm), height: Math.round(height * pixelsPerMm) };
+  const viewport = {
+    width: Math.round(width * pixelsPerMm),
+    height: Math.round(height * pixelsPerMm),
+  };
   const images = [];
   for (let pageNumber = 1; pageNumber <= pageCount; pageNumber++) {
     const source = rasterisePage(pdf, pageNumber, Math.max(viewport.width, viewport.height));
@@ -49,8 +52,13 @@ function simulatePhoto(page, { pdf, size: [width, height] }, random) {
   const draw = (min, max) => drawBetween(random, min, max);
   const quarterTurns = [0, 0, 1, 2, 3][Math.floor(draw(0, 5))];
   const isLandscape = width > height !== (quarterTurns % 2 === 1);
-  const viewport = isLandscape ? { width: PHOTO_SIZE.height, height: PHOTO_SIZE.width } : PHOTO_SIZE;
-  const fit = Math.min(PHOTO_SIZE.height / Math.max(width, height), PHOTO_SIZE.width / Math.min(width, height));
+  const viewport = isLandscape
+    ? { width: PHOTO_SIZE.height, height: PHOTO_SIZE.width }
+    : PHOTO_SIZE;
+  const fit = Math.min(
+    PHOTO_SIZE.height / Math.max(width, height),
+    PHOTO_SIZE.width / Math.min(width, height),
+  );
   const paperStyle = `position:fixed;left:50%;top:50%;width:${width * fit * draw(0.72, 0.88)}px;
     filter:blur(${draw(0.7, 1.7)}px) sepia(${draw(0, 0.25)}) contrast(0.8) brightness(${draw(0.82, 1.02)});
     transform:translate(-50%,-50%) perspective(5000px) rotateX(${draw(-12, 12)}deg)

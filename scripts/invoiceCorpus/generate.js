@@ -10,13 +10,20 @@ const { simulatePhoto, simulateScan, simulateScreenshot } = require('./capture')
 const { createInvoiceData, createRandom } = require('./invoiceData');
 const { renderDocument } = require('./markup');
 
+const LAYOUTS_DIRECTORY = path.join(__dirname, 'layouts');
 const A4_SIZE = [210, 297];
 const VARIANTS = [
   { name: 'text-1', kind: 'pdf_text', extension: 'pdf' },
   { name: 'text-2', kind: 'pdf_text', extension: 'pdf' },
   { name: 'scan', kind: 'scan', extension: 'pdf', simulate: simulateScan },
   { name: 'photo', kind: 'photo', extension: 'jpg', simulate: simulatePhoto, isOnePage: true },
-  { name: 'screenshot', kind: 'screenshot', extension: 'png', simulate: simulateScreenshot, isOnePage: true },
+  {
+    name: 'screenshot',
+    kind: 'screenshot',
+    extension: 'png',
+    simulate: simulateScreenshot,
+    isOnePage: true,
+  },
 ];
 
 /** The label of an invoice whose layout overrides nothing. An array lists acceptable values. */
@@ -49,18 +56,24 @@ async function writeInvoice(page, { layout, variant, outputPath, seed }) {
 }
 
 async function generateCorpus(outputDirectory, options) {
-  const batches = options.batch ?? readdirSync(path.join(__dirname, 'layouts')).map((file) => path.parse(file).name);
+  const batches = options.batch ?? readdirSync(LAYOUTS_DIRECTORY);
   const variants = VARIANTS.filter((variant) => !(options['text-only'] && variant.simulate));
   const browser = await chromium.launch(playwrightOptions.launchOptions);
   try {
     const page = await browser.newPage();
     for (const batch of batches) {
       mkdirSync(path.join(outputDirectory, batch), { recursive: true });
-      for (const [layoutName, layout] of Object.entries(require(`./layouts/${batch}`))) {
+      for (const file of readdirSync(path.join(LAYOUTS_DIRECTORY, batch))) {
+        const layout = require(path.join(LAYOUTS_DIRECTORY, batch, file));
         for (const variant of variants) {
-          const name = `${layoutName}-${variant.name}`;
+          const name = `${path.parse(file).name}-${variant.name}`;
           const outputPath = path.join(outputDirectory, batch, name);
-          await writeInvoice(page, { layout, variant, outputPath, seed: `${options.seed}:${name}` });
+          await writeInvoice(page, {
+            layout,
+            variant,
+            outputPath,
+            seed: `${options.seed}:${name}`,
+          });
         }
       }
     }

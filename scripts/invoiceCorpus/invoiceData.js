@@ -25,7 +25,8 @@ const BANK_PREFIXES = { ANZ: '01', Westpac: '03', CBA: '06', NAB: '08', 'Bendigo
 /** Returns a function that yields the same numbers, from 0 to 1, for the same seed. */
 function createRandom(seed) {
   let drawCount = 0;
-  return () => createHash('sha256').update(`${seed}:${drawCount++}`).digest().readUInt32BE() / 2 ** 32;
+  return () =>
+    createHash('sha256').update(`${seed}:${drawCount++}`).digest().readUInt32BE() / 2 ** 32;
 }
 
 /** Prefixes nine digits with the two that satisfy the ABN checksum. */
@@ -91,7 +92,8 @@ function createInvoiceData(random, trade) {
     dueDate: addDays(issueDate, termDays),
     formatIssued: (pattern = 'dd/MM/yyyy') => format(issueDate, pattern),
     formatDue: (pattern = 'dd/MM/yyyy') => format(addDays(issueDate, termDays), pattern),
-    formatOffset: (dayCount, pattern = 'dd/MM/yyyy') => format(addDays(issueDate, dayCount), pattern),
+    formatOffset: (dayCount, pattern = 'dd/MM/yyyy') =>
+      format(addDays(issueDate, dayCount), pattern),
   };
 }
 

@@ -34,7 +34,8 @@ const renderSlip = (...lines) =>
 const renderColumns = (...cells) =>
   renderBlock('display:flex;justify-content:space-between;gap:24px;margin:14px 0', ...cells);
 
-const renderRow = (cells, tag) => `<tr>${cells.map((cell) => `<${tag}>${cell}</${tag}>`).join('')}</tr>`;
+const renderRow = (cells, tag) =>
+  `<tr>${cells.map((cell) => `<${tag}>${cell}</${tag}>`).join('')}</tr>`;
 const renderRows = (rows) => rows.map((cells) => renderRow(cells, 'td')).join('');
 const renderTable = (classes, headings, rows) =>
   `<table class="table ${classes}">${renderRow(headings, 'th')}${renderRows(rows)}</table>`;
@@ -73,7 +74,23 @@ function renderDocument({ pages, style = '', size: [width, height] = [210, 297] 
 }
 
 module.exports = {
-  formatMoney, formatNumber, groupDigits, renderBlock, renderBox, renderCentred, renderColumns,
-  renderDocument, renderFilled, renderFooter, renderItems, renderLines, renderPairs, renderRight,
-  renderSlip, renderStacked, renderStrip, renderTable, renderTotals,
+  formatMoney,
+  formatNumber,
+  groupDigits,
+  renderBlock,
+  renderBox,
+  renderCentred,
+  renderColumns,
+  renderDocument,
+  renderFilled,
+  renderFooter,
+  renderItems,
+  renderLines,
+  renderPairs,
+  renderRight,
+  renderSlip,
+  renderStacked,
+  renderStrip,
+  renderTable,
+  renderTotals,
 };

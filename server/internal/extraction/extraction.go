@@ -8,13 +8,11 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"os/exec"
 	"slices"
 
 	"github.com/gabriel-vasile/mimetype"
 
 	"billwren/internal/extraction/fields"
-	"billwren/internal/extraction/ocr"
 	"billwren/internal/extraction/poppler"
 )
 
@@ -23,16 +21,6 @@ type Hints = fields.Hints
 
 // Supplier is a supplier of the paying business, as a person confirmed it on earlier invoices.
 type Supplier = fields.Supplier
-
-// CheckPrograms returns an error that names each required program missing from PATH.
-func CheckPrograms() error {
-	var lookupErrors []error
-	for _, program := range append([]string{ocr.Program}, poppler.Programs...) {
-		_, err := exec.LookPath(program)
-		lookupErrors = append(lookupErrors, err)
-	}
-	return errors.Join(lookupErrors...)
-}
 
 // Extract reads the invoice in file. A *Failure means that the file cannot be read. Any other error is the
 // server's, and the call can be retried.
