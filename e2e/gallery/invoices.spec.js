@@ -139,7 +139,7 @@ captureScreen('invoices/review-failed', {
   arrange: serveInvoice(
     buildUnreadInvoice({ status: 'failed', failureReason: 'This PDF is protected by a password.' }),
   ),
-  expectedText: "We couldn't read this invoice.",
+  expectedText: 'Enter the details below.',
 });
 
 captureScreen('invoices/review-bank-change', {

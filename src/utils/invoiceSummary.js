@@ -18,18 +18,16 @@ export function describeUnnamedInvoice({ source, createdAt }, now = new Date()) 
   return { title: `${SOURCES[source].noun} from ${time}`, icon: SOURCES[source].icon };
 }
 
-export function describeWaitingInvoice({ status, source, dueDate, isOverdue, invoiceNumber }) {
+export function describeWaitingInvoice({ status, source, dueDate, invoiceNumber }) {
   if (status === 'extracting') {
     return 'Reading the details…';
   }
   if (status === 'failed') {
     return "We couldn't read it";
   }
-  const dueText =
-    dueDate && `${isOverdue ? 'was due' : 'due'} ${formatCalendarDate(dueDate, 'short')}`;
   const origin = source === 'email' ? 'Emailed' : invoiceNumber;
-  const text = [origin, dueText || 'no due date'].filter(Boolean).join(' · ');
-  return origin ? text : text[0].toUpperCase() + text.slice(1);
+  const dueText = dueDate ? `Due ${formatCalendarDate(dueDate, 'short')}` : 'No due date';
+  return [dueText, origin].filter(Boolean).join(' · ');
 }
 
 const STATUS_BADGES = {

@@ -103,7 +103,8 @@ export function CaptureOptions({ onQueued, onEnterDetails }) {
         <ListRow
           leading={<IconTile icon="mail-outline" />}
           title="Email it in"
-          subtitle={business.inboundEmail}
+          // A zero-width space lets a long address wrap at the "@" instead of inside a word.
+          subtitle={business.inboundEmail.replace('@', '\u200B@')}
           label={`Email it in. Copy the address ${business.inboundEmail}`}
           trailing={<Icon name="copy-outline" color="primary" />}
           onPress={() => copyToClipboard(business.inboundEmail, 'Email address')}

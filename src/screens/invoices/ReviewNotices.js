@@ -51,8 +51,8 @@ export function ReviewNotices({ draft, invoice }) {
       {invoice?.status === 'failed' && (
         <Notice
           tone="warning"
-          title="We couldn't read this invoice."
-          message={[invoice.failureReason, 'Enter the details below.'].filter(Boolean).join(' ')}
+          title={invoice.failureReason ?? "We couldn't read this invoice."}
+          message="Enter the details below."
         />
       )}
       {Boolean(invoice?.senderEmail) && (

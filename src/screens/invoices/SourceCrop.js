@@ -10,7 +10,7 @@ import { useThemedStyles } from '../../styles/useThemedStyles';
 import { INVOICE_FIELDS } from '../../utils/invoiceReview';
 import { calculateCrop } from '../../utils/pageGeometry';
 
-const CROP_HEIGHT = 52;
+const CROP_HEIGHT = 56;
 
 /** The part of the page that a field was read from. A tap opens that page. */
 export function SourceCrop({ invoice, name, isFlagged }) {
