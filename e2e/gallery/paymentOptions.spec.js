@@ -10,7 +10,7 @@ const options = { route: 'PaymentOptions', params: { invoiceId: buildInvoice().i
 
 const respondWithQuote = (quote) => (server) => server.respond(QUOTE_ROUTE, quote);
 const chooseTerm = (termDays) => async (page) => {
-  await page.getByRole('tab', { name: 'Instalments' }).last().click();
+  await page.getByRole('tablist', { name: 'How to pay' }).getByText('Instalments').click();
   await page.getByRole('radio', { name: `${termDays} days` }).click();
 };
 

@@ -21,9 +21,7 @@ export function MoneyActionNotice({ action }) {
 
 function BlockedOfflineNotice({ isUnconfirmed }) {
   const wallet = useWallet().data;
-  const instruction = isUnconfirmed
-    ? 'Reconnect to check again.'
-    : 'Nothing was sent. Reconnect and try again.';
+  const instruction = isUnconfirmed ? 'Reconnect to check again.' : 'Nothing was sent.';
   const balance = wallet ? ` Your last known balance is ${formatMoney(wallet.balanceCents)}.` : '';
 
   return (

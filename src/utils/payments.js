@@ -38,6 +38,9 @@ export function describePayment(payment, currentDate) {
   if (payment.state === 'processing') {
     return isPlan ? describeProgress(payment) : 'On its way';
   }
+  if (payment.state === 'paid' && payment.firstDate > currentDate) {
+    return 'Paid early';
+  }
   if (isPlan && payment.paidInstalmentCount > 0 && payment.state === 'scheduled') {
     return describeProgress(payment);
   }

@@ -12,6 +12,12 @@ test.each([
   expect(describePayment(examples[name], TODAY)).toBe(expected);
 });
 
+test('shows no future date for a payment that was paid early', () => {
+  const payment = { ...examples.paidPayment, firstDate: '2027-01-20' };
+
+  expect(describePayment(payment, TODAY)).toBe('Paid early');
+});
+
 test('groups payments by attention, progress and month', () => {
   const { failedPayment, draftPayment, processingPlan, paidPayment, paidPlan } = examples;
   const payments = [failedPayment, draftPayment, processingPlan, paidPayment, paidPlan];

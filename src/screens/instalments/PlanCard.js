@@ -6,7 +6,6 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { InitialsAvatar } from '../../components/InitialsAvatar';
 import { ListRow } from '../../components/ListRow';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatCalendarDate } from '../../utils/calendarDate';
 import {
   describeInstalment,
@@ -20,7 +19,6 @@ import { PlanProgress } from './PlanProgress';
 
 /** A plan with its unpaid instalments or, once it is repaid, with all of them. */
 export function PlanCard({ plan, currentDate, onOpenPlan, onOpenInstalment }) {
-  const isNarrowScreen = useIsNarrowScreen();
   const unpaidInstalments = listUnpaidInstalments(plan);
   const isRepaid = unpaidInstalments.length === 0;
   const instalments = isRepaid ? plan.instalments : unpaidInstalments;
@@ -28,7 +26,7 @@ export function PlanCard({ plan, currentDate, onOpenPlan, onOpenInstalment }) {
   return (
     <Card style={styles.card}>
       <ListRow
-        leading={!isNarrowScreen && <InitialsAvatar name={plan.supplierName} />}
+        leading={<InitialsAvatar name={plan.supplierName} />}
         title={plan.supplierName}
         subtitle={`${plan.invoiceNumber} · ${describeProgress(plan)}`}
         value={formatMoney(sumAmounts(instalments))}

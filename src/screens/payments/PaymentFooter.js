@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { Button } from '../../components/Button';
@@ -72,8 +73,12 @@ export function PaymentFooter({ payment, onCancel, onPay }) {
   return (
     <AdaptiveRow minItemWidth={120}>
       {buttonsByKind[getFooterKind(payment)].map((button) => (
-        <Button key={button.label} disabled={!canMoveMoney} {...button} />
+        <Button key={button.label} disabled={!canMoveMoney} style={styles.button} {...button} />
       ))}
     </AdaptiveRow>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: 4 },
+});

@@ -17,7 +17,6 @@ import { SkeletonList } from '../../components/SkeletonList';
 import { TabHeader } from '../../components/TabHeader';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { usePayments } from '../../hooks/usePayments';
 import { layoutTokens } from '../../styles/layoutTokens';
 import { formatMoney } from '../../utils/money';
@@ -36,7 +35,6 @@ export function PaymentListScreen({ navigation }) {
   const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
   const query = usePayments({ state, search });
   const currentDate = useCurrentDate();
-  const isNarrowScreen = useIsNarrowScreen();
   const listItems = useMemo(
     () => buildPaymentListItems(query.items, currentDate),
     [query.items, currentDate],
@@ -57,7 +55,7 @@ export function PaymentListScreen({ navigation }) {
     return (
       <ListCardItem isFirst={isFirst} isLast={isLast}>
         <ListRow
-          leading={!isNarrowScreen && <InitialsAvatar name={payment.supplierName} />}
+          leading={<InitialsAvatar name={payment.supplierName} />}
           title={payment.supplierName}
           subtitle={describePayment(payment, currentDate)}
           value={formatMoney(payment.totalCents)}

@@ -10,7 +10,7 @@ import { describeViewerLimit } from '../../utils/payments';
 export function getConfirmBlocker(form, { canMoveMoney, isOnline }) {
   const { quote, confirmation } = form;
   if (!canMoveMoney) {
-    return describeViewerLimit('confirm. Save it for them.');
+    return describeViewerLimit('confirm');
   }
   if (!isOnline || confirmation.isUnconfirmed) {
     return null;

@@ -11,6 +11,7 @@ import { useShareRemittanceAdvice } from '../../hooks/useShareRemittanceAdvice';
 import { formatCalendarDate } from '../../utils/calendarDate';
 import { formatAbn, formatAccountNumber, formatBsb } from '../../utils/identifiers';
 import { formatMoney } from '../../utils/money';
+import { hasActivePayout } from '../../utils/payments';
 
 /** The invoice, the remittance advice and the payee of a payment. */
 export function PaymentRecords({ payment }) {
@@ -19,6 +20,7 @@ export function PaymentRecords({ payment }) {
   const remittance = useShareRemittanceAdvice();
   const hasFile = !invoice || invoice.fileUrl !== null;
   const dueText = invoice?.dueDate && `Due ${formatCalendarDate(invoice.dueDate, 'full')}`;
+  const paymentDate = hasActivePayout(payment) ? payment.payout.date : payment.firstDate;
   const isPlan = payment.mode === 'instalments';
 
   // The footer of a paid payment has the same action.
@@ -42,7 +44,7 @@ export function PaymentRecords({ payment }) {
           <ListRow
             leading={<IconTile icon="share-outline" />}
             title="Share remittance advice"
-            subtitle="Tell the supplier that you have paid"
+            subtitle="Proof of payment for the supplier"
             disabled={remittance.isPending}
             onPress={() => remittance.mutate(payment)}
           />
@@ -54,7 +56,7 @@ export function PaymentRecords({ payment }) {
           { label: 'BSB', value: formatBsb(payment.bsb) },
           { label: 'Account number', value: formatAccountNumber(payment.accountNumber) },
           payment.supplierAbn && { label: 'ABN', value: formatAbn(payment.supplierAbn) },
-          { label: 'Payment date', value: formatCalendarDate(payment.firstDate, 'full') },
+          { label: 'Payment date', value: formatCalendarDate(paymentDate, 'full') },
           isPlan && { label: 'Invoice amount', value: formatMoney(payment.principalCents) },
           {
             label: isPlan ? `Fee for ${payment.termDays} days` : 'Fee',

@@ -111,7 +111,7 @@ function PayeeCorrection({ payment, payee, isEditable }) {
           {...payee.details}
           supplierName={payment.supplierName}
           payeeCheck={payeeCheck}
-          previousLabel="Returned by"
+          previousLabel="Rejected details"
           currentLabel="New details"
           isChecked={payee.isAcknowledged}
           onChange={payee.acknowledge}

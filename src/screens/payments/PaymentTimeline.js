@@ -10,7 +10,7 @@ import { buildTimeline } from '../../utils/paymentTimeline';
 const MARKER_SIZE = 28;
 const MARKERS = {
   done: { icon: 'checkmark', tone: 'success' },
-  noted: { icon: 'create-outline', tone: 'primary' },
+  noted: { icon: 'person-outline', tone: 'primary' },
   waiting: { icon: 'time-outline', tone: 'warning' },
   failed: { icon: 'close', tone: 'danger' },
   cancelled: { icon: 'remove', tone: 'neutral' },
