@@ -532,7 +532,7 @@ paths:
         - { $ref: '#/components/parameters/Limit' }
       responses:
         '200':
-          description: Failed and draft payments, then scheduled and processing ones, then paid and cancelled ones by `firstDate`, newest first.
+          description: Failed and draft payments, then scheduled and processing ones, each by earliest `firstDate`; then paid and cancelled ones, newest first.
           content:
             application/json:
               schema:
