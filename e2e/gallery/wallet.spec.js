@@ -136,6 +136,7 @@ captureScreen('wallet/activity-extreme', {
       buildLedgerEntry({
         ...amounts,
         type: 'payment',
+        paymentId: createId(1000),
         payeeName: LONG_NAME,
         description: 'Paid in full',
       }),

@@ -14,10 +14,10 @@ export function useStatementExport() {
   const { business } = useSession();
 
   async function exportStatement({ from, to }) {
-    // Bytes, because decoding to text would drop a byte order mark, which Excel needs.
-    const content = new Uint8Array(
-      await api.GET('/statement', { params: { query: { from, to } }, parseAs: 'arrayBuffer' }),
-    );
+    const content = await api.GET('/statement', {
+      params: { query: { from, to } },
+      parseAs: 'text',
+    });
     if (!hasDataRows(content)) {
       return { isEmpty: true };
     }
@@ -33,7 +33,6 @@ export function useStatementExport() {
   return useMutation({ mutationFn: exportStatement });
 }
 
-function hasDataRows(csvBytes) {
-  const headerEndIndex = csvBytes.indexOf('\n'.charCodeAt(0));
-  return headerEndIndex >= 0 && headerEndIndex < csvBytes.length - 1;
+function hasDataRows(csv) {
+  return csv.trimEnd().includes('\n');
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildPage, createId } from '../../../dev/fakes/server/common';
 import { createFakeServer } from '../../../dev/fakes/server/createFakeServer';
@@ -53,14 +53,12 @@ test("opens an entry's payment", async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'PaymentDetail', params: { paymentId } });
 });
 
-test('loads the next page at the end of the list', async () => {
+test('loads the next page when the end of the list is in view', async () => {
   await renderActivity(({ query }) =>
     query.cursor
       ? buildPage([buildLedgerEntry({ id: createId(150), description: 'Bank transfer' })])
       : buildPage([buildLedgerEntry()], { nextCursor: 'second' }),
   );
-
-  fireEvent(await screen.findByText('Card top-up'), 'endReached');
 
   expect(await screen.findByText('Bank transfer')).toBeOnTheScreen();
 });

@@ -31,7 +31,7 @@ function EntryIcon({ entry, isCredited }) {
 }
 
 function describeEntry(entry) {
-  if (entry.payeeName) {
+  if (entry.paymentId) {
     return entry.description;
   }
   return entry.failureReason ?? formatTimeOfDay(entry.settledAt ?? entry.createdAt);
@@ -48,7 +48,7 @@ export function LedgerEntryRow({ entry, dayLabel }) {
   return (
     <ListRow
       leading={<EntryIcon entry={entry} isCredited={isCredited} />}
-      title={entry.payeeName ?? entry.description}
+      title={paymentId ? entry.payeeName : entry.description}
       subtitle={[dayLabel, describeEntry(entry)].filter(Boolean).join(' · ')}
       value={formatSignedMoney(amountCents)}
       valueColor={isSettled ? settledColor : 'textSecondary'}
