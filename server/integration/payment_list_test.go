@@ -54,7 +54,7 @@ func createPaymentInEachState(h *harness.Harness, owner *harness.Client) []opena
 	processing := owner.SchedulePayment(1_00, inFull, immediateDate)
 	failed := owner.SchedulePayment(1_000_000_00, inFull, immediateDate)
 	draft := saveDraft(owner, owner.CreateInvoice(harness.BuildInvoiceFields(1_00)).Id, inFull, immediateDate)
-	return []openapi.Payment{draft, failed, scheduled, processing, cancelled, owner.GetPayment(paid.Id)}
+	return []openapi.Payment{draft, failed, processing, scheduled, cancelled, owner.GetPayment(paid.Id)}
 }
 
 func TestPaymentsListPagesFromActionNeededToHistory(t *testing.T) {

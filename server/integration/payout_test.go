@@ -15,6 +15,7 @@ import (
 	"billwren/internal/aba"
 	"billwren/internal/httpapi/openapi"
 	"billwren/internal/payment"
+	"billwren/internal/wallet"
 )
 
 var testOriginator = aba.Originator{BankCode: "CBA", UserName: "Billwren", UserID: "301500", BSB: "062000", AccountNumber: "11112222"}
@@ -241,4 +242,27 @@ func TestWithdrawalIsRefusedWhileAPaymentIsOpen(t *testing.T) {
 	_, err := h.App.Payments.WithdrawBalance(t.Context(), owner.Business.ID, closingAccount)
 
 	assert.ErrorContains(t, err, "scheduled, processing or failed payment")
+}
+
+func TestPlanSplitsItsGSTOverTheInstalmentsAndAReturnReversesIt(t *testing.T) {
+	t.Parallel()
+	h := harness.Start(t)
+	owner, bank := h.CreateBusiness(2000_00), h.NewBank()
+	fields := harness.BuildInvoiceFields(planPrincipalCents)
+	fields.GstCents = new(int64(90_91))
+	plan := owner.PayInvoice(fields, 90, planFirstDate)
+	owner.PostPaymentAction(plan.Id, "pay-remaining", map[string]any{"amountCents": planTotalCents}).RequireStatus(http.StatusOK)
+	bank.SetOutcome("", fakebank.OutcomeReject)
+	bank.AnswerPayouts()
+
+	var actual []int64
+	err := h.App.Wallets.ForEachSettledEntry(t.Context(), owner.Business.ID, immediateDate, immediateDate, func(entry wallet.Entry) error {
+		if entry.GSTCents != nil {
+			actual = append(actual, *entry.GSTCents)
+		}
+		return nil
+	})
+
+	require.NoError(t, err)
+	assert.Equal(t, []int64{-30_30, -30_30, -30_31, 30_30, 30_30, 30_31}, actual)
 }

@@ -13,6 +13,7 @@ import (
 	"billwren/internal/account"
 	"billwren/internal/calendar"
 	"billwren/internal/httpapi/openapi"
+	"billwren/internal/wallet"
 )
 
 func setAlertThreshold(owner *harness.Client, thresholdCents int64) {
@@ -177,4 +178,23 @@ func TestViewerCannotChangeWalletSettings(t *testing.T) {
 	refillResponse := viewer.Put("/wallet/auto-refill", map[string]any{"autoRefillOn": false, "refillTriggerCents": 0, "refillAmountCents": 0})
 
 	assert.Equal(t, []int{http.StatusForbidden, http.StatusForbidden}, []int{alertResponse.Status, refillResponse.Status})
+}
+
+func TestDeclineOfAReplacedCardLeavesRefillOn(t *testing.T) {
+	t.Parallel()
+	h, _ := harness.StartWithProcessor(t)
+	owner := h.CreateBusiness(0)
+	switchRefillOn(owner, 500_00, 500_00)
+	firstRefill := owner.ListLedgerEntries()[0]
+	settings := buildRefillSettings(owner, 500_00, 500_00)
+	settings["refillCardId"] = harness.Decode[openapi.Card](
+		owner.Post("/cards", map[string]any{"paymentToken": fakeprocessor.TokenMastercard}), http.StatusCreated).Id
+	owner.Put("/wallet/auto-refill", settings).RequireStatus(http.StatusOK)
+
+	err := h.App.Wallets.FailTopup(h.App.DB, owner.Business.ID, firstRefill.Id, wallet.TopupFailure{Reason: "Declined", IsDeclined: true})
+
+	require.NoError(t, err)
+	actual := owner.GetWallet()
+	assert.True(t, actual.AutoRefillOn)
+	assert.EqualValues(t, 500_00, actual.PendingCents)
 }

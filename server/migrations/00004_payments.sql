@@ -27,6 +27,10 @@ CREATE TABLE payments (
     -- indexed column, so it is a heap-only update.
     indexed_state payment_state NOT NULL
         GENERATED ALWAYS AS (CASE WHEN state = 'processing' THEN 'scheduled' ELSE state END) STORED,
+    -- The list sorts by this, descending: history by latest first_date, and every other state by earliest.
+    list_order integer NOT NULL GENERATED ALWAYS AS (
+        (first_date - DATE '2000-01-01') * CASE WHEN state IN ('paid', 'cancelled') THEN 1 ELSE -1 END
+    ) STORED,
     -- Starts at 1, and increases with each bank reject.
     attempt integer NOT NULL,
     -- True while the current attempt's payout is settled.
@@ -48,8 +52,8 @@ CREATE TABLE payments (
     CONSTRAINT payments_failure_valid CHECK ((state = 'failed') = (failure_reason IS NOT NULL))
 ) WITH (fillfactor = 50);
 CREATE UNIQUE INDEX payments_one_active_per_invoice ON payments (invoice_id) WHERE indexed_state <> 'cancelled';
-CREATE INDEX payments_list_index ON payments (business_id, indexed_state, first_date, id);
-CREATE INDEX payments_search_index ON payments (business_id, search_name, indexed_state, first_date, id);
+CREATE INDEX payments_list_index ON payments (business_id, indexed_state, list_order, id);
+CREATE INDEX payments_search_index ON payments (business_id, search_name, indexed_state, list_order, id);
 CREATE INDEX payments_repaid_index ON payments (business_id, repaid_at, id) WHERE repaid_at IS NOT NULL;
 CREATE INDEX payments_overdue_index ON payments (business_id, next_reminder_at) WHERE next_reminder_at IS NOT NULL;
 

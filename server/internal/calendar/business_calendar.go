@@ -1,6 +1,7 @@
 package calendar
 
 import (
+	"slices"
 	"time"
 
 	"github.com/rickar/cal/v2"
@@ -8,22 +9,20 @@ import (
 )
 
 // bankHolidays are the NSW days on which banks do not process payments. The library's au.HolidaysNSW lacks the
-// August bank holiday and the additional Anzac Day of 2026 and 2027, and still names the Queen's Birthday.
+// August bank holiday and the additional Anzac Day of 2026 and 2027.
 var bankHolidays = []*cal.Holiday{
 	au.NewYear,
 	au.AustraliaDay,
 	au.GoodFriday,
 	au.EasterMonday,
-	au.AnzacDay.Clone(&cal.Holiday{Name: "Anzac Day"}),
-	au.AnzacDayActWa.Clone(&cal.Holiday{Name: "Anzac Day", StartYear: 2026, EndYear: 2027}),
-	au.QueensBirthday.Clone(&cal.Holiday{Name: "King's Birthday"}),
+	au.AnzacDay,
+	au.AnzacDayActWa.Clone(&cal.Holiday{StartYear: 2026, EndYear: 2027}),
+	au.QueensBirthday,
 	{Name: "Bank Holiday", Month: time.August, Weekday: time.Monday, Offset: 1, Func: cal.CalcWeekdayOffset},
 	au.LabourDayActNswSa,
 	au.ChristmasDay,
 	au.BoxingDay,
 }
-
-const extraHolidayName = "Public holiday"
 
 // BusinessCalendar decides which dates are business days. It is immutable and safe for concurrent use.
 type BusinessCalendar struct {
@@ -39,24 +38,18 @@ func NewBusinessCalendar(extraHolidays []Date) *BusinessCalendar {
 	return businessCalendar
 }
 
-// GetHolidayName returns the name of the holiday observed on date, or "" if there is none.
-func (c *BusinessCalendar) GetHolidayName(date Date) string {
+func (c *BusinessCalendar) isHoliday(date Date) bool {
 	year := date.ToUTCMidnight().Year()
-	for _, holiday := range bankHolidays {
-		if _, observed := holiday.Calc(year); !observed.IsZero() && NewDate(observed.Date()) == date {
-			return holiday.Name
-		}
-	}
-	if c.extraHolidays[date] {
-		return extraHolidayName
-	}
-	return ""
+	return c.extraHolidays[date] || slices.ContainsFunc(bankHolidays, func(holiday *cal.Holiday) bool {
+		_, observed := holiday.Calc(year)
+		return NewDate(observed.Date()) == date
+	})
 }
 
 // IsBusinessDay reports whether date is a weekday that is not a holiday.
 func (c *BusinessCalendar) IsBusinessDay(date Date) bool {
 	weekday := date.Weekday()
-	return weekday != time.Saturday && weekday != time.Sunday && c.GetHolidayName(date) == ""
+	return weekday != time.Saturday && weekday != time.Sunday && !c.isHoliday(date)
 }
 
 // AdjustToBusinessDay returns the first business day on or after date.

@@ -57,11 +57,6 @@ func (d Date) AddDays(dayCount int) Date {
 	return NewDate(d.ToUTCMidnight().AddDate(0, 0, dayCount).Date())
 }
 
-// CountDaysUntil returns the number of days from d to other, negative if other is earlier.
-func (d Date) CountDaysUntil(other Date) int {
-	return int(other.ToUTCMidnight().Sub(d.ToUTCMidnight()) / (24 * time.Hour))
-}
-
 // Weekday returns the day of the week of d.
 func (d Date) Weekday() time.Weekday {
 	return d.ToUTCMidnight().Weekday()

@@ -54,6 +54,9 @@ func (r *RowSet) Build(builder clause.Builder) {
 			placeholders[index] = "?::text[]::" + columnType + "[]"
 		}
 	}
+	// The subquery hides the row count from the planner. When it sees a single row, PostgreSQL judges its cached
+	// generic plan too costly, and plans the whole statement again on every execution.
+	placeholders[0] = "(SELECT " + placeholders[0] + ")"
 	sql := "unnest(" + strings.Join(placeholders, ", ") + ") AS row_set (" + strings.Join(r.names, ", ") + ")"
 	clause.Expr{SQL: sql, Vars: arrays}.Build(builder)
 }

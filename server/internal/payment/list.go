@@ -2,6 +2,7 @@ package payment
 
 import (
 	"context"
+	"math"
 	"strings"
 	"unicode"
 
@@ -9,7 +10,6 @@ import (
 	"github.com/gosimple/unidecode"
 	"gorm.io/gorm"
 
-	"billwren/internal/calendar"
 	"billwren/internal/database"
 )
 
@@ -28,11 +28,11 @@ var listGroups = map[State]int{
 // listKey is the list's sort key: ListGroup ascending, then the rest descending.
 type listKey struct {
 	ListGroup int
-	FirstDate calendar.Date
+	ListOrder int
 	ID        uuid.UUID
 }
 
-var firstListKey = listKey{FirstDate: "9999-12-31", ID: uuid.Max}
+var firstListKey = listKey{ListOrder: math.MaxInt32, ID: uuid.Max}
 
 // ListPayments returns a page of the business's payments. It reads at most one page from each index range, which
 // is a state or, in a search, a state of one matching supplier. So its cost does not grow with history.
@@ -53,21 +53,21 @@ func (s *Service) ListPayments(ctx context.Context, businessID uuid.UUID, filter
 	query := `
 		SELECT payments.* FROM (
 			SELECT row_set.list_group, candidate.* FROM ` + sources + ` CROSS JOIN LATERAL (
-				SELECT first_date, id FROM payments
+				SELECT list_order, id FROM payments
 				WHERE business_id = @business AND indexed_state = row_set.indexed_state
-					AND (first_date, id) < (row_set.before_date, row_set.before_id)` + conditions + `
-				ORDER BY first_date DESC, id DESC LIMIT @limit
+					AND (list_order, id) < (row_set.before_order, row_set.before_id)` + conditions + `
+				ORDER BY list_order DESC, id DESC LIMIT @limit
 			) AS candidate
-			ORDER BY list_group, first_date DESC, id DESC LIMIT @limit
+			ORDER BY list_group, list_order DESC, id DESC LIMIT @limit
 		) AS page JOIN payments USING (id)
-		ORDER BY page.list_group, page.first_date DESC, id DESC`
+		ORDER BY page.list_group, page.list_order DESC, id DESC`
 
 	payments, err := s.readPayments(ctx, businessID, query, map[string]any{
 		"business": businessID, "ranges": buildIndexRanges(filter.State, after),
 		"search": search, "state": filter.State, "limit": request.GetLimit() + 1,
 	})
 	return database.BuildPage(payments, request, func(payment *Payment) any {
-		return listKey{ListGroup: listGroups[payment.State], FirstDate: payment.FirstDate, ID: payment.ID}
+		return listKey{ListGroup: listGroups[payment.State], ListOrder: payment.ListOrder, ID: payment.ID}
 	}), err
 }
 
@@ -80,12 +80,12 @@ func buildIndexRanges(stateFilter *State, after listKey) *database.RowSet {
 			indexedStates = []State{StateScheduled}
 		}
 	}
-	ranges := database.NewRowSet("indexed_state payment_state, list_group integer, before_date date, before_id uuid")
+	ranges := database.NewRowSet("indexed_state payment_state, list_group integer, before_order integer, before_id uuid")
 	for _, state := range indexedStates {
 		if group := listGroups[state]; group == after.ListGroup {
-			ranges.Append(state, group, after.FirstDate, after.ID)
+			ranges.Append(state, group, after.ListOrder, after.ID)
 		} else if group > after.ListGroup {
-			ranges.Append(state, group, firstListKey.FirstDate, firstListKey.ID)
+			ranges.Append(state, group, firstListKey.ListOrder, firstListKey.ID)
 		}
 	}
 	return ranges

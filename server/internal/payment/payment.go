@@ -100,6 +100,8 @@ type Payment struct {
 	CreatedBy   uuid.UUID
 	CreatedAt   time.Time
 	UpdatedAt   time.Time
+	// ListOrder is the payment's position within its group of the payments list. The database generates it.
+	ListOrder int `gorm:"->"`
 
 	// Instalments is in Seq order. A payment in full has one.
 	Instalments []*Instalment `gorm:"-"`

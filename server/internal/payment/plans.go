@@ -67,7 +67,7 @@ type completedPlanKey struct {
 
 // ListCompletedPlans returns a page of the plans whose instalments are all paid, most recently repaid first.
 func (s *Service) ListCompletedPlans(ctx context.Context, businessID uuid.UUID, request database.PageRequest) (database.Page[*Payment], error) {
-	after := completedPlanKey{RepaidAt: firstListKey.FirstDate.ToUTCMidnight()}
+	after := completedPlanKey{RepaidAt: time.Date(9999, time.December, 31, 0, 0, 0, 0, time.UTC)}
 	if _, err := request.DecodeCursor(&after); err != nil {
 		return database.Page[*Payment]{}, err
 	}

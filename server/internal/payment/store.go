@@ -30,7 +30,8 @@ func loadPayments(tx *gorm.DB, query string, arguments ...any) ([]*Payment, erro
 	}
 
 	var instalments []*Instalment
-	err := tx.Raw(`SELECT * FROM instalments WHERE payment_id = ANY(?::uuid[]) ORDER BY payment_id, seq`,
+	// As in database.RowSet, the subquery lets PostgreSQL reuse one plan for any number of IDs.
+	err := tx.Raw(`SELECT * FROM instalments WHERE payment_id = ANY((SELECT ?::uuid[])::uuid[]) ORDER BY payment_id, seq`,
 		database.NewUUIDArray(paymentIDs)).Find(&instalments).Error
 	if err != nil {
 		return nil, fmt.Errorf("load instalments paymentCount=%d: %w", len(payments), err)

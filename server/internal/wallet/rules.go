@@ -14,8 +14,8 @@ const MaxRefillsPerDay = 3
 
 const alertInterval = 24 * time.Hour
 
-// CountRefillsOn returns the number of refills that have started on date, which must not be in the past.
-func (w *Wallet) CountRefillsOn(date calendar.Date) int {
+// countRefillsOn returns the number of refills that have started on date, which must not be in the past.
+func (w *Wallet) countRefillsOn(date calendar.Date) int {
 	if w.LastRefillDate == nil || *w.LastRefillDate < date {
 		return 0
 	}
@@ -28,7 +28,7 @@ func (w *LockedWallet) applyRefillRule() {
 		return
 	}
 	today := calendar.ConvertToDate(w.Now)
-	refillCount := w.CountRefillsOn(today)
+	refillCount := w.countRefillsOn(today)
 	if refillCount >= MaxRefillsPerDay {
 		return
 	}
