@@ -62,7 +62,7 @@ func listPayables(amounts ledger) []*payable {
 	for index, current := range labelled {
 		candidates[index] = &payable{
 			amount:        current,
-			isSuperseded:  supersededValues[current.cents],
+			isSuperseded:  supersededValues[current.cents] || current.role == roleSubtotal && amounts.hasSumWithGST(current.cents),
 			isDerived:     derivedValues[current.cents],
 			isSum:         amounts.isSumWithGST(current.cents) || amounts.isColumnSum(current),
 			labelledCount: labelled.countValue(current.cents),
@@ -81,7 +81,7 @@ func rateChoice(best *payable, candidates []*payable, amounts ledger) float64 {
 			return confidenceDoubtful
 		}
 	}
-	if best.role != roleDue && hasUnappliedAdjustment(best, amounts) || failsToAddUp(best, amounts) {
+	if best.role != roleDue && hasUnappliedAdjustment(best, amounts) || failsToAddUp(best, amounts) || hasLargerPrintedRival(best, amounts) {
 		return confidenceDoubtful
 	}
 	return confidenceCertain
@@ -91,7 +91,9 @@ func rateChoice(best *payable, candidates []*payable, amounts ledger) float64 {
 func contradicts(other, best *payable, amounts ledger) bool {
 	switch {
 	case other.role == roleDue || other.role == roleAccountBalance:
-		return true
+		// A utility bill shows a nil balance from the last bill before its new charges.
+		isClearedBalance := other.cents == 0 && other.weight < best.weight && slices.Index(amounts, other.amount) < slices.Index(amounts, best.amount)
+		return !isClearedBalance
 	case best.role == roleDue:
 		return other.weight >= minTrustedWeight && !best.isDerived && !best.isSum && !amounts.explainsDifference(other.cents, best.cents)
 	default:
@@ -109,10 +111,19 @@ func hasUnappliedAdjustment(total *payable, amounts ledger) bool {
 			return true
 		}
 	}
-	// An amount under the total whose label OCR lost may be the balance.
-	return slices.ContainsFunc(amounts.listColumnBelow(total.amount), func(current *amount) bool {
-		return current.role == roleUnknown && current.cents != total.cents && !isGSTOf(current.cents, total.cents)
+	// A new figure after the total may be the balance, under a label that no rule knows or that OCR lost.
+	return slices.ContainsFunc(amounts[totalIndex:], func(current *amount) bool {
+		isNew := current.cents > 0 && current.cents != total.cents && amounts[:totalIndex].countValue(current.cents) == 0
+		return isNew && current.role == roleUnknown && !isGSTOf(current.cents, total.cents)
 	})
+}
+
+// hasLargerPrintedRival reports whether another amount is printed in much larger type than any printing of best.
+func hasLargerPrintedRival(best *payable, amounts ledger) bool {
+	largest := selectBest(amounts, func(current *amount) float64 {
+		return current.getLineHeight() * (1 + weighIf(current.cents == best.cents, 0.3))
+	})
+	return largest != nil && largest.cents != best.cents
 }
 
 // failsToAddUp reports whether a subtotal and GST are printed that lead to no printed total.

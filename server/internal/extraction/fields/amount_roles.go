@@ -45,33 +45,35 @@ type roleRule struct {
 
 const (
 	taxWord = `(gst|tax|vat)`
-	dueWord = `(due|payable|owing|owed|outstanding|to pay|to be paid|remaining|unpaid)`
+	dueWord = `(due|payable|owing|owed|outstanding|to pay|to remit|to be (paid|remitted)|required|remaining|unpaid)`
 )
 
 // roleRules is ordered: the first match wins.
 var roleRules = []roleRule{
+	{roleDeduction, newRule(0, `^(less|minus|deduct)\b`)},
+	{roleDue, newRule(0.9, `\b(total|amount|balance)( \w+)? `+dueWord+` incl (\w+ )?(late|interest|overdue|previous|arrears)`)},
 	{roleExcluded, newRule(0, `\b(if|when) (you )?(paid|pay|paying|received) (after|late|(by|with|via|using) (credit |debit )?card)|\bafter (due date|\d)|\b(late|dishonour|surcharge|limit|interest|savings?|saved|points|estimated?|insured|tendered|change)\b`)},
 	{roleExcluded, newRule(0, `\b(page total|carried forward|cf|to date|ytd|contract (sum|value|price|total|amount)|on completion|not yet due|due later|next (bill|invoice|payment|instalment)|(total|payment|amount|pay) (by|with) (credit )?card|total (qty|quantity|hours|weight|units|kg|cartons)|(held in|remaining in) trust|trust balance|per (day|week|month|annum|year|hour)|\d+ days( overdue)?)$|\b(quoted?|contract)( total| value| amount| sum| price)|\b(remaining|balance) (on |to )?(contract|complete|claim)`)},
 	{roleSubtotal, newRule(0.4, `\b(excl|before|pre|without|net) `+taxWord+`\b|\b`+taxWord+` excl\b`)},
-	{roleExcluded, newRule(0, `\b`+taxWord+` (free|exempt)\b|\b(taxable|subject to `+taxWord+`|no `+taxWord+`)\b`)},
+	{roleExcluded, newRule(0, `\b`+taxWord+` (free|exempt)\b|^((total|non) )?taxable|\b(subject to `+taxWord+`|no `+taxWord+`)\b`)},
 	{rolePrevious, newRule(0, `\b(previous|previously|prior|opening|brought|forward|bf|fwd|last (bill|invoice|statement|account)|arrears)\b|^(amount |balance |total )?(overdue|past due)`)},
-	{roleGSTOrTotal, newRule(0.9, `^(\w+ )?incl `+taxWord+`( 10)?( amount)? of$|\bincludes( \w+){0,2} `+taxWord+`\b|\b`+taxWord+`( \w+){0,2} includes\b|^incl( 10)? `+taxWord+`|^`+taxWord+` incl\b`)},
+	{roleGSTOrTotal, newRule(0.9, `\bincludes( \w+){0,2} `+taxWord+`\b|\b`+taxWord+`( \w+){0,2} includes\b|^incl( 10)? `+taxWord+`|^`+taxWord+` incl\b`)},
 	{roleDue, newRule(1, `\b`+dueWord+`\b.* (incl|with|plus)( 10)? `+taxWord+`|\b`+dueWord+` `+taxWord+` incl`)},
-	{roleTotal, newRule(0.8, `\b(total|amount|invoice|claim|price)\b.* (incl|with|after)( 10)? `+taxWord+`|\b(total|amount|price)\b.* `+taxWord+` incl\b`)},
+	{roleTotal, newRule(0.8, `\b(total|amount|invoice|claim|price)\b.* (incl|with|after|plus|and)( 10)? `+taxWord+`|\b(total|amount|price)\b.* `+taxWord+` incl\b`)},
 	{roleTotal, newRule(0.5, `\bincl( 10)? `+taxWord+`|\b`+taxWord+` incl\b`)},
 	{roleGST, newRule(1, `\btotal( \w+)? `+taxWord+`\b|\b`+taxWord+`( 10)? total\b`)},
 	{roleGST, newRule(0.9, `^(plus |add |\d+ |\d+ \d+ |sales |australia |australian )?(`+taxWord+`|goods (and )?services tax)\b`)},
 	{roleGST, newRule(0.6, `\b`+taxWord+`( 10| amount| component| charged| payable)?$`)},
 	{roleAccountBalance, newRule(0.6, `\b(account|statement) (balance|total)\b|\b(balance|outstanding|owing) (on )?(your )?account\b|\ball (invoices|open)\b`)},
 	{roleDue, newRule(0.9, `\bif (you )?(paid|pay) (by|on|before|in full)\b`)},
-	{roleDeduction, newRule(0, `^less\b`)},
-	{roleDue, newRule(1, `\b(amount|balance|total|payment|now|net|sum|invoice|deposit|instalment|claim)( \w+){0,2} `+dueWord+`\b|\b(outstanding|remaining|unpaid) (amount|balance|total)\b|\b(please (pay|remit)|pay this amount|you owe|left to pay)\b|^`+dueWord+`( now| today| this \w+)?$`)},
+	{roleDue, newRule(1, `\b(amount|balance|total|payment|now|net|sum|invoice|deposit|instalment|claim)( \w+){0,2} `+dueWord+`\b|\b(outstanding|remaining|unpaid) (amount|balance|total)\b|\b(please (pay|remit)|pay this amount|you owe|(left|still|need) to pay|amount to (pay|transfer))\b|^`+dueWord+`( now| today| this \w+)?$`)},
+	{roleDue, newRule(0.6, `\b(instalment|installment|minimum payment)( \d| amount)?$`)},
 	{roleDeduction, newRule(0, `\b(paid|received|deposit|credits?|credited|applied|retention|discount|prepaid|prepayment|rebate|refund|withheld|payment made|thank you)\b|^payment( s)?$`)},
 	{roleSubtotal, newRule(0.4, `\bsub ?total\b|^net( amount| total| value| charges)?$|^total net$`)},
 	{roleDue, newRule(0.8, `^(new |closing |current |invoice |total |final )?balance$|\b(payment|remittance) amount$|^(due|pay|payable) (by|on|before|date)\b`)},
 	{roleTotal, newRule(0.8, `\b(grand|invoice|bill|final|gross) total$|\btotal (amount|(for )?(this )?(invoice|bill|claim)( amount| value)?)$|\b(invoice|bill|claim|claimed) (amount|value)$|\bamount (claimed|this (invoice|claim|bill))$`)},
 	{roleTotal, newRule(0.7, `^total( usd| nzd| gbp| eur| price| cost| charges?| sale| value| fees?| premium)?$|\b(comes? to|totalling|total (cost|price|fee|for .*)|in total|all up)$`)},
-	{roleDue, newRule(0.6, `\b(pay|remit|transfer|owe|`+dueWord+`)( amount| sum)?$`)},
+	{roleDue, newRule(0.6, `\b(pay|remit|owe|(please|kindly|can|to) transfer|`+dueWord+`)( amount| sum)?$|^balance\b`)},
 	{roleTotal, newRule(0.5, `\btotal\b|\b(new|current) charges$|^this (invoice|bill|claim)$`)},
 	{roleTotal, newRule(0.35, `^amount( enclosed)?$|\bbalance\b`)},
 }
@@ -81,11 +83,13 @@ var (
 	trailingRules = []roleRule{
 		{roleDue, newRule(0.9, `^(usd |incl gst )?(now )?(due|payable|owing|outstanding|to pay|will be (direct )?(debited|charged|deducted))\b`)},
 		{roleGST, newRule(0.8, `^(in )?gst( includes)?$`)},
+		{roleDeduction, newRule(0, `^(deposit|credit|discount|(already |was |has been )?(paid|received))\b`)},
 	}
-	parenthesisPattern = regexp.MustCompile(`\([^()]*\d[.,]\d\d[^()]*\)`)
-	sentenceEndPattern = regexp.MustCompile(`^.*[a-z]{5}[.!?] `)
-	itemHeadingPattern = regexp.MustCompile(`(?i)\b(description|qty|quantity|unit|price|rate|items?|product|hours|details|particulars)\b`)
-	taxInvoiceRemover  = strings.NewReplacer("tax invoice", "invoice")
+	parenthesisPattern  = regexp.MustCompile(`\([^()]*\d[.,]\d\d[^()]*\)`)
+	gstQualifierPattern = regexp.MustCompile(`(?i)\([^()]*\b(gst|tax)\b[^()]*$|\binc\w*\.? (gst|tax) of $`)
+	sentenceRestPattern = regexp.MustCompile(`[.!?,;]( .*)?$`)
+	sentenceEndPattern  = regexp.MustCompile(`^.*[a-z]{5}[.!?] `)
+	taxInvoiceRemover   = strings.NewReplacer("tax invoice", "invoice")
 )
 
 // findAmounts returns every amount in reading order, with its role.
@@ -99,6 +103,9 @@ func findAmounts(layout *document.Layout) []*amount {
 		}
 	}
 	for _, current := range amounts {
+		if current.role == roleUnknown {
+			current.assignRoleToColumnSum(layout, amounts)
+		}
 		if current.role != roleGSTOrTotal {
 			continue
 		}
@@ -115,7 +122,8 @@ func (a *amount) isPayable() bool {
 }
 
 func (a *amount) assignRole(layout *document.Layout) {
-	if a.applyRules(trailingRules, label{text: normaliseLabel(a.getTextAfter())}) && a.role == roleGST {
+	after := sentenceRestPattern.ReplaceAllString(a.getTextAfter(), "")
+	if a.applyRules(trailingRules, label{text: normaliseLabel(after)}) && a.role != roleDue && !strings.HasPrefix(after, " +") {
 		return
 	}
 	for _, candidate := range findLabels(layout, a.span) {
@@ -147,7 +155,11 @@ func (a *amount) applyRules(rules []roleRule, candidate label) bool {
 
 // cleanAmountLabel removes from a label the words that belong to another amount or another sentence.
 func cleanAmountLabel(source label) string {
-	text := parenthesisPattern.ReplaceAllString(source.rawText, "")
+	text := parenthesisPattern.ReplaceAllString(strings.ReplaceAll(source.rawText, " + ", " plus "), "")
+	// In "Total (including GST of $10.00)" and "Total including GST of $10.00", only the last words name the GST.
+	if qualifier := gstQualifierPattern.FindString(text); qualifier != "" && source.placement == placedInline {
+		text = qualifier
+	}
 	if earlier := parse.FindAmounts(text); len(earlier) > 0 {
 		last := earlier[len(earlier)-1]
 		if source.placement == placedInline {
@@ -160,52 +172,3 @@ func cleanAmountLabel(source label) string {
 }
 
 func hasAmount(text string) bool { return len(parse.FindAmounts(text)) > 0 }
-
-// isAmountCell reports whether phrase holds figures and no words.
-func isAmountCell(phrase *document.Phrase) bool {
-	return phrase != nil && hasDigit(phrase.Text) && len(phrase.Words) <= 3 && len(normaliseLabel(phrase.Text)) <= len(phrase.Text) &&
-		strings.Trim(phrase.Text, "0123456789$.,-()% AUDCR") == ""
-}
-
-// isItemCell reports whether an amount under a heading is the first line item, not a summary.
-func isItemCell(layout *document.Layout, value *amount) bool {
-	heading := value.label.phrase
-	for left := layout.FindLeft(heading.PageIndex, heading.Box); left != nil; left = layout.FindLeft(left.PageIndex, left.Box) {
-		if itemHeadingPattern.MatchString(left.Text) && len(left.Words) <= 3 && !strings.Contains(strings.ToLower(left.Text), "total") {
-			return value.role != roleDue
-		}
-	}
-	below := layout.FindBelow(heading.PageIndex, value.box, 1.5*value.getLineHeight())
-	return isAmountCell(below) && hasAmount(below.Text) && isAmountCell(layout.FindLeft(heading.PageIndex, below.Box))
-}
-
-// assignRoleInTotalsRow handles a row such as "Total  100.00  10.00  110.00", where each column has its own meaning.
-func (a *amount) assignRoleInTotalsRow(layout *document.Layout) {
-	pageIndex := a.phrase.PageIndex
-	rowLabel, isLastColumn := layout.FindLeft(pageIndex, a.phrase.Box), !isAmountCell(layout.FindRight(pageIndex, a.phrase.Box))
-	if !isAmountCell(a.phrase) || isLastColumn && !isAmountCell(rowLabel) {
-		return
-	}
-	for rowLabel != nil && (isAmountCell(rowLabel) || fillerPattern.MatchString(rowLabel.Text)) {
-		rowLabel = layout.FindLeft(pageIndex, rowLabel.Box)
-	}
-	if rowLabel == nil || !a.applyRules(roleRules, newLabel(placedLeft, rowLabel.Text, rowLabel)) {
-		return
-	}
-	heading := layout.FindAbove(pageIndex, a.box, 10*a.getLineHeight())
-	for heading != nil && (isAmountCell(heading) || fillerPattern.MatchString(heading.Text)) {
-		heading = layout.FindAbove(pageIndex, heading.Box, 10*a.getLineHeight())
-	}
-	column := &amount{}
-	if heading != nil {
-		column.applyRules(roleRules, newLabel(placedAbove, heading.Text, heading))
-	}
-	switch {
-	case column.role == roleGST && (a.isPayable() || a.role == roleSubtotal):
-		a.role, a.weight = roleGST, a.weight+0.15
-	case column.role == roleSubtotal && a.isPayable():
-		a.role, a.weight = roleSubtotal, column.weight
-	case !isLastColumn:
-		a.role, a.weight = roleUnknown, 0
-	}
-}

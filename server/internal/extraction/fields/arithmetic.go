@@ -89,6 +89,11 @@ func (l ledger) isSumWithGST(cents int64) bool {
 	})
 }
 
+// hasSumWithGST reports whether cents plus the printed GST is printed too.
+func (l ledger) hasSumWithGST(cents int64) bool {
+	return slices.ContainsFunc(l.selectRoles(roleGST), func(gst *amount) bool { return gst.cents > 0 && l.countValue(cents+gst.cents) > 0 })
+}
+
 // isElevenTimesGST reports whether the printed GST is one eleventh of cents, to the nearest few cents.
 func (l ledger) isElevenTimesGST(cents int64) bool {
 	return slices.ContainsFunc(l.selectRoles(roleGST), func(gst *amount) bool { return isGSTOf(gst.cents, cents) })

@@ -22,7 +22,7 @@ var (
 	bsbRules = []rule{
 		newRule(1, `\bbsb( no| code)?( and)?( (bank )?account( no| details)?)?$`),
 		newRule(1, `\bbank state branch( no| code)?$`),
-		newRule(0.85, `\b(branch|bank) (no|code)$`),
+		newRule(0.85, `\b(branch|bank) (no|code)$|\bbsb (anz|nab|cba|westpac|boq)$`),
 		newRule(0.7, `\bbranch$|\bbsb( \w+){1,3}$`),
 		newRule(0, `\b(abn|acn|ph|phone|tel|fax|mob|mobile|call|biller code|ref|invoice( no)?|order( no)?|licen[cs]e( no)?|sort code)$`),
 	}
@@ -33,11 +33,15 @@ var (
 		newRule(0.85, `^no$|\d no$`),
 		newRule(0.6, `\bno$|\baccount( \w+){1,5}$`),
 	}
-	bsbShapePattern    = regexp.MustCompile(`^\d{3} ?[- ] ?\d{3}$`)
-	bankContextPattern = regexp.MustCompile(`(?i)\b(bank\w*|eft|deposit|transfer|anz|nab|cba|commbank|commonwealth|westpac|macquarie|bendigo|suncorp|st\.? george|boq)\b`)
+	trailingAccountLabelPattern = regexp.MustCompile(`(?i)^ \((acc|a/c)[^()]*\)`)
+	bsbShapePattern             = regexp.MustCompile(`^\d{3} ?[- ] ?\d{3}$`)
+	bankContextPattern          = regexp.MustCompile(`(?i)\b(bank\w*|eft|deposit|transfer|anz|nab|cba|commbank|commonwealth|westpac|macquarie|bendigo|suncorp|st\.? george|boq)\b`)
 	// otherAccountPattern introduces bank details that this invoice must not be paid into.
-	otherAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|no longer|not (be )?(use|pay)|debited|your (nominated |bank )*account|trust|retainer|bond|international|overseas)\b`)
-	ownAccountPattern   = regexp.MustCompile(`(?i)\b(new|updated|office|operating|general|this invoice)\b`)
+	otherAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|no longer|not (be )?(use|pay)|trust|retainer|bond|international|overseas)\b`)
+	// payerAccountPattern introduces the account that a direct debit is drawn from.
+	payerAccountPattern   = regexp.MustCompile(`(?i)\b(debit(ed)?|deduct(ed)?|drawn?|withdrawn?)\b[^.]{0,40}\bfrom\b[^.]{0,50}$|\b(debit|nominated( bank)?) account\b[^.]{0,20}$`)
+	retiredAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|no longer|not (be )?(use|pay))\b[^.]{0,50}$`)
+	ownAccountPattern     = regexp.MustCompile(`(?i)\b(new|updated|office|operating|general|this invoice)\b`)
 	// bsbPrefixPattern matches the institution codes in common use.
 	bsbPrefixPattern = regexp.MustCompile(`^(0[1-9]|1[0-9]|2[1-6]|3[0-5]|4[0-8]|5[1-7]|6[1-7]|7[0-8]|8[0-8]|9[0-8])`)
 )
@@ -48,6 +52,7 @@ type bankDetails struct {
 	bsbWeight, accountWeight float64
 	// preference is what the surrounding text says about paying into this account.
 	preference float64
+	isDoubtful bool
 }
 
 func findBankDetails(layout *document.Layout, numbers []*number, supplier Supplier) (bsb, account Field[string]) {
@@ -65,7 +70,7 @@ func findBankDetails(layout *document.Layout, numbers []*number, supplier Suppli
 	}
 	// A second set of details is a trust account, a superseded account, a misreading or a forgery.
 	ceiling := confidenceCertain
-	if slices.ContainsFunc(candidates, best.conflictsWith) {
+	if best.isDoubtful || slices.ContainsFunc(candidates, best.conflictsWith) {
 		ceiling = confidenceLow
 	}
 	bsb = newField(best.bsb.digits, best.bsb.span, min(ceiling, rateBankNumber(best.bsb, best.bsbWeight, supplier.BSB)))
@@ -106,11 +111,15 @@ func readBankDetails(layout *document.Layout, candidate *number, numbers []*numb
 	if leading == nil {
 		return splitUnseparatedDetails(candidate, weight)
 	}
+	if trailingAccountLabelPattern.MatchString(candidate.getTextAfter()) && len(rest) == 0 {
+		return nil
+	}
 	details := &bankDetails{bsb: newNumber(candidate.phrase, leading), bsbWeight: weight}
 	if !isLabelled {
 		accountWeight, _, _ := matchLabels(candidate.labels, accountRules)
 		isWholeAccountNumber := accountWeight >= reliableWeight && len(candidate.digits) <= maxAccountLength
-		if !isWholeAccountNumber && bsbShapePattern.MatchString(details.bsb.getText()) && bankContextPattern.MatchString(readContext(layout, candidate.span)+candidate.getTextAfter()) {
+		hasBSBShape := bsbShapePattern.MatchString(details.bsb.getText()) || len(rest) > 0 && len(leading) == 1
+		if !isWholeAccountNumber && hasBSBShape && bankContextPattern.MatchString(readContext(layout, candidate.span)+candidate.getTextAfter()) {
 			details.bsbWeight = 0.5
 		}
 	}
@@ -128,7 +137,12 @@ func readBankDetails(layout *document.Layout, candidate *number, numbers []*numb
 	if details.account == nil && !isLabelled {
 		return nil
 	}
-	details.preference = measurePreference(readContext(layout, candidate.span))
+	context := readContext(layout, candidate.span)
+	if payerAccountPattern.MatchString(context) && (details.account == nil || containsPattern(layout.Passages, directDebitPattern)) {
+		return nil
+	}
+	details.preference = measurePreference(context)
+	details.isDoubtful = details.account == nil || payerAccountPattern.MatchString(context) || retiredAccountPattern.MatchString(context)
 	return details
 }
 
@@ -156,6 +170,8 @@ func findAccountNumber(bsb *number, numbers []*number) (*number, float64) {
 		switch {
 		case followsBSB:
 			weight = 1
+		case trailingAccountLabelPattern.MatchString(candidate.getTextAfter()):
+			weight = 0.6
 		case !isLabelled && distance <= 3 && len(candidate.digits) >= minAccountLength && len(candidate.digits) <= maxAccountLength:
 			weight = 0.4
 		}

@@ -33,7 +33,7 @@ var (
 	otherPeriodPattern   = regexp.MustCompile(`(?i)\b(claims?|returns?|returned|warranty|disputes?|disputed|quer(y|ies)|valid|overdue|interest|discount|allow|notice|schedule|cancel\w*|refunds?|late|unpaid|not|review|assess\w*)\b`)
 	clauseStartPattern   = regexp.MustCompile(`^.*[.;!] `)
 	clauseEndPattern     = regexp.MustCompile(`[.;!,] .*$`)
-	termsKeywordsPattern = regexp.MustCompile(`(?i)day|net|eom|e\.o\.m|month|receipt|c\.?o\.?d|deliver|immediate`)
+	termsKeywordsPattern = regexp.MustCompile(`(?i)day|week|fortnight|net|eom|e\.o\.m|month|receipt|c\.?o\.?d|deliver|immediate`)
 )
 
 type date struct {

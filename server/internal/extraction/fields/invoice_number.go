@@ -18,7 +18,7 @@ const (
 var (
 	invoiceNumberRules = []rule{
 		newRule(0, `\b(previous|original|last|prior|replaces|against|related|overdue|earlier|deposit|paid|received)( \w+)? invoice( no)?$`),
-		newRule(1, `\binvoice (no|ref|code)( no)?$|\binvoice (\w+ )?(\w+ )?no$`),
+		newRule(1, `\binvoice (no|ref|code|identifier)( no| date| and date)?$|\binvoice (\w+ )?(\w+ )?no$`),
 		newRule(0.9, `^(\w+ ){0,2}invoice$|\btax invoice$`),
 		newRule(0.85, `\b(bill|document|doc|credit note|adjustment note|fee note|rcti) (no|ref)$|^(credit|adjustment) note$`),
 		newRule(0.7, `\binvoice$`),
@@ -29,7 +29,7 @@ var (
 	}
 	codePattern = regexp.MustCompile(`[A-Za-z\d]+(?:(?:[-/_.]|- | -)[A-Za-z\d]+)*`)
 	// attachedLabelPattern matches a label printed without a space before its value.
-	attachedLabelPattern = regexp.MustCompile(`^(?i:no\.|invoice ?-? ?|number ?- ?|no ?- ?)`)
+	attachedLabelPattern = regexp.MustCompile(`^(?i:(inv(oice)?\.?)?no\.|invoice ?-? ?|number ?- ?|no ?- ?)`)
 	spacedPrefixPattern  = regexp.MustCompile(`(^|[:#.] ?|(?i:invoice|number|no) )([A-Z]{1,4} )$`)
 	labelWordPattern     = regexp.MustCompile(`^(NO|NUM|NR|ID|REF|TAX|ABN|ACN|BSB|PO|PH|BILL|DATE|IS|OF|FOR) $`)
 	spacedSuffixPattern  = regexp.MustCompile(`^( \d{2,})+$`)
@@ -138,10 +138,13 @@ func weighInvoiceNumber(layout *document.Layout, candidate *invoiceNumberCandida
 		}
 		return weight
 	}
-	isAloneInCell := len(candidate.getTextAfter()) <= 1 || strings.HasSuffix(matched.text, "no")
+	isAloneInCell := len(candidate.getTextAfter()) <= 1 || strings.Contains(matched.text, " no")
+	if !isAloneInCell && !hasInvoicePrefix {
+		return 0
+	}
 	isColumnOfInvoices := matched.placement == placedAbove && startsColumnOfCodes(layout, candidate)
 	isBareTitle := strings.HasSuffix(matched.text, "invoice") && !hasInvoicePrefix
-	return weight - weighIf(!isAloneInCell, 0.45) - weighIf(isColumnOfInvoices, 0.45) - weighIf(isBareTitle, 0.1) - weighIf(len(candidate.code) < 3, 0.2)
+	return weight - weighIf(isColumnOfInvoices, 0.45) - weighIf(isBareTitle, 0.1) - weighIf(len(candidate.code) < 3, 0.2)
 }
 
 // startsColumnOfCodes reports whether candidate is the first row of a list of invoices, as on a statement.

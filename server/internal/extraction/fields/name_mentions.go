@@ -21,6 +21,7 @@ type mention struct {
 var (
 	unfinishedNamePattern = regexp.MustCompile(`(?i)( &| and| of| pty\.?)$`)
 	nameEndingPattern     = regexp.MustCompile(`(?i)^(& |and |` + legalSuffix + `)`)
+	trusteePattern        = regexp.MustCompile(`(?i)^(the )?trustees? (for|of)\b`)
 	otherEntityPattern    = regexp.MustCompile(`(?i)\b(atf|trustees? (for|of)( the)?|agents? for|underwritten by|powered by|member of|registered to|on behalf of|c/[-o])\b:? ?$`)
 )
 
@@ -85,6 +86,9 @@ func splitIntoNames(text string) []parse.Range {
 		start = separator[1]
 		if labelBounds := payeeLabelPattern.FindStringIndex(text[part.Start:part.End]); labelBounds != nil {
 			part.Start += labelBounds[1]
+			if rest := text[part.Start:part.End]; !companyPattern.MatchString(rest) {
+				part.End -= len(sentenceAfterNamePattern.FindString(rest))
+			}
 		} else {
 			part.Start += len(supplierLabelPattern.FindString(text[part.Start:part.End]))
 		}

@@ -13,16 +13,18 @@ var (
 	// companyPattern finds a company's name inside a sentence.
 	companyPattern = regexp.MustCompile(`(?:[\p{Lu}][\pL\d'.-]* )(?:(?:[\p{Lu}\d(][\pL\d'.()-]*|&|and) ){0,6}(?i:` + legalSuffix + `)`)
 	// nameSeparatorPattern splits a letterhead line into its parts.
-	nameSeparatorPattern = regexp.MustCompile(`(?i) [|•·*«»/~-] |[|•·]|, |\(? ?\b(?:a\.? ?[bc]\.? ?n\b\.?|a[bc]n\d|bsb\b|ph(?:one)?[:.]|tel[:.]|afsl\b|lic(?:ence)?\b|(?:tax )?invoice\b)|\(?\b(?:t/as?|trading as|atf|a\.t\.f\.?|as trustees? (?:for|of)|as agents? for)\b:?`)
+	nameSeparatorPattern = regexp.MustCompile(`(?i) [|•·*«»/~-] |[|•·]|, |\(? ?\b(?:a\.? ?[bc]\.? ?n(?:[.: ]*\d[\d ]+|\b\.?)|bsb\b|ph(?:one)?[:.]|tel[:.]|afsl\b|lic(?:ence)?\b|(?:tax )?invoice\b)|\(?\b(?:t/as?|trading as|atf|a\.t\.f\.?|as trustees? (?:for|of)|as agents? for)\b:?`)
 	tradingAsPattern     = regexp.MustCompile(`(?i)\b(t/as?|trading as):? ?$`)
 	supplierLabelPattern = regexp.MustCompile(`(?i)^((bill |invoice |tax invoice )?from|supplier|vendor|seller|(issued|supplied|sold|billed|prepared) by|claimant|(sub)?contractor|biller|(business|company|trading) name)( name| details)? ?(:|$)`)
 	payeeLabelPattern    = regexp.MustCompile(`(?i)\b(payable to|(account|acct?|a/c)\.? (name|holder)|in the name of|payee|beneficiary( name)?|cheques? to|(remit|pay|payments?) to)\b ?:? ?`)
 	accountKindPattern   = regexp.MustCompile(`(?i)[ -]+((law practice|statutory|office|general|operating|business|rental|trust|trading) )+(account|acct?|a/c)$`)
-	namePrefixPattern    = regexp.MustCompile(`(?i)^((©|\(c\)|copyright) ?(20\d\d)? ?|(to|name|for and on behalf of|on behalf of|thank you for choosing|from):? )`)
-	addressPattern       = regexp.MustCompile(`(?i)\b(g?po box|locked bag|(level|suite|unit|shop|lot) \d)|\b\d+[a-z]?,? (\S+ ){1,3}(st|street|rd|road|ave|avenue|dr|drive|lane|ln|pde|parade|hwy|highway|cl|close|ct|court|cres|crescent|way|pl|place|tce|terrace|blvd|boulevard|circuit|cct|esplanade|square)\b|\b(nsw|vic|qld|wa|sa|tas|act|nt|victoria|queensland),? \d{4}\b`)
-	nonNamePattern       = regexp.MustCompile(`(?i)[@$%:#=?]|www\.|https?|\.com|\d{4}|\d[/.-]\d|^\d+ |^(dear|hi|hello|please|thank|thanks|your|we|this|all|re|attn|page|mr|mrs|ms)\b|\b(is|are|will|must|has|have|was|you)\b`)
-	bankNamePattern      = regexp.MustCompile(`(?i)^(anz|nab|cba|boq|ing|westpac|commbank|commonwealth|macquarie|bankwest|suncorp|bendigo|st\.? george|bpay|visa|mastercard|paypal|australia post|post billpay)( pty ltd)?$|\bbank(ing)?\b|\bcredit union\b`)
-	nonAlphanumeric      = regexp.MustCompile(`[^\pL\d]`)
+	// sentenceAfterNamePattern matches where a sentence resumes after a name.
+	sentenceAfterNamePattern = regexp.MustCompile(` (within|by|at|before|via|using|quoting|and (post|send|mail)|or)\b.*| \(.*`)
+	namePrefixPattern        = regexp.MustCompile(`(?i)^ ?((©|\(c\)|copyright) ?(20\d\d)? ?|(to|name|for and on behalf of|on behalf of|thank you for choosing|from):? )`)
+	addressPattern           = regexp.MustCompile(`(?i)\b(g?po box|locked bag|(level|suite|unit|shop|lot) \d)|\b\d+[a-z]?,? (\S+ ){1,3}(st|street|rd|road|ave|avenue|dr|drive|lane|ln|pde|parade|hwy|highway|cl|close|ct|court|cres|crescent|way|pl|place|tce|terrace|blvd|boulevard|circuit|cct|esplanade|square)\b|\b(nsw|vic|qld|wa|sa|tas|act|nt|victoria|queensland),? \d{4}\b`)
+	nonNamePattern           = regexp.MustCompile(`(?i)[@$%:#=?]|www\.|https?|\.com|\d{4}|\d[/.-]\d|^\d+ |^(dear|hi|hello|please|thank|thanks|your|we|this|all|re|attn|page|mr|mrs|ms)\b|\b(is|are|will|must|has|have|was|you)\b`)
+	bankNamePattern          = regexp.MustCompile(`(?i)^(anz|nab|cba|boq|ing|westpac|commbank|commonwealth|macquarie|bankwest|suncorp|bendigo|st\.? george|bpay|visa|mastercard|paypal|australia post|post billpay)( pty ltd)?$|\bbank(ing)?\b|\bcredit union\b`)
+	nonAlphanumeric          = regexp.MustCompile(`[^\pL\d]`)
 )
 
 // documentWords are the words of headings and labels. A phrase made only of them is not a name.

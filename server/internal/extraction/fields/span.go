@@ -89,6 +89,8 @@ type label struct {
 	rawText   string
 	// text is the last words of rawText, normalised.
 	text string
+	// textBeforeNote is set when text ends in a note, as in "BSB (6 digits)".
+	textBeforeNote string
 	// phrase is nil for an inline label.
 	phrase *document.Phrase
 }
@@ -98,11 +100,17 @@ const maxLabelLength = 90
 // fillerPattern matches what can stand between a label and its value.
 var fillerPattern = regexp.MustCompile(`^(?:[^\pL\d]|AUD?|A\$|USD|NZD|\d+(?:\.\d+)? ?%)*$`)
 
+var notePattern = regexp.MustCompile(`\([^()]*\)[: ]*$`)
+
 func newLabel(where placement, rawText string, phrase *document.Phrase) label {
 	if len(rawText) > maxLabelLength {
 		_, rawText, _ = strings.Cut(rawText[len(rawText)-maxLabelLength:], " ")
 	}
-	return label{where, rawText, normaliseLabel(rawText), phrase}
+	found := label{placement: where, rawText: rawText, text: normaliseLabel(rawText), phrase: phrase}
+	if note := notePattern.FindStringIndex(rawText); note != nil {
+		found.textBeforeNote = normaliseLabel(rawText[:note[0]])
+	}
+	return found
 }
 
 // findLabels returns the texts that may name value, the most likely first.
@@ -111,7 +119,7 @@ func findLabels(layout *document.Layout, value span) []label {
 	var labels []label
 	if !fillerPattern.MatchString(before) {
 		labels = append(labels, newLabel(placedInline, before, nil))
-		if len(strings.Fields(before)) > 2 {
+		if len(strings.Fields(before)) > 2 && !fillerPattern.MatchString(notePattern.ReplaceAllString(before, "")) {
 			return labels
 		}
 	}
@@ -176,7 +184,7 @@ func newRule(weight float64, pattern string) rule { return rule{regexp.MustCompi
 func matchLabels(labels []label, rules []rule) (weight float64, matched label, isMatched bool) {
 	for _, candidate := range labels {
 		for _, current := range rules {
-			if current.pattern.MatchString(candidate.text) {
+			if current.pattern.MatchString(candidate.text) || candidate.textBeforeNote != "" && current.pattern.MatchString(candidate.textBeforeNote) {
 				return current.weight, candidate, true
 			}
 		}

@@ -111,9 +111,10 @@ func rateName(best *nameCandidate, candidates []*nameCandidate) float64 {
 func collectNameSigns(layout *document.Layout, found *mention, abnNumber *number, domains []string) nameSigns {
 	pageIndex, height := found.phrase.PageIndex, found.getLineHeight()
 	relativeTop := found.box.Top / layout.Pages[pageIndex].Height
-	isLetterhead := pageIndex == 0 && found.Start == 0 && (relativeTop < 0.3 || found.box.Top < layout.Phrases[0].Box.Top+8*layout.BodyHeight)
+	startsLine := !looksLikeName(found.getTextBefore()) && !hasDigit(found.getTextBefore())
+	isLetterhead := pageIndex == 0 && startsLine && (relativeTop < 0.3 || found.box.Top < layout.Phrases[0].Box.Top+8*layout.BodyHeight)
 	signs := nameSigns{
-		label:       weighIf(found.isSupplier, 0.6) + weighIf(found.isTradingName, 0.3),
+		label:       weighIf(found.isSupplier, 0.6) + weighIf(found.isTradingName, 0.3) - weighIf(trusteePattern.MatchString(found.name), 0.3),
 		payee:       weighIf(found.isPayee, 0.4),
 		legalSuffix: weighIf(legalSuffixPattern.MatchString(found.name), 0.35),
 		domain: weighIf(slices.ContainsFunc(domains, func(domain string) bool {
@@ -134,7 +135,7 @@ func collectNameSigns(layout *document.Layout, found *mention, abnNumber *number
 	if abnNumber != nil && abnNumber.phrase.PageIndex == pageIndex {
 		isOnSameLine := found.phrase.Box.OverlapY(abnNumber.box) > height/3 && found.phrase.Box.OverlapX(abnNumber.phrase.Box) > -3*height
 		isAboveInBlock := found.Start == 0 && customerBlock(lines).contains(abnNumber.span)
-		signs.nearABN = max(weighIf(isOnSameLine && found.box.Left < abnNumber.box.Left, 0.4), weighIf(isAboveInBlock, 0.3))
+		signs.nearABN = max(weighIf(isOnSameLine, 0.2+weighIf(found.box.Left < abnNumber.box.Left, 0.2)), weighIf(isAboveInBlock, 0.3))
 	}
 	return signs
 }

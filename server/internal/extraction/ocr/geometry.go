@@ -123,7 +123,9 @@ func straighten(grey *raster.Image, lineSkew skew) *raster.Image {
 		return grey
 	}
 	sine := math.Abs(math.Sin(lineSkew.angle))
-	width, height := grey.Width+int(float64(grey.Height)*sine), grey.Height+int(float64(grey.Width)*sine)
+	// The limit on the margins bounds the memory for a very long, narrow image.
+	width := grey.Width + min(int(float64(grey.Height)*sine), grey.Width/2)
+	height := grey.Height + min(int(float64(grey.Width)*sine), grey.Height/2)
 	return grey.Warp(width, height, func(point raster.Point) raster.Point {
 		source := lineSkew.apply(raster.Point{X: point.X - float64(width)/2, Y: point.Y - float64(height)/2})
 		return raster.Point{X: source.X + float64(grey.Width)/2, Y: source.Y + float64(grey.Height)/2}

@@ -74,13 +74,16 @@ func detectLayout(grey *raster.Image, letters []raster.Component, rotation int) 
 // that region's letters.
 func resolvePolarity(regions []*region) []*region {
 	computeArea := func(area image.Rectangle) int { return area.Dx() * area.Dy() }
-	slices.SortStableFunc(regions, func(first, second *region) int {
-		return cmp.Compare(computeArea(second.bounds), computeArea(first.bounds))
-	})
+	// Light text has passed a stricter test than dark text, so a word of it outranks any dark region.
+	computeRank := func(candidate *region) int {
+		isLightWord := candidate.polarity == raster.LightOnDark && len(candidate.letters) > maxFragmentLetterCount
+		return computeArea(candidate.bounds) + countTrue(isLightWord)*maxWorkingPixelCount
+	}
+	slices.SortStableFunc(regions, func(first, second *region) int { return cmp.Compare(computeRank(second), computeRank(first)) })
 	var kept []*region
 	for _, current := range regions {
 		isHoles := slices.ContainsFunc(kept, func(host *region) bool {
-			return host.polarity != current.polarity && len(host.letters) > 1 &&
+			return host.polarity != current.polarity && len(host.letters) > 1 && host.bounds.Dy() < 6*current.bounds.Dy() &&
 				computeArea(host.bounds.Intersect(current.bounds))*2 > computeArea(current.bounds)
 		})
 		if !isHoles && len(kept) < maxRegionCount {

@@ -31,6 +31,8 @@ func detectRegions(grey *raster.Image, polarity raster.Polarity, letterHeight in
 		width, height := component.Dx(), component.Dy()
 		switch {
 		case component.PeakInk < 55 || component.PixelCount < 3 || height > maxLetterHeight:
+		case height > 3*letterHeight && (component.PixelCount*7 < width*height || component.PeakInk < 75):
+			// Headlines are dense and strongly inked. This is grain, or the outline of a box.
 		case height < max(minLetterHeight, letterHeight*2/5):
 			if width <= 2*letterHeight {
 				marks = append(marks, component)
@@ -131,12 +133,24 @@ func (r *region) looksLikeText(grey *raster.Image, letterHeight int) bool {
 		r.polarity == raster.LightOnDark && len(r.letters) < 2:
 		return false
 	}
+	// A shadow can cross a long line, so either end may show the contrast.
+	const sampleLength = 8
+	if length := sampleLength * height; r.bounds.Dx() > length && len(r.letters) >= sampleLength {
+		start, end := r.bounds, r.bounds
+		start.Max.X, end.Min.X = start.Min.X+length, end.Max.X-length
+		return hasPlainBorder(grey, start, r.polarity) || hasPlainBorder(grey, end, r.polarity)
+	}
+	return hasPlainBorder(grey, r.bounds, r.polarity)
+}
+
+// hasPlainBorder reports whether the pixels around bounds have the background level of polarity.
+func hasPlainBorder(grey *raster.Image, bounds image.Rectangle, polarity raster.Polarity) bool {
 	var interior []int
-	for x := r.bounds.Min.X; x < r.bounds.Max.X; x++ {
-		interior = append(interior, int(grey.At(x, r.bounds.Min.Y+r.bounds.Dy()*2/5)), int(grey.At(x, r.bounds.Min.Y+r.bounds.Dy()*3/5)))
+	for x := bounds.Min.X; x < bounds.Max.X; x++ {
+		interior = append(interior, int(grey.At(x, bounds.Min.Y+bounds.Dy()*2/5)), int(grey.At(x, bounds.Min.Y+bounds.Dy()*3/5)))
 	}
 	var border []int
-	outline := r.bounds.Inset(-3)
+	outline := bounds.Inset(-3)
 	for x := outline.Min.X; x < outline.Max.X; x += 2 {
 		border = append(border, int(grey.At(x, outline.Min.Y)), int(grey.At(x, outline.Max.Y-1)))
 	}
@@ -144,7 +158,7 @@ func (r *region) looksLikeText(grey *raster.Image, letterHeight int) bool {
 		border = append(border, int(grey.At(outline.Min.X, y)), int(grey.At(outline.Max.X-1, y)))
 	}
 	darkLevel, lightLevel := findQuantile(interior, 0.03), findQuantile(interior, 0.97)
-	if r.polarity == raster.LightOnDark {
+	if polarity == raster.LightOnDark {
 		return lightLevel-darkLevel >= 40 && findQuantile(border, 0.93) < darkLevel+(lightLevel-darkLevel)*2/5
 	}
 	return findQuantile(border, 0.65) > darkLevel+max(22, (lightLevel-darkLevel)/2)

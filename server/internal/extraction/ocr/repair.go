@@ -60,9 +60,9 @@ func snapToWidestGap(first, second *document.Box, gaps []gap) {
 }
 
 // codePrefixPattern matches a code such as SI20431 in which the I may have been read as 1 or l, and the S as $.
-var codePrefixPattern = regexp.MustCompile(`^(#?[A-Z$]{1,3})[1l|]([A-Z]*-?\d{3}[\d/-]*)$`)
+var codePrefixPattern = regexp.MustCompile(`^(#?[A-Z$]{0,3})[1l|]([A-Z]*-?\d{4}[\d/-]*)$`)
 
-// repairCodePrefix returns the text of word with an I where the page shows a plain bar after a letter.
+// repairCodePrefix returns the text of word with an I where the page shows a plain bar before digits.
 // Tesseract's language model prefers a digit there, but a printed 1 has a flag.
 func (r *region) repairCodePrefix(word document.Word) string {
 	match := codePrefixPattern.FindStringSubmatch(word.Text)

@@ -54,6 +54,8 @@ var termsFormats = []struct {
 	{regexp.MustCompile(`(?i)\b` + countGroup + ` (?:business|working) days`), BusinessDays, 0},
 	{regexp.MustCompile(`(?i)\bnett?[- ]?(\d{1,3})\b(?: days|[^.,\d]|[.,]\D|[.,]?$)`), CalendarDays, 0},
 	{regexp.MustCompile(`(?i)\b` + countGroup + `[- ]?(?:calendar )?days?\b`), CalendarDays, 0},
+	{regexp.MustCompile(`(?i)\b(?:(?:two|2) weeks|a fortnight)\b()`), CalendarDays, 14},
+	{regexp.MustCompile(`(?i)\b(?:one|1|a) week\b()`), CalendarDays, 7},
 	{regexp.MustCompile(`(?i)\b(?:eom|end of (?:the )?month)\b()`), DaysAfterMonthEnd, 0},
 	{regexp.MustCompile(`(?i)\b(?:(?:up)?on receipt|c\.?o\.?d|cash on delivery|immediate(?:ly)?)\b()`), OnReceipt, 0},
 }

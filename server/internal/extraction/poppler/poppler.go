@@ -2,6 +2,7 @@
 package poppler
 
 import (
+	"bytes"
 	"context"
 	"errors"
 	"fmt"
@@ -41,6 +42,9 @@ var pageGeometryPattern = regexp.MustCompile(`(?m)^Page +(\d+) size: +([\d.e+]+)
 
 // ReadPageSizes returns the size of each page, up to maxPageCount pages.
 func ReadPageSizes(ctx context.Context, file []byte, maxPageCount int) ([]Size, error) {
+	if isTruncated(file) {
+		return nil, fmt.Errorf("%w: objects follow the last end-of-file marker", ErrDamaged)
+	}
 	output, err := runProgram(ctx, file, "pdfinfo", "-f", "1", "-l", strconv.Itoa(maxPageCount), standardStream)
 	if err != nil {
 		return nil, err
@@ -62,6 +66,11 @@ func ReadPageSizes(ctx context.Context, file []byte, maxPageCount int) ([]Size, 
 		return nil, fmt.Errorf("%w: no pages", ErrDamaged)
 	}
 	return sizes, nil
+}
+
+// isTruncated is needed because Poppler repairs a truncated file when it can, and silently loses the rest.
+func isTruncated(file []byte) bool {
+	return bytes.LastIndex(file, []byte("%%EOF")) < bytes.LastIndex(file, []byte("endobj"))
 }
 
 // ReadWords returns the text layer by page number, with boxes in points.

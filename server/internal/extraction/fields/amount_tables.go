@@ -1,0 +1,81 @@
+package fields
+
+import (
+	"regexp"
+	"strings"
+
+	"billwren/internal/extraction/document"
+)
+
+var itemHeadingPattern = regexp.MustCompile(`(?i)\b(description|qty|quantity|unit|price|rate|items?|product|hours|details|particulars)\b`)
+
+// isAmountCell reports whether phrase holds figures and no words.
+func isAmountCell(phrase *document.Phrase) bool {
+	return phrase != nil && hasDigit(phrase.Text) && len(phrase.Words) <= 3 &&
+		strings.Trim(phrase.Text, "0123456789$.,-()% AUDCR") == ""
+}
+
+// isItemCell reports whether an amount under a heading is the first line item, not a summary.
+func isItemCell(layout *document.Layout, value *amount) bool {
+	heading := value.label.phrase
+	below := layout.FindBelow(heading.PageIndex, value.box, 1.5*value.getLineHeight())
+	if isAmountCell(below) && hasAmount(below.Text) && isAmountCell(layout.FindLeft(heading.PageIndex, below.Box)) {
+		return true
+	}
+	for left := layout.FindLeft(heading.PageIndex, heading.Box); left != nil; left = layout.FindLeft(left.PageIndex, left.Box) {
+		if itemHeadingPattern.MatchString(left.Text) && len(left.Words) <= 3 && !strings.Contains(strings.ToLower(left.Text), "total") {
+			return value.role != roleDue
+		}
+	}
+	return false
+}
+
+// assignRoleInTotalsRow handles a row such as "Total  100.00  10.00  110.00", where each column has its own meaning.
+func (a *amount) assignRoleInTotalsRow(layout *document.Layout) {
+	pageIndex := a.phrase.PageIndex
+	rowLabel, isLastColumn := layout.FindLeft(pageIndex, a.phrase.Box), !isAmountCell(layout.FindRight(pageIndex, a.phrase.Box))
+	if !isAmountCell(a.phrase) || isLastColumn && !isAmountCell(rowLabel) {
+		return
+	}
+	for rowLabel != nil && (isAmountCell(rowLabel) || fillerPattern.MatchString(rowLabel.Text)) {
+		rowLabel = layout.FindLeft(pageIndex, rowLabel.Box)
+	}
+	if rowLabel == nil || !a.applyRules(roleRules, newLabel(placedLeft, rowLabel.Text, rowLabel)) {
+		return
+	}
+	column := a.classifyColumn(layout)
+	switch {
+	case column.role == roleGST && (a.isPayable() || a.role == roleSubtotal):
+		a.role, a.weight = roleGST, a.weight+0.15
+	case column.role == roleSubtotal && a.isPayable():
+		a.role, a.weight = roleSubtotal, column.weight
+	case !isLastColumn:
+		a.role, a.weight = roleUnknown, 0
+	}
+}
+
+// classifyColumn returns the role and weight of the heading over the column of figures that holds a.
+func (a *amount) classifyColumn(layout *document.Layout) *amount {
+	heading := a.phrase
+	for heading != nil && (isAmountCell(heading) || fillerPattern.MatchString(heading.Text)) {
+		heading = layout.FindAbove(heading.PageIndex, heading.Box, 10*a.getLineHeight())
+	}
+	column := &amount{}
+	if heading != nil {
+		column.applyRules(roleRules, newLabel(placedAbove, heading.Text, heading))
+	}
+	return column
+}
+
+// assignRoleToColumnSum handles a row of column totals that has no label.
+func (a *amount) assignRoleToColumnSum(layout *document.Layout, amounts ledger) {
+	pageIndex := a.phrase.PageIndex
+	for cell := a.phrase; cell != nil; cell = layout.FindLeft(pageIndex, cell.Box) {
+		if !isAmountCell(cell) {
+			return
+		}
+	}
+	if column := a.classifyColumn(layout); (column.isPayable() || column.role == roleGST) && amounts.isColumnSum(a) {
+		a.role, a.weight = column.role, min(column.weight, minTrustedWeight)
+	}
+}

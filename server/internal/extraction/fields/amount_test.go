@@ -1,0 +1,112 @@
+package fields_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"billwren/internal/extraction/document"
+)
+
+func TestAmountIsWhatIsStillDue(t *testing.T) {
+	for name, text := range map[string]string{
+		"total":                     "Subtotal  100.00\nGST        10.00\nTotal     110.00",
+		"total without cents":       "Total: $110",
+		"after a deposit":           "Total         330.00\nLess deposit  220.00\nBalance due   110.00",
+		"after a negative payment":  "Total payable  $330.00\nPayment       -$220.00\nBalance        $110.00",
+		"with an earlier balance":   "Total             60.00\nPrevious balance  50.00\nTotal due        110.00",
+		"under GST payable":         "Total GST payable   $10.00\nTotal payable      $110.00",
+		"under its heading":         "Invoice total   Paid      Amount due\n$330.00         $220.00   $110.00",
+		"in a row of totals":        "Item    Net      GST     Gross\nCups    100.00   10.00   110.00\nTotal   100.00   10.00   110.00",
+		"in a sentence":             "Please pay $110.00 by 4 March 2027.",
+		"after a date":              "Amount due by 04/03/2027   $110.00",
+		"before the word due":       "$110.00 due 4 March 2027",
+		"apart from its symbol":     "Total due   $     110.00",
+		"after dot leaders":         "Total due.............$110.00",
+		"beside a late price":       "Amount due  $110.00\nAmount due if paid after 4 March  $125.00",
+		"beside a card price":       "Total due                  $110.00\nCard surcharge               $1.65\nTotal if paying by card    $111.65",
+		"after a credit":            "Total inc GST      $150.00\nCredit applied      $40.00 CR\nTotal outstanding  $110.00",
+		"net of a deposit":          "Total                      $330.00\nDeposit received           $220.00\nBalance due after deposit  $110.00",
+		"including a late fee":      "Total                            $100.00\nLate fee                          $10.00\nTotal due including late fee     $110.00",
+		"this invoice":              "Contract value   $9,000.00\nThis invoice (inc GST)   $110.00",
+		"with GST in its label":     "Total (includes $10.00 GST)   $110.00",
+		"with GST after it":         "Total $110.00 (inc. GST $10.00)",
+		"beside an overdue heading": "Overdue amount   $0.00\n\nTotal amount due   $110.00",
+		"including overdue":         "Total due (including overdue amounts)   $110.00",
+		"total including tax":       "Total excluding tax   $100.00\nTax                    $10.00\nTotal including tax   $110.00",
+		"total and GST":             "Total        $100.00\nGST           $10.00\nTotal + GST  $110.00",
+		"remaining to pay":          "Total charges   $330.00\nAlready paid    $220.00\nStill to pay    $110.00",
+		"currency in its label":     "TOTAL DUE (AUD)   110.00",
+	} {
+		t.Run(name, func(t *testing.T) {
+			actual := findInText(text).Amount
+
+			assert.EqualValues(t, 11000, actual.Value)
+			assert.GreaterOrEqual(t, actual.Confidence, reviewThreshold)
+		})
+	}
+}
+
+func TestDoubtfulAmountIsFlagged(t *testing.T) {
+	for name, text := range map[string]string{
+		"two amounts due":           "Amount due   $110.00\n\n\nPlease pay   $180.00",
+		"totals that do not add up": "Subtotal  100.00\nGST        10.00\nTotal     115.00",
+		"deposit with no balance":   "Total          $330.00\nDeposit paid   $220.00",
+		"deposit in a sentence":     "Total  $330.00\n\nThanks for your $220.00 deposit.",
+		"account balance":           "Invoice total   $110.00\n\n\nAccount balance   $950.00",
+		"unknown label on balance":  "Total          330.00\nVoucher        220.00\nOver to you    110.00",
+		"no label":                  "Plumbing   $110.00",
+		"foreign currency":          "Total due   USD 110.00",
+		"instalments":               "Total due   $440.00\n\nFirst instalment   $110.00",
+	} {
+		t.Run(name, func(t *testing.T) {
+			actual := findInText(text).Amount
+
+			assert.True(t, actual.IsFound())
+			assert.Less(t, actual.Confidence, reviewThreshold)
+		})
+	}
+}
+
+func TestBalanceUnderAnUnknownLabelIsFoundByArithmetic(t *testing.T) {
+	actual := findInText("Total          330.00\nVoucher        220.00\nOver to you    110.00").Amount
+
+	assert.EqualValues(t, 11000, actual.Value)
+}
+
+func TestOCRAmountIsTrustedWhenTheTotalsAddUp(t *testing.T) {
+	actual := findInOCR("Subtotal  100.00\nGST        10.00\nTotal     110.00", document.ReadOnce).Amount
+
+	assert.GreaterOrEqual(t, actual.Confidence, reviewThreshold)
+}
+
+func TestOCRAmountIsFlaggedWhenNothingConfirmsIt(t *testing.T) {
+	actual := findInOCR("Total due   $110.00", document.Confirmed).Amount
+
+	assert.Less(t, actual.Confidence, reviewThreshold)
+}
+
+func TestGSTIsWhatIsPrinted(t *testing.T) {
+	for name, text := range map[string]string{
+		"mixed supply":         "Milk (GST free)  180.00\nCups              50.00\nGST                5.00\nTotal            235.00",
+		"included in total":    "Total  $55.00\nIncludes GST of $5.00",
+		"in the total's label": "Total (includes $5.00 GST)   $55.00",
+		"in parentheses":       "Total $55.00 (inc. GST $5.00)",
+		"with its rate":        "GST   10%   $5.00\nTotal      $55.00",
+		"with its base":        "GST (10% of $50.00)   $5.00\nTotal                $55.00",
+		"with full stops":      "G.S.T.   5.00\nTotal   55.00",
+		"in a row of totals":   "Item    Net     GST    Gross\nCups    20.00   2.00   22.00\nLids    30.00   3.00   33.00\nTotal   50.00   5.00   55.00",
+		"beside taxable sales": "Total subject to GST   50.00\nTotal GST               5.00\nTotal                  55.00",
+		"on taxable items":     "GST on taxable items    5.00\nTotal                 235.00",
+		"in a sentence":        "Total $55.00\n\nThe total price includes GST of $5.00.",
+		"amount included":      "Total   $55.00\nAmount of GST included in total   $5.00",
+	} {
+		t.Run(name, func(t *testing.T) {
+			assert.EqualValues(t, 500, findInText(text).GST.Value)
+		})
+	}
+}
+
+func TestGSTIsNeverComputed(t *testing.T) {
+	assert.False(t, findInText("Total including GST   $110.00").GST.IsFound())
+}

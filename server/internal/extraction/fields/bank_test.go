@@ -1,0 +1,106 @@
+package fields_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"billwren/internal/extraction/document"
+	"billwren/internal/extraction/fields"
+)
+
+func TestBankDetailsAreFoundByTheirLabels(t *testing.T) {
+	for name, text := range map[string]string{
+		"stacked":                 "BSB: 062-184\nAccount number: 0012 3456",
+		"account first":           "Account No   00123456\nBSB          062 184",
+		"one line":                "BSB 062184 A/C 00123456 Ref 55120",
+		"one label":               "BSB/Acc: 062-184 / 00123456",
+		"one label and one run":   "BSB & Account No: 062-184 00123456",
+		"headings":                "Bank   BSB       Account    Phone\nCBA    062-184   00123456   0491 570 159",
+		"sentence that wraps":     "You can transfer the money to our bank account, BSB 062\n184 and account number 00123456, thanks.",
+		"account that wraps":      "You can transfer the money to BSB 062-184 and account 0012\n3456 using the invoice number.",
+		"beside BPAY":             "BPAY                 Bank deposit\nBiller code 280247   BSB 062-184\nRef 32243523         Acct # 00123456",
+		"under an account name":   "BSB: 062-184\nAccount name: Route 66 Pty Ltd\nAccount: 00123456",
+		"near a customer account": "Customer account: 7086732\nBSB: 062-184\nAccount: 00123456",
+		"label in parentheses":    "BSB (Branch): 062-184\nAccount No. (AUD): 00123456",
+		"without spaces":          "BSB:062184,ACC:00123456",
+		"repeated on a slip":      "BSB 062-184 Acc 00123456\n\n\n\n\n\n\nBSB 062184 Acc 0012 3456",
+		"bank and BSB":            "Bank/BSB: CBA 062-184\nAcct: 00123456",
+	} {
+		t.Run(name, func(t *testing.T) {
+			actual := findInText(text)
+
+			assert.Equal(t, []string{"062184", "00123456"}, []string{actual.BSB.Value, actual.AccountNumber.Value})
+			assert.GreaterOrEqual(t, min(actual.BSB.Confidence, actual.AccountNumber.Confidence), reviewThreshold)
+		})
+	}
+}
+
+func TestDoubtfulBankDetailsAreFoundAndFlagged(t *testing.T) {
+	for name, text := range map[string]string{
+		"no labels":                    "Direct deposit: Westpac 062-184 00123456",
+		"no labels or separator":       "EFT to CBA 062184 00123456",
+		"beside a trust account":       "Trust account    Office account\nBSB 032-001      BSB 062-184\nAcc 99887766     Acc 00123456",
+		"beside a closed account":      "Our old account BSB 032-001 Acc 99887766 is closed.\n\nNew account: BSB 062-184 Acc 00123456",
+		"two accounts under one BSB":   "BSB 062-184\nAcc 00123456\n\n\n\n\n\nBSB 062-184\nAcc 99887766",
+		"labels after their own value": "Bank transfer: 062-184 (BSB) 00123456 (account)",
+	} {
+		t.Run(name, func(t *testing.T) {
+			actual := findInText(text)
+
+			assert.Equal(t, []string{"062184", "00123456"}, []string{actual.BSB.Value, actual.AccountNumber.Value})
+			assert.Less(t, actual.AccountNumber.Confidence, reviewThreshold)
+		})
+	}
+}
+
+func TestOtherNumbersAreNotBankDetails(t *testing.T) {
+	for name, text := range map[string]string{
+		"customer account and BPAY": "Account number: 70867323\n\nBPAY Biller code 704824\nRef 3760736452",
+		"phone number":              "Bank enquiries\nPhone 131 662",
+		"the payer's own account":   "$110.00 will be debited from your account BSB 062-184 Acc 00123456 on 4 March.",
+	} {
+		t.Run(name, func(t *testing.T) {
+			actual := findInText(text)
+
+			assert.False(t, actual.BSB.IsFound() || actual.AccountNumber.IsFound())
+		})
+	}
+}
+
+func TestTenDigitAccountIsFlaggedAndNeverShortened(t *testing.T) {
+	actual := findInText("BSB 062-184\nAccount 0012345678").AccountNumber
+
+	assert.Equal(t, "0012345678", actual.Value)
+	assert.Less(t, actual.Confidence, reviewThreshold)
+}
+
+func TestOCRBankDetailsNeedReadingsThatAgree(t *testing.T) {
+	for verification, expectedTrust := range map[document.Verification]bool{document.Disputed: false, document.ReadOnce: false, document.Confirmed: true} {
+		actual := findInOCR("BSB 062-184\nAccount 00123456", verification)
+
+		assert.Equal(t, expectedTrust, actual.AccountNumber.Confidence >= reviewThreshold, "verification=%d", verification)
+	}
+}
+
+func findWithKnownSupplier(text string, verification document.Verification) fields.Invoice {
+	supplier := fields.Supplier{Name: "Coolabah Dairy", ABN: "51824753556", BSB: "062184", AccountNumber: "00123456"}
+	return fields.Find([]document.Page{buildPage(text, verification)}, fields.Hints{Suppliers: []fields.Supplier{supplier}})
+}
+
+func TestEarlierInvoicesConfirmADisputedAccountNumber(t *testing.T) {
+	actual := findWithKnownSupplier("ABN 51 824 753 556\nBSB 062-184\nAccount 00123456", document.Disputed).AccountNumber
+
+	assert.GreaterOrEqual(t, actual.Confidence, reviewThreshold)
+}
+
+func TestChangedAccountNumberIsFlaggedAndNotCorrected(t *testing.T) {
+	actual := findWithKnownSupplier("ABN 51 824 753 556\nBSB 062-184\nAccount 00123458", document.Exact).AccountNumber
+
+	assert.Equal(t, "00123458", actual.Value)
+	assert.Less(t, actual.Confidence, reviewThreshold)
+}
+
+func TestEarlierInvoicesNeverSupplyBankDetails(t *testing.T) {
+	assert.False(t, findWithKnownSupplier("ABN 51 824 753 556\nTotal $110.00", document.Exact).BSB.IsFound())
+}

@@ -1,0 +1,45 @@
+package fields_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+)
+
+func TestDueDateIsFound(t *testing.T) {
+	for name, text := range map[string]string{
+		"day first":              "Due date: 04/03/2027",
+		"under its heading":      "Issue date   Due date\n18/02/2027   04/03/2027",
+		"after a weekday":        "Payment due Thursday, 4th March 2027",
+		"in a sentence":          "Please settle this account on or before 4 Mar 27.",
+		"without a year":         "Date: 18 Feb 2027\nPay by 4 March",
+		"beside a service date":  "Next service due 01/08/2027\nDue 04/03/2027",
+		"net terms":              "Invoice date   18/02/2027\nTerms          Net 14",
+		"terms in a sentence":    "Date: 18/02/2027\n\nClaims must be made within 5 days. Payment is due within fourteen (14) days.",
+		"terms under a heading":  "Date         Terms\n18/02/2027   14 days",
+		"terms after delivery":   "Delivery date: 10/02/2027\nInvoice date: 18/02/2027\nStrictly 14 days",
+		"terms with interest":    "Date: 18/02/2027\n\nInterest is charged on accounts unpaid after 60 days.\n\n14 day account",
+		"terms in a letter":      "18 February 2027\n\nPlease pay within two weeks.",
+		"business days":          "Date: 18/02/2027\nTerms: 10 business days",
+		"day of the next month":  "Date: 18/02/2027\nTerms: 4th of the following month",
+		"month first throughout": "Date: 02/18/2027\nDue: 03/04/2027",
+		"date after the terms":   "Date: 18/02/2027\nTerms: 14 days (due 04/03/2027)",
+		"payment due date":       "Payment Due Date (DD/MM/YYYY): 04/03/2027",
+		"after an amount due":    "Amount due: $110.00 on 04/03/2027",
+		"spaced digits":          "Due date   04 03 2027",
+	} {
+		t.Run(name, func(t *testing.T) {
+			assert.Equal(t, "2027-03-04", findInText(text).DueDate.Value)
+		})
+	}
+}
+
+func TestIssueDateIsNotADueDate(t *testing.T) {
+	assert.False(t, findInText("Invoice date: 18/02/2027\n\nReturns are accepted within 14 days.").DueDate.IsFound())
+}
+
+func TestDueDateBeforeTheIssueDateIsFlagged(t *testing.T) {
+	actual := findInText("Invoice date: 18/02/2027\nDue date: 04/03/2021").DueDate
+
+	assert.Less(t, actual.Confidence, reviewThreshold)
+}

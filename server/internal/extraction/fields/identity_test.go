@@ -1,0 +1,92 @@
+package fields_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"billwren/internal/extraction/document"
+	"billwren/internal/extraction/fields"
+)
+
+func TestSupplierNameIsFound(t *testing.T) {
+	for name, text := range map[string]string{
+		"letterhead":         "Coolabah Dairy Co\nABN 51 824 753 556\n\nHarbour Lane Cafe Pty Ltd",
+		"after the payer":    "Bill to              From\nHarbour Lane Cafe    Coolabah Dairy Co\n14 Harbour Lane      2 King St",
+		"only as the payee":  "TAX INVOICE\n\nPlease make cheques payable to Coolabah Dairy Co",
+		"trading name":       "The Trustee for Brandt Family Trust T/A Coolabah Dairy Co\nABN 51 824 753 556",
+		"footer":             "TAX INVOICE\n\nCoolabah Dairy Co | ABN 51 824 753 556 | 2 King St",
+		"account name":       "Tax Invoice\n\nAccount name   Coolabah Dairy Co\nBank           Bendigo Bank",
+		"payee in sentence":  "Invoice\n\nPlease make all payments payable to Coolabah Dairy Co within 7 days.",
+		"after the title":    "Tax Invoice - Coolabah Dairy Co\nABN 51 824 753 556",
+		"from in the title":  "Invoice from Coolabah Dairy Co\nDate 04/03/2027",
+		"before an address":  "Coolabah Dairy Co, 2 King St, Milton QLD 4064\nABN 51 824 753 556",
+		"after its ABN":      "Invoice\n\nABN 51 824 753 556 Coolabah Dairy Co",
+		"in a row of labels": "Supplier:   Coolabah Dairy Co\nCustomer:   Someone Else Pty Ltd",
+	} {
+		t.Run(name, func(t *testing.T) {
+			assert.Equal(t, "Coolabah Dairy Co", findInText(text).SupplierName.Value)
+		})
+	}
+}
+
+func TestSupplierNameThatWrapsIsJoined(t *testing.T) {
+	actual := findInText("Coolabah Hospitality\nSupplies Pty Ltd\n2 King St").SupplierName
+
+	assert.Equal(t, "Coolabah Hospitality Supplies Pty Ltd", actual.Value)
+}
+
+func TestPayerIsNeverTheSupplier(t *testing.T) {
+	actual := findInText("Harbour Lane Cafe Pty Ltd\nABN 25 640 218 375\n\nTotal $110.00")
+
+	assert.False(t, actual.SupplierName.IsFound() || actual.SupplierABN.IsFound())
+}
+
+func TestCustomerBlockIsSkippedWithoutHints(t *testing.T) {
+	page := buildPage("Bill to:\nHarbour Lane Cafe Pty Ltd\nABN 25 640 218 375\n\n\nCoolabah Dairy Pty Ltd\nABN 51 824 753 556", document.Exact)
+
+	actual := fields.Find([]document.Page{page}, fields.Hints{})
+
+	assert.Equal(t, []string{"Coolabah Dairy Pty Ltd", "51824753556"}, []string{actual.SupplierName.Value, actual.SupplierABN.Value})
+}
+
+func TestKnownABNGivesTheConfirmedName(t *testing.T) {
+	actual := findWithKnownSupplier("C00labah Dalry\nABN 51 824 753 556", document.ReadOnce).SupplierName
+
+	assert.Equal(t, "Coolabah Dairy", actual.Value)
+}
+
+func TestABNThatFailsTheChecksumIsShownAndFlagged(t *testing.T) {
+	actual := findInText("ABN 51 824 753 557").SupplierABN
+
+	assert.Equal(t, "51824753557", actual.Value)
+	assert.Less(t, actual.Confidence, reviewThreshold)
+}
+
+func TestInvoiceNumberIsFound(t *testing.T) {
+	for name, text := range map[string]string{
+		"beside its label":   "Order no     88120\nInvoice no   A-0042",
+		"under its heading":  "PO number   Invoice number   Date\n88120       A-0042           04/03/2027",
+		"in the title":       "TAX INVOICE A-0042",
+		"after a hash":       "Invoice#A-0042",
+		"under the title":    "TAX INVOICE\nNo. A-0042",
+		"under a bare title": "TAX INVOICE\nA-0042",
+		"in a sentence":      "Please find invoice A-0042 for the work on 4 March.",
+		"as a reference":     "Tax Invoice\n\nAccount: 70867323\nOur ref: A-0042",
+		"beside an old one":  "Replaces invoice A-0017\n\nInvoice No.: A-0042",
+		"with a date label":  "Invoice No / Date   A-0042 / 04.03.2027",
+		"abbreviated":        "Inv.No.A-0042",
+	} {
+		t.Run(name, func(t *testing.T) {
+			assert.Equal(t, "A-0042", findInText(text).InvoiceNumber.Value)
+		})
+	}
+}
+
+func TestStreetNumberUnderTheTitleIsNotAnInvoiceNumber(t *testing.T) {
+	assert.False(t, findInText("Tax invoice\n204 Depot Close").InvoiceNumber.IsFound())
+}
+
+func TestMisreadLettersInAnInvoiceNumberAreRepaired(t *testing.T) {
+	assert.Equal(t, "INV-0042", findInOCR("Invoice no 1NV-OO42", document.ReadOnce).InvoiceNumber.Value)
+}
