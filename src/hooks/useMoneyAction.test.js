@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBusiness } from '../../dev/fakes/server/account';
 import { createId } from '../../dev/fakes/server/common';
 import { createFakeServer } from '../../dev/fakes/server/createFakeServer';
 import { pressButtons } from '../../dev/testing/pressButtons';
 import { renderScreen } from '../../dev/testing/renderScreen';
+import { Button } from '../components/Button';
 import { MoneyActionButton } from '../components/MoneyActionButton';
 import { MoneyActionNotice } from '../components/MoneyActionNotice';
 import { UnconfirmedActions } from '../components/UnconfirmedActions';
@@ -76,14 +77,15 @@ test('sends nothing when the request cannot be stored', async () => {
 });
 
 test('sends one request when submitted twice at once', async () => {
-  let action;
-  function ActionProbe() {
-    action = useMoneyAction('topup');
-    return null;
+  function DoubleSubmitButton() {
+    const action = useMoneyAction('topup');
+    const submitTwice = () => [REQUEST, REQUEST].forEach(action.submit);
+    return <Button label={action.result ? 'Paid' : 'Pay'} onPress={submitTwice} />;
   }
-  const { server } = await renderScreen(ActionProbe);
+  const { user, server } = await renderScreen(DoubleSubmitButton);
 
-  await act(() => Promise.all([action.submit(REQUEST), action.submit(REQUEST)]));
+  await pressButtons(user, 'Pay');
+  await screen.findByText('Paid');
 
   expect(listKeys(server)).toHaveLength(1);
 });

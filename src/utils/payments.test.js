@@ -3,13 +3,13 @@ import * as examples from '../../dev/fakes/server/paymentExamples';
 import { buildPaymentListItems, describePayment, describeSupplierPayment } from './payments';
 
 test.each([
-  ['failedPayment', 'Not enough funds'],
-  ['rejectedPayment', 'Returned by the bank'],
-  ['scheduledPlan', 'Thu 14 Jan · 3 instalments'],
-  ['processingPlan', '1 of 3 paid'],
-  ['cancelledPayment', 'Thu 7 Jan'],
-])('describes %s as "%s"', (name, expected) => {
-  expect(describePayment(examples[name], TODAY)).toBe(expected);
+  ['Not enough funds', examples.failedPayment],
+  ['Returned by the bank', examples.rejectedPayment],
+  ['Thu 14 Jan · 3 instalments', examples.scheduledPlan],
+  ['1 of 3 paid', examples.processingPlan],
+  ['Thu 7 Jan', examples.cancelledPayment],
+])('describes a payment as "%s"', (expected, payment) => {
+  expect(describePayment(payment, TODAY)).toBe(expected);
 });
 
 test('shows no future date for a payment that was paid early', () => {
