@@ -44,6 +44,7 @@ func newRootCommand() *cobra.Command {
 		newBusinessesCommand(),
 		newMembersCommand(),
 		newInvoicesCommand(),
+		newLedgerCommand(),
 		newPayoutsCommand(),
 		newTransfersCommand(),
 	)
