@@ -1,6 +1,7 @@
 package integration
 
 import (
+	"net/http"
 	"testing"
 	"time"
 
@@ -83,4 +84,30 @@ func TestPollDecidesChargeAfterLastSubmissionAttempt(t *testing.T) {
 			assert.Equal(t, expectedStatus, fetchTopup(owner, entry.Id).Status)
 		})
 	}
+}
+
+func TestSuccessAfterAChargeWasAbandonedIsCreditedOnce(t *testing.T) {
+	t.Parallel()
+	h, processor := harness.StartWithProcessor(t)
+	processor.SetBehaviour(fakeprocessor.Behaviour{Timeout: fakeprocessor.TimeoutBeforeCharge})
+	owner := h.CreateBusiness(500_00)
+	entry := postVisaTopup(owner, 200_00)
+	for range topup.MaxSubmissionAttempts {
+		require.Error(t, h.App.RunDueWork(t.Context()))
+		h.Clock.Advance(time.Hour)
+	}
+	h.RunDueWork()
+	h.Clock.Advance(topup.StaleChargeAge)
+	h.RunDueWork()
+	require.Equal(t, openapi.LedgerEntryStatusFailed, fetchTopup(owner, entry.Id).Status)
+	lateCharge := topup.ProcessorCharge{Status: topup.ChargeSucceeded, AmountCents: 200_00}
+	require.NoError(t, h.App.DB.Raw(`SELECT id FROM charges`).Row().Scan(&lateCharge.ID))
+
+	for _, eventID := range []string{"1", "2"} {
+		event := topup.ProcessorEvent{ID: eventID, Charge: lateCharge}
+		postWebhook(t, h, "/webhooks/card-processor", h.Environment["CARD_PROCESSOR_WEBHOOK_SECRET"], event).RequireStatus(http.StatusNoContent)
+	}
+
+	assert.EqualValues(t, 700_00, owner.GetWallet().BalanceCents)
+	assert.Empty(t, h.ListLedgerFailures())
 }

@@ -11,7 +11,7 @@ import (
 	"billwren/internal/wallet"
 )
 
-// chargeAbandoned is the final status of a charge that never reached the processor.
+// chargeAbandoned is the status of a charge that the processor had no record of after its last submission.
 const chargeAbandoned ChargeStatus = "abandoned"
 
 // charge is a row of charges. Its status changes only under the wallet lock.
@@ -54,8 +54,8 @@ func (c charge) validateReport(report ProcessorCharge) error {
 	return nil
 }
 
-// applyOutcome gives a pending charge and its ledger entry the final status of outcome. The first final
-// status stands, so repeated and reordered reports change nothing.
+// applyOutcome gives a pending charge and its ledger entry the final status of outcome. The processor's first
+// final status stands, so repeated and reordered reports change nothing.
 func (s *Service) applyOutcome(tx *gorm.DB, stored charge, outcome ProcessorCharge) error {
 	if outcome.Status == ChargePending {
 		return nil
@@ -66,6 +66,11 @@ func (s *Service) applyOutcome(tx *gorm.DB, stored charge, outcome ProcessorChar
 	}
 	if stored, err = getCharge(tx, stored.ID); err != nil {
 		return err
+	}
+	if stored.Status == chargeAbandoned && outcome.Status == ChargeSucceeded {
+		if stored, err = s.reopenCharge(tx, stored); err != nil {
+			return err
+		}
 	}
 	if stored.Status != ChargePending {
 		if stored.Status != outcome.Status {
@@ -94,4 +99,19 @@ func (s *Service) applyOutcome(tx *gorm.DB, stored charge, outcome ProcessorChar
 		}
 	}
 	return s.wallets.SettleTopup(tx, stored.BusinessID, stored.EntryID)
+}
+
+// reopenCharge gives an abandoned charge a new pending entry, since its failed entry cannot change. The processor
+// can still act on a submission that timed out, and the card has then been charged.
+func (s *Service) reopenCharge(tx *gorm.DB, stored charge) (charge, error) {
+	entry, err := s.wallets.CreatePendingTopup(tx, stored.BusinessID,
+		wallet.Topup{AmountCents: stored.AmountCents, Description: "Card top-up, confirmed late"})
+	if err != nil {
+		return charge{}, err
+	}
+	stored.EntryID, stored.Status = entry.ID, ChargePending
+	if err := tx.Select("entry_id", "status").Updates(&stored).Error; err != nil {
+		return charge{}, fmt.Errorf("reopen charge id=%s: %w", stored.ID, err)
+	}
+	return stored, nil
 }
