@@ -5,9 +5,12 @@ export function useDebouncedValue(value, delayMs) {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
+    if (Object.is(value, debouncedValue)) {
+      return undefined;
+    }
     const timer = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timer);
-  }, [value, delayMs]);
+  }, [value, debouncedValue, delayMs]);
 
   return debouncedValue;
 }

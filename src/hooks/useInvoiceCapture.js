@@ -42,8 +42,15 @@ export function useInvoiceCapture({ onQueued }) {
     }
   }
 
+  // The reset restores the camera button, for when the user returns having allowed access.
+  function openCameraSettings() {
+    mutation.reset();
+    services.systemSettings.openSettings();
+  }
+
   return {
     capture: (pickerName) => mutation.mutate(pickerName, { onSettled: handleSettled }),
+    openCameraSettings,
     activePicker: mutation.isPending ? mutation.variables : null,
     problem: mutation.isError ? DEVICE_PROBLEM : mutation.data?.problem,
     isCameraDenied: Boolean(mutation.data?.isCameraDenied),

@@ -9,7 +9,6 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { TextButton } from '../../components/TextButton';
-import { useServices } from '../../context/ServicesContext';
 import { copyToClipboard } from '../../hooks/copyToClipboard';
 import { useInvoiceCapture } from '../../hooks/useInvoiceCapture';
 import { useSession } from '../../hooks/useSession';
@@ -43,9 +42,10 @@ function PickerRow({ icon, isBusy, ...props }) {
 }
 
 export function CaptureOptions({ onQueued, onEnterDetails }) {
-  const { systemSettings } = useServices();
   const { business } = useSession();
-  const { capture, activePicker, problem, isCameraDenied } = useInvoiceCapture({ onQueued });
+  const { capture, openCameraSettings, activePicker, problem, isCameraDenied } = useInvoiceCapture({
+    onQueued,
+  });
   const startCapture = (pickerName) => activePicker === null && capture(pickerName);
 
   return (
@@ -65,7 +65,7 @@ export function CaptureOptions({ onQueued, onEnterDetails }) {
           />
           <TextButton
             label="Open settings"
-            onPress={() => systemSettings.openSettings()}
+            onPress={openCameraSettings}
             style={styles.settingsButton}
           />
         </HeroCard>

@@ -81,6 +81,35 @@ describe('capture', () => {
     expect((await getUpload(server)).source).toBe('upload');
   });
 
+  test('offers the camera again after opening the settings', async () => {
+    const systemSettings = { openSettings: jest.fn() };
+    const { user, services } = await renderCapture({ services: { systemSettings } });
+    services.invoicePicker.requestCameraAccess = async () => false;
+    await pressButton(user, 'Take a photo');
+
+    await pressButton(user, 'Open settings');
+
+    expect(systemSettings.openSettings).toHaveBeenCalled();
+    expect(await screen.findByRole('button', { name: 'Take a photo' })).toBeOnTheScreen();
+  });
+
+  test('continues a refused upload as a manual entry', async () => {
+    const { user, server } = await renderCapture();
+    server.refuse(UPLOAD, { status: 415, code: 'file_type_unsupported', message: 'Not a photo.' });
+    await pressButton(user, 'Take a photo');
+    await screen.findByText(/Not a photo/);
+    server.restore(UPLOAD);
+    await user.paste(screen.getByLabelText('Supplier'), 'Banksia Greens');
+    await user.paste(screen.getByLabelText('BSB'), '083004');
+    await user.paste(screen.getByLabelText('Account number'), '55120987');
+    await user.paste(screen.getByLabelText('Amount'), '612.50');
+
+    await pressButton(user, 'Continue');
+
+    await waitFor(() => expect(server.getRequests(UPLOAD)).toHaveLength(2));
+    expect(server.getRequests(UPLOAD)[1].body).toMatchObject({ amountCents: 61250 });
+  });
+
   test('refuses a file of another type', async () => {
     const { user, services } = await renderCapture();
     services.invoicePicker.chooseFile = async () => 'file:///cache/invoice.docx';

@@ -5,7 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
-import { ErrorState } from '../../components/ErrorState';
+import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { InvoicePageImage } from '../../components/InvoicePageImage';
 import { Skeleton } from '../../components/Skeleton';
@@ -56,7 +56,14 @@ export function PageViewer({ invoice, storedUri, pageCount, initialPageNumber = 
   return (
     <>
       {hasImageError ? (
-        <ErrorState onRetry={() => setHasImageError(false)} />
+        <EmptyState
+          icon="image-outline"
+          tone="neutral"
+          title="We couldn't load this page"
+          message="Check your connection and try again."
+          actionLabel="Try again"
+          onAction={() => setHasImageError(false)}
+        />
       ) : (
         <GestureDetector gesture={gesture}>
           <View style={styles.stage} collapsable={false}>
