@@ -103,6 +103,21 @@ func TestRetryAfterABankReturnRechecksTheInstalmentLimit(t *testing.T) {
 	owner.PostPaymentAction(plan.Id, "retry", nil).RequireError(http.StatusConflict, "instalment_limit_exceeded")
 }
 
+func TestRejectedPlansDoNotBlockEachOthersRetry(t *testing.T) {
+	t.Parallel()
+	h := harness.Start(t)
+	owner, bank := h.CreateBusiness(100_000_00), h.NewBank()
+	first := owner.SchedulePayment(30_000_00, 30, immediateDate)
+	second := owner.SchedulePayment(30_000_00, 60, immediateDate)
+	bank.SetOutcome("", fakebank.OutcomeReject)
+	bank.AnswerPayouts()
+	body := map[string]any{"date": planFirstDate}
+
+	owner.PostPaymentAction(first.Id, "retry", body).RequireStatus(http.StatusOK)
+
+	owner.PostPaymentAction(second.Id, "retry", body).RequireError(http.StatusConflict, "instalment_limit_exceeded")
+}
+
 func TestReturnAfterPaidFailsThePaymentAndRefundsOnce(t *testing.T) {
 	t.Parallel()
 	h := harness.Start(t)

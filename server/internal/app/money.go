@@ -24,6 +24,7 @@ func (a *App) wireMoney() error {
 	a.BusinessCalendar = calendar.NewBusinessCalendar(extraHolidays)
 	a.Wallets = wallet.NewService(a.DB, a.Clock)
 	a.Payments = payment.NewService(a.DB, a.Clock, a.Wallets, a.BusinessCalendar, a.Config.InstalmentFeePercent)
+	a.Worker.RegisterPeriodicTask("start deferred refills", time.Minute, a.Wallets.StartDeferredRefills)
 	a.Worker.RegisterPeriodicTask("run due debits", time.Minute, a.runDueDebits)
 	a.Worker.RegisterPeriodicTask("remind overdue plans", time.Minute, a.Payments.RemindOverduePlans)
 	return nil

@@ -71,7 +71,7 @@ func (s *Service) RetryPayment(ctx context.Context, actor account.Actor, key str
 		}
 		// A reject makes repaid instalments outstanding again, which can take the business above its limit.
 		if payment.Mode == ModeInstalments && payment.hasFailedWith(FailureBankRejected) {
-			credit, err := loadCredit(t.tx, payment.BusinessID, payment.ID)
+			credit, err := loadCreditForRetry(t.tx, payment.BusinessID)
 			if err != nil {
 				return err
 			}

@@ -17,9 +17,18 @@ type credit struct {
 	HasOverdueInstalment bool
 }
 
-// loadCredit returns the business's credit without counting the plan excludedPaymentID, which may be uuid.Nil.
-// The result can be relied on only under the wallet lock.
-func loadCredit(tx *gorm.DB, businessID, excludedPaymentID uuid.UUID) (credit, error) {
+// loadCredit returns the business's credit, which can be relied on only under the wallet lock.
+func loadCredit(tx *gorm.DB, businessID uuid.UUID) (credit, error) {
+	return queryCredit(tx, businessID, true)
+}
+
+// loadCreditForRetry omits every plan that the bank has rejected, since each is checked at its own retry.
+// Otherwise two rejected plans could block each other for ever: neither can be cancelled before a retry.
+func loadCreditForRetry(tx *gorm.DB, businessID uuid.UUID) (credit, error) {
+	return queryCredit(tx, businessID, false)
+}
+
+func queryCredit(tx *gorm.DB, businessID uuid.UUID, countsRejectedPlans bool) (credit, error) {
 	var result credit
 	err := tx.Raw(`
 		SELECT greatest(instalment_limit_cents - unpaid.principal_cents, 0)::bigint AS available_cents, has_overdue_instalment
@@ -27,10 +36,11 @@ func loadCredit(tx *gorm.DB, businessID, excludedPaymentID uuid.UUID) (credit, e
 			SELECT coalesce(sum(instalments.amount_cents - instalments.fee_cents), 0) AS principal_cents,
 				coalesce(bool_or(is_overdue), false) AS has_overdue_instalment
 			FROM instalments JOIN payments ON payments.id = payment_id
-			WHERE instalments.business_id = @business AND is_outstanding AND mode = 'instalments' AND payment_id <> @excluded
+			WHERE instalments.business_id = @business AND is_outstanding AND mode = 'instalments'
+				AND (@countsRejected OR failure_reason IS DISTINCT FROM 'bank_rejected')
 		) AS unpaid
 		WHERE businesses.id = @business`,
-		map[string]any{"business": businessID, "excluded": excludedPaymentID}).Take(&result).Error
+		map[string]any{"business": businessID, "countsRejected": countsRejectedPlans}).Take(&result).Error
 	if err != nil {
 		return credit{}, fmt.Errorf("load instalment credit businessID=%s: %w", businessID, err)
 	}

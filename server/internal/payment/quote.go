@@ -90,7 +90,7 @@ func (s *Service) buildQuote(tx *gorm.DB, currentWallet wallet.Wallet, payable i
 		quote.TermFees = append(quote.TermFees, TermFee{TermDays: termDays, FeeCents: feeCents})
 	}
 
-	credit, err := loadCredit(tx, payable.BusinessID, uuid.Nil)
+	credit, err := loadCredit(tx, payable.BusinessID)
 	if err != nil {
 		return Quote{}, err
 	}
