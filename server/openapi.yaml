@@ -7,6 +7,7 @@ info:
     An operation with the `X-Business-Id` header answers 404 unless the user is a member of that business.
     An operation marked `x-requires-approver` answers 403 to a viewer.
     Repeating a request with the same `Idempotency-Key` replays its result; a different request under that key is a 422.
+    An action that a payment's state does not allow is a 409: `payment_cancelled`, `payment_failed`, `payment_not_confirmed`, `payment_not_failed` or `payment_started`.
 security:
   - bearer: []
 paths:
@@ -644,7 +645,7 @@ paths:
       operationId: retryPayment
       description: |
         `bsb` and `accountNumber` correct the payee after a bank reject.
-        Errors (409): `bank_details_changed`, `instalment_limit_exceeded`.
+        Errors (409): `bank_details_changed`, `bank_details_locked`, `instalment_limit_exceeded`.
       x-requires-approver: true
       parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
       requestBody:
