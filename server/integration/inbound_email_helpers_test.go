@@ -6,9 +6,10 @@ import (
 	"encoding/base64"
 	"image/color"
 	"image/png"
-	"net"
+	"maps"
 	"net/smtp"
 	"net/textproto"
+	"regexp"
 	"slices"
 	"strings"
 	"testing"
@@ -23,6 +24,8 @@ import (
 
 const emailSender = "accounts@wattledairy.example"
 
+var inboundAddressPattern = regexp.MustCompile(`msg="inbound mail started" address=(\S+)`)
+
 // mailbox sends mail to one business through a running inbound SMTP listener.
 type mailbox struct {
 	t       *testing.T
@@ -33,13 +36,19 @@ type mailbox struct {
 
 func startMailbox(t *testing.T) mailbox {
 	t.Helper()
-	h := harness.Start(t)
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
+	return startMailboxWithSettings(t, nil)
+}
+
+func startMailboxWithSettings(t *testing.T, settings map[string]string) mailbox {
+	t.Helper()
+	environment := map[string]string{"INBOUND_SMTP_ADDRESS": "127.0.0.1:0"}
+	maps.Copy(environment, settings)
+	h := harness.StartWithOptions(t, harness.Options{Environment: environment})
 	serveResult := make(chan error, 1)
-	go func() { serveResult <- h.App.ServeInboundMail(t.Context(), listener) }()
+	go func() { serveResult <- h.App.ServeInboundMail(t.Context()) }()
 	t.Cleanup(func() { assert.NoError(t, <-serveResult) })
-	return mailbox{t: t, h: h, owner: h.CreateBusiness(0), address: listener.Addr().String()}
+	h.WaitUntil("inbound mail has started", func() bool { return inboundAddressPattern.MatchString(h.Logs.String()) })
+	return mailbox{t: t, h: h, owner: h.CreateBusiness(0), address: inboundAddressPattern.FindStringSubmatch(h.Logs.String())[1]}
 }
 
 func (m mailbox) sendMessage(message string, recipients ...string) error {
@@ -52,6 +61,10 @@ func (m mailbox) deliverParts(parts ...string) []openapi.InvoiceSummary {
 	require.NoError(m.t, m.sendMessage(buildMessage(parts...), m.owner.Business.InboundEmail))
 	m.h.DrainOutbox()
 	return fetchWaitingList(m.owner, "").Items
+}
+
+func (m mailbox) listRejections() []openapi.Notification {
+	return m.owner.ListNotificationsOfKind(openapi.NotificationKindEmailRejected)
 }
 
 // buildMessage returns a multipart message whose To header is not the envelope's recipient.
@@ -80,7 +93,7 @@ func buildPDFPart(content []byte) string {
 }
 
 func buildTermsPart() string {
-	return buildPDFPart(harness.BuildTextPDF(
+	return buildFilePart("application/pdf", `attachment; filename="terms.pdf"`, harness.BuildTextPDF(
 		"Wattle Dairy Pty Ltd", "Terms and Conditions of Trade",
 		"1. Goods remain our property until they have been paid for in full.",
 		"2. Claims for damaged goods must be made within seven days of delivery.",
@@ -89,9 +102,14 @@ func buildTermsPart() string {
 
 func buildLogoPart(t *testing.T) string {
 	t.Helper()
-	var logo bytes.Buffer
-	require.NoError(t, png.Encode(&logo, imaging.New(320, 90, color.RGBA{B: 200, A: 255})))
-	return buildFilePart("image/png", `inline; filename="image001.png"`, logo.Bytes())
+	return buildImagePart(t, 320, 90)
+}
+
+func buildImagePart(t *testing.T, width, height int) string {
+	t.Helper()
+	var content bytes.Buffer
+	require.NoError(t, png.Encode(&content, imaging.New(width, height, color.RGBA{B: 200, A: 255})))
+	return buildFilePart("image/png", `inline; filename="image001.png"`, content.Bytes())
 }
 
 func assertSMTPReply(t *testing.T, expectedCode int, err error) {

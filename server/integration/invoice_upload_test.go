@@ -5,6 +5,7 @@ import (
 	"image/jpeg"
 	"net/http"
 	"slices"
+	"strings"
 	"sync"
 	"testing"
 	"time"
@@ -163,18 +164,30 @@ func TestAnotherFileUnderSameKeyIsRefused(t *testing.T) {
 
 func TestUnreadableFileFailsAndKeepsFile(t *testing.T) {
 	t.Parallel()
-	h := harness.Start(t)
-	owner := h.CreateBusiness(0)
-	truncatedPDF := harness.BuildInvoicePDF("INV-0042")[:120]
-	uploaded := uploadInvoice(owner, truncatedPDF)
+	pdf := harness.BuildInvoicePDF("INV-0042")
+	testCases := map[string]struct {
+		content        []byte
+		expectedReason string
+	}{
+		"truncated":          {pdf[:120], "damaged"},
+		"password-protected": {addEncryptionDictionary(pdf), "password"},
+		"blank":              {harness.BuildTextPDF(), "couldn't find any text"},
+	}
+	for name, testCase := range testCases {
+		t.Run(name, func(t *testing.T) {
+			h := harness.Start(t)
+			owner := h.CreateBusiness(0)
+			uploaded := uploadInvoice(owner, testCase.content)
 
-	h.DrainOutbox()
+			h.DrainOutbox()
 
-	failed := fetchInvoice(owner, uploaded.Id)
-	require.Equal(t, openapi.InvoiceStatusFailed, failed.Status)
-	assert.Contains(t, *failed.FailureReason, "damaged")
-	assert.Equal(t, truncatedPDF, owner.Get(*failed.FileUrl).Body)
-	assert.Len(t, owner.ListNotificationsOfKind(openapi.NotificationKindReviewNeeded), 1)
+			failed := fetchInvoice(owner, uploaded.Id)
+			require.Equal(t, openapi.InvoiceStatusFailed, failed.Status)
+			assert.Contains(t, *failed.FailureReason, testCase.expectedReason)
+			assert.Equal(t, testCase.content, owner.Get(*failed.FileUrl).Body)
+			assert.Len(t, owner.ListNotificationsOfKind(openapi.NotificationKindReviewNeeded), 1)
+		})
+	}
 }
 
 func TestManualEntryCompletesFailedInvoice(t *testing.T) {
@@ -219,4 +232,11 @@ func TestExtractionGivesUpAfterRepeatedServerFaults(t *testing.T) {
 
 func padFile(content []byte, size int) []byte {
 	return append(slices.Clone(content), make([]byte, size-len(content))...)
+}
+
+// addEncryptionDictionary returns a PDF that the empty password does not open.
+func addEncryptionDictionary(pdf []byte) []byte {
+	hash := strings.Repeat("5a", 32)
+	entries := "/ID [<01> <01>] /Encrypt << /Filter /Standard /V 1 /R 2 /P -4 /O <" + hash + "> /U <" + hash + "> >> "
+	return bytes.Replace(pdf, []byte("/Root"), []byte(entries+"/Root"), 1)
 }

@@ -58,22 +58,28 @@ CREATE TABLE payees (
 );
 
 CREATE TABLE inbound_emails (
-    id                 uuid PRIMARY KEY,
-    business_id        uuid NOT NULL REFERENCES businesses,
-    sender_email       text NOT NULL,
-    has_oversized_file boolean NOT NULL,
-    created_at         timestamptz NOT NULL
+    id           uuid PRIMARY KEY,
+    business_id  uuid NOT NULL REFERENCES businesses,
+    -- NULL when the message names no sender, or the sender has been erased.
+    sender_email text,
+    -- Set once every attachment has been imported or reported.
+    completed_at timestamptz,
+    created_at   timestamptz NOT NULL
 );
+CREATE INDEX inbound_emails_business_idx ON inbound_emails (business_id, created_at);
 
 CREATE TABLE inbound_attachments (
     id                uuid PRIMARY KEY,
     email_id          uuid NOT NULL REFERENCES inbound_emails,
+    file_name         text NOT NULL,
     file_digest       text NOT NULL,
+    -- Empty for an unsupported type.
     file_content_type text NOT NULL,
     -- NULL until the attachment has been read.
-    classification    text CHECK (classification IN ('invoice', 'other_document', 'graphic'))
+    classification    text CHECK (classification IN ('invoice', 'other_document', 'graphic', 'unsupported', 'oversized'))
 );
 CREATE INDEX inbound_attachments_email_idx ON inbound_attachments (email_id);
+CREATE INDEX inbound_attachments_document_idx ON inbound_attachments (file_digest) WHERE classification = 'other_document';
 
 -- +goose Down
 DROP TABLE inbound_attachments, inbound_emails, payees, invoices;

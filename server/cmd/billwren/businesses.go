@@ -3,7 +3,6 @@ package main
 import (
 	"fmt"
 
-	"github.com/google/uuid"
 	"github.com/spf13/cobra"
 
 	"billwren/internal/account"
@@ -111,21 +110,6 @@ func newWithdrawCommand() *cobra.Command {
 	command.Flags().StringVar(&bankAccount.Number, "account", "", "number of that account")
 	markFlagsRequired(command, "account-name", "bsb", "account")
 	return command
-}
-
-// runWithBusiness adapts a command whose first argument is a business's ID, and passes on the others.
-func runWithBusiness(run func(*cobra.Command, *app.App, account.Business, []string) error) func(*cobra.Command, []string) error {
-	return runWithApp(func(command *cobra.Command, application *app.App, arguments []string) error {
-		businessID, err := uuid.Parse(arguments[0])
-		if err != nil {
-			return fmt.Errorf("BUSINESS_ID %q is not a UUID: see `billwren businesses list`", arguments[0])
-		}
-		business, err := account.GetBusiness(application.DB.WithContext(command.Context()), businessID)
-		if err != nil {
-			return fmt.Errorf("BUSINESS_ID %s: %w", businessID, err)
-		}
-		return run(command, application, business, arguments[1:])
-	})
 }
 
 func printBusiness(command *cobra.Command, business account.Business) error {

@@ -61,3 +61,12 @@ func recordTransferByCommand(t *testing.T, businessOutput, dollars string) {
 	requireCommandOutput(t, "transfers", "record", "--transaction-id", "TX1", "--amount", dollars,
 		"--account", findOutputValue(t, businessOutput, "Virtual account"), "--reference", findOutputValue(t, businessOutput, "Transfer reference"))
 }
+
+func TestRoleIsAcceptedInAnyLetterCase(t *testing.T) {
+	configureProcess(t)
+	businessID := findOutputValue(t, createBusinessByCommand(t), "ID")
+
+	members := requireCommandOutput(t, "members", "add", businessID, "kim@example.test", "--role", "Approver")
+
+	assert.Equal(t, "approver", findOutputValue(t, members, "kim@example.test"))
+}

@@ -3,20 +3,12 @@ package main
 
 import (
 	"context"
-	"errors"
 	"fmt"
-	"log/slog"
 	"os"
 	"os/signal"
 	"syscall"
 
-	"github.com/caarlos0/env/v11"
-	"github.com/jonboulle/clockwork"
 	"github.com/spf13/cobra"
-
-	"billwren/internal/app"
-	"billwren/internal/config"
-	"billwren/internal/database"
 )
 
 func main() {
@@ -48,25 +40,6 @@ func newRootCommand() *cobra.Command {
 		newPayoutsCommand(),
 		newTransfersCommand(),
 	)
+	refuseUnknownSubcommands(command)
 	return command
-}
-
-// runWithApp adapts a command that needs the configured services and a migrated database.
-func runWithApp(run func(command *cobra.Command, application *app.App, arguments []string) error) func(*cobra.Command, []string) error {
-	return func(command *cobra.Command, arguments []string) (err error) {
-		settings, err := config.Load(env.ToMap(os.Environ()))
-		if err != nil {
-			return err
-		}
-		logger := slog.New(slog.NewJSONHandler(command.ErrOrStderr(), &slog.HandlerOptions{Level: settings.LogLevel}))
-		application, err := app.New(command.Context(), settings, app.Options{Clock: clockwork.NewRealClock(), Logger: logger})
-		if err != nil {
-			return err
-		}
-		defer func() { err = errors.Join(err, application.Close()) }()
-		if err := database.CheckMigrated(command.Context(), application.DB); err != nil {
-			return err
-		}
-		return run(command, application, arguments)
-	}
 }

@@ -123,3 +123,9 @@ func TestMigrateNeedsOnlyTheDatabaseAndCanBeRepeated(t *testing.T) {
 	assert.Regexp(t, "applied: [1-9]", first)
 	assert.Contains(t, second, "applied: 0")
 }
+
+func TestMistypedSubcommandIsAnError(t *testing.T) {
+	actual := requireErrorLines(t, "payouts", "exprot")
+
+	assert.Equal(t, []string{`unknown command "exprot" for "billwren payouts"`}, actual)
+}

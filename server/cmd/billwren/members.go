@@ -1,6 +1,8 @@
 package main
 
 import (
+	"strings"
+
 	"github.com/spf13/cobra"
 
 	"billwren/internal/account"
@@ -20,7 +22,7 @@ func newAddMemberCommand() *cobra.Command {
 		Short: "Add a member, or change an existing member's role",
 		Args:  cobra.ExactArgs(2),
 		RunE: runWithBusiness(func(command *cobra.Command, application *app.App, business account.Business, arguments []string) error {
-			if _, err := application.SetMember(command.Context(), business.ID, arguments[0], account.Role(role)); err != nil {
+			if _, err := application.SetMember(command.Context(), business.ID, arguments[0], account.Role(strings.ToLower(role))); err != nil {
 				return err
 			}
 			return printMembers(command, application, business)

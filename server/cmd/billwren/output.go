@@ -26,15 +26,6 @@ func printRows(command *cobra.Command, rows [][]string) error {
 	return writer.Flush()
 }
 
-// markFlagsRequired panics when a name is not one of command's flags.
-func markFlagsRequired(command *cobra.Command, names ...string) {
-	for _, name := range names {
-		if err := command.MarkFlagRequired(name); err != nil {
-			panic(err)
-		}
-	}
-}
-
 // describeError returns the lines to print for err. A refusal of several fields gets one line for each.
 func describeError(err error) []string {
 	refusal, ok := errors.AsType[*apperror.Error](err)

@@ -3,6 +3,7 @@ package main
 import (
 	"context"
 	"net/http"
+	"net/smtp"
 	"os"
 	"regexp"
 	"strings"
@@ -15,7 +16,10 @@ import (
 	"billwren/internal/httpapi/openapi"
 )
 
-var serverAddressPattern = regexp.MustCompile(`"msg":"server started","address":"([^"]+)"`)
+var (
+	serverAddressPattern  = regexp.MustCompile(`"msg":"server started","address":"([^"]+)"`)
+	inboundAddressPattern = regexp.MustCompile(`"msg":"inbound mail started","address":"([^"]+)"`)
+)
 
 // startServeCommand runs `billwren serve`, sets h.URL, and requires a clean shutdown when the test ends.
 func startServeCommand(t *testing.T, h *harness.Harness) {
@@ -80,4 +84,35 @@ func TestOperatorTakesANewBusinessToAPaidInvoice(t *testing.T) {
 	assert.Regexp(t, `(?m)^1062-184 10293847 5[0-9]0000128000`, string(abaFile))
 	assert.Equal(t, openapi.PaymentStatePaid, harness.Decode[openapi.Payment](owner.Get("/payments/"+payment.Id.String()), http.StatusOK).State)
 	assert.Equal(t, int64(372_000), harness.Decode[openapi.Wallet](owner.Get("/wallet"), http.StatusOK).BalanceCents)
+}
+
+func TestServeAcceptsMailAtTheInboundAddress(t *testing.T) {
+	h := configureProcess(t)
+	t.Setenv("INBOUND_SMTP_ADDRESS", "127.0.0.1:0")
+	recipient := findOutputValue(t, createBusinessByCommand(t), "Inbound email")
+	startServeCommand(t, h)
+	h.WaitUntil("inbound mail has started", func() bool { return inboundAddressPattern.MatchString(h.Logs.String()) })
+	address := inboundAddressPattern.FindStringSubmatch(h.Logs.String())[1]
+
+	err := smtp.SendMail(address, nil, "accounts@supplier.example", []string{recipient}, []byte("Subject: Invoice\r\n\r\nHello"))
+
+	assert.NoError(t, err)
+}
+
+func TestServeNamesAnInboundAddressThatIsInUse(t *testing.T) {
+	h := configureProcess(t)
+	t.Cleanup(h.DeleteRedisKeys)
+	t.Setenv("INBOUND_SMTP_ADDRESS", listenAndDisconnect(t))
+
+	assert.Contains(t, requireErrorLines(t, "serve")[0], "change INBOUND_SMTP_ADDRESS")
+}
+
+func TestServeNamesAnUnreadableInboundCertificate(t *testing.T) {
+	h := configureProcess(t)
+	t.Cleanup(h.DeleteRedisKeys)
+	t.Setenv("INBOUND_SMTP_ADDRESS", "127.0.0.1:0")
+	t.Setenv("INBOUND_SMTP_CERTIFICATE_FILE", "missing-certificate.pem")
+	t.Setenv("INBOUND_SMTP_KEY_FILE", "missing-key.pem")
+
+	assert.Contains(t, requireErrorLines(t, "serve")[0], "cannot load INBOUND_SMTP_CERTIFICATE_FILE")
 }

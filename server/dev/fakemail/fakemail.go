@@ -36,10 +36,11 @@ func (m Message) FindSignInCode() string {
 
 // Server is a running listener.
 type Server struct {
-	smtpServer    *smtp.Server
-	listener      net.Listener
-	onMessage     func(Message)
-	isUnavailable atomic.Bool
+	smtpServer     *smtp.Server
+	listener       net.Listener
+	onMessage      func(Message)
+	isUnavailable  atomic.Bool
+	isRelayRefused atomic.Bool
 
 	mutex    sync.Mutex
 	messages []Message
@@ -88,6 +89,11 @@ func (s *Server) SetAvailable(isAvailable bool) {
 	s.isUnavailable.Store(!isAvailable)
 }
 
+// SetRelayAllowed simulates missing credentials: while false, every recipient gets a permanent failure.
+func (s *Server) SetRelayAllowed(isAllowed bool) {
+	s.isRelayRefused.Store(!isAllowed)
+}
+
 // Close stops the listener.
 func (s *Server) Close() {
 	_ = s.smtpServer.Close()
@@ -108,6 +114,9 @@ func (s *session) Mail(string, *smtp.MailOptions) error {
 
 // Rcpt refuses the reserved .invalid domain permanently, as a real server refuses an unknown one.
 func (s *session) Rcpt(address string, _ *smtp.RcptOptions) error {
+	if s.server.isRelayRefused.Load() {
+		return &smtp.SMTPError{Code: 554, EnhancedCode: smtp.EnhancedCode{5, 7, 1}, Message: "<" + address + ">: Relay access denied"}
+	}
 	if strings.HasSuffix(address, ".invalid") {
 		return &smtp.SMTPError{Code: 550, Message: "No such domain"}
 	}

@@ -16,6 +16,7 @@ const bucketName = "billwren"
 
 // Server is a running S3 server.
 type Server struct {
+	backend       gofakes3.Backend
 	httpServer    *httptest.Server
 	isUnavailable atomic.Bool
 }
@@ -39,7 +40,7 @@ func StartInDirectory(directory string) (*Server, error) {
 }
 
 func startServer(backend gofakes3.Backend) *Server {
-	server := &Server{}
+	server := &Server{backend: backend}
 	s3Handler := gofakes3.New(backend, gofakes3.WithAutoBucket(true)).Server()
 	server.httpServer = httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		if server.isUnavailable.Load() {
@@ -60,6 +61,19 @@ func (s *Server) GetEnvironment() map[string]string {
 		"S3_ACCESS_KEY_ID":     "fake",
 		"S3_SECRET_ACCESS_KEY": "fake",
 	}
+}
+
+// ListKeys returns the key of every object. The bucket exists from the first request.
+func (s *Server) ListKeys() ([]string, error) {
+	objects, err := s.backend.ListBucket(bucketName, nil, gofakes3.ListBucketPage{})
+	if err != nil {
+		return nil, fmt.Errorf("list bucket name=%s: %w", bucketName, err)
+	}
+	var keys []string
+	for _, object := range objects.Contents {
+		keys = append(keys, object.Key)
+	}
+	return keys, nil
 }
 
 // SetAvailable simulates an outage: while false, every request fails.

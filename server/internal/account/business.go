@@ -15,6 +15,7 @@ import (
 
 	"billwren/internal/abn"
 	"billwren/internal/database"
+	"billwren/internal/plaintext"
 )
 
 const (
@@ -52,11 +53,11 @@ type BusinessParams struct {
 
 // CreateBusiness stores a business with a new inbound address, virtual account and transfer reference.
 func CreateBusiness(tx *gorm.DB, now time.Time, params BusinessParams) (Business, error) {
-	name := strings.Join(strings.Fields(params.Name), " ")
+	name := plaintext.NormaliseLine(params.Name)
 	if name == "" || utf8.RuneCountInString(name) > maxBusinessNameLength {
 		return Business{}, fmt.Errorf("name must have 1 to %d characters", maxBusinessNameLength)
 	}
-	abnDigits := abn.Normalise(params.ABN)
+	abnDigits := plaintext.RemoveSeparators(params.ABN)
 	if !abn.IsValid(abnDigits) {
 		return Business{}, fmt.Errorf("abn=%q is not 11 digits with a valid checksum", params.ABN)
 	}
@@ -95,7 +96,7 @@ func LockBusiness(tx *gorm.DB, id uuid.UUID) (Business, error) {
 
 // FindBusinessByInboundEmail returns the business that receives invoices at address, in any letter case.
 func FindBusinessByInboundEmail(tx *gorm.DB, address string) (Business, error) {
-	return takeBusiness(tx.Where("inbound_email = ?", strings.ToLower(address)))
+	return takeBusiness(tx.Where("inbound_email = ?", strings.ToLower(plaintext.NormaliseLine(address))))
 }
 
 // FindBusinessByVirtualAccount returns the business that receives transfers at accountNumber.

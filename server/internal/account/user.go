@@ -12,6 +12,7 @@ import (
 
 	"billwren/internal/apperror"
 	"billwren/internal/database"
+	"billwren/internal/plaintext"
 )
 
 const maxEmailLength = 254
@@ -28,9 +29,10 @@ type User struct {
 	CreatedAt        time.Time
 }
 
-// NormaliseEmail returns address trimmed and in lower case, or refuses a malformed one.
+// NormaliseEmail returns address in lower case, without surrounding spaces or the invisible characters
+// that pasting adds. It refuses a malformed one.
 func NormaliseEmail(address string) (string, error) {
-	email := strings.ToLower(strings.TrimSpace(address))
+	email := strings.ToLower(plaintext.NormaliseLine(address))
 	parsed, err := mail.ParseAddress(email)
 	_, domain, _ := strings.Cut(email, "@")
 	if err != nil || parsed.Address != email || len(email) > maxEmailLength || !strings.Contains(domain, ".") {

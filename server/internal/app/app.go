@@ -5,18 +5,13 @@ import (
 	"context"
 	"errors"
 	"log/slog"
-	"time"
 
 	"github.com/jonboulle/clockwork"
 
-	"billwren/internal/account"
-	"billwren/internal/auth"
 	"billwren/internal/config"
 	"billwren/internal/database"
-	"billwren/internal/deletion"
 	"billwren/internal/httpapi"
 	"billwren/internal/mail"
-	"billwren/internal/notification"
 	"billwren/internal/storage"
 	"billwren/internal/worker"
 )
@@ -38,7 +33,6 @@ type App struct {
 	Worker  *worker.Worker
 
 	corsOrigins []string
-	listeners   []func(context.Context) error
 }
 
 // New connects to PostgreSQL and builds the services. It neither migrates nor starts anything.
@@ -51,7 +45,7 @@ func New(ctx context.Context, settings config.Config, options Options) (*App, er
 		Services:    httpapi.Services{DB: db, Clock: options.Clock, Logger: options.Logger},
 		Config:      settings,
 		Storage:     storage.NewStore(settings.Storage),
-		Mail:        mail.NewSender(settings.Mail),
+		Mail:        mail.NewSender(settings.Mail, options.Logger),
 		Worker:      worker.New(db, options.Clock, options.Logger, settings.Queue),
 		corsOrigins: options.CORSOrigins,
 	}
@@ -69,35 +63,4 @@ func (a *App) Close() error {
 // RunDueWork runs every periodic task once and drains the outbox, in the calling goroutine.
 func (a *App) RunDueWork(ctx context.Context) error {
 	return a.Worker.RunDueWork(ctx)
-}
-
-func (a *App) wireServices() error {
-	a.wireAccounts()
-	a.wireNotifications()
-	if err := a.wireMoney(); err != nil {
-		return err
-	}
-	if err := a.wireIntake(); err != nil {
-		return err
-	}
-	a.Deletions = deletion.NewService(a.DB, a.Clock, a.Mail, a.Wallets)
-	a.Worker.RegisterPeriodicTask("process deletion requests", time.Minute, a.Deletions.ProcessRequests)
-	return nil
-}
-
-func (a *App) wireAccounts() {
-	a.Accounts = account.NewService(a.DB)
-	a.Auth = auth.NewService(a.DB, a.Clock, a.Mail, a.Config.Auth)
-	a.Worker.RegisterHandler(auth.OutboxKindSendCode, worker.QueueSignIn, a.Auth.SendCode)
-	a.Worker.RegisterPeriodicTask("delete expired sign-in rows", 10*time.Minute, a.Auth.DeleteExpiredRows)
-}
-
-func (a *App) wireNotifications() {
-	var pushSender notification.PushSender
-	if a.Config.Push.GatewayURL != "" {
-		pushSender = notification.NewGorushSender(a.Config.Push)
-	}
-	a.Notifications = notification.NewService(a.DB, a.Clock, a.Mail, pushSender)
-	a.Worker.RegisterHandler(notification.OutboxKindPush, worker.QueueDefault, a.Notifications.DeliverPush)
-	a.Worker.RegisterHandler(notification.OutboxKindEmail, worker.QueueDefault, a.Notifications.DeliverEmail)
 }

@@ -2,10 +2,13 @@ package app
 
 import (
 	"context"
+	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"billwren/internal/aba"
 	"billwren/internal/account"
 	"billwren/internal/notification"
 	"billwren/internal/wallet"
@@ -57,4 +60,20 @@ func (a *App) RemoveMember(ctx context.Context, businessID uuid.UUID, email stri
 		}
 		return notification.DeleteInbox(tx, userID, businessID)
 	})
+}
+
+// BuildOriginator returns the operator's bank identity for ABA files, from the ABA_ settings.
+func (a *App) BuildOriginator() (aba.Originator, error) {
+	originator := aba.Originator{
+		BankCode:           strings.ToUpper(a.Config.ABABankCode),
+		UserName:           a.Config.ABAUserName,
+		UserID:             a.Config.ABAUserID,
+		BSB:                a.Config.ABABSB,
+		AccountNumber:      a.Config.ABAAccountNumber,
+		HasBalancingRecord: a.Config.ABAHasBalancingRecord,
+	}
+	if err := originator.Validate(); err != nil {
+		return aba.Originator{}, fmt.Errorf("check ABA_BANK_CODE, ABA_USER_NAME, ABA_USER_ID, ABA_BSB and ABA_ACCOUNT_NUMBER:\n%w", err)
+	}
+	return originator, nil
 }

@@ -2,6 +2,7 @@ package app
 
 import (
 	"context"
+	"crypto/tls"
 	"errors"
 	"fmt"
 	"net"
@@ -11,6 +12,7 @@ import (
 	"billwren/internal/event"
 	"billwren/internal/extraction"
 	"billwren/internal/httpapi"
+	"billwren/internal/inboundmail"
 )
 
 // CheckDependencies returns one line for Redis, and for each program, that Serve needs and cannot use.
@@ -20,21 +22,17 @@ func (a *App) CheckDependencies() error {
 
 // Listen opens the API's address.
 func (a *App) Listen() (net.Listener, error) {
-	listener, err := net.Listen("tcp", a.Config.HTTPAddress)
-	if err != nil {
-		return nil, fmt.Errorf("cannot listen (%w): stop the other program or change HTTP_ADDRESS", err)
-	}
-	return listener, nil
+	return openListener("HTTP_ADDRESS", a.Config.HTTPAddress)
 }
 
-// Serve runs the API, the other listeners and the worker until ctx ends or one of them fails. It returns
-// once the requests and jobs in progress have finished.
+// Serve runs the API, the inbound mail listener and the worker until ctx ends or one of them fails. It
+// returns once the requests and jobs in progress have finished.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.ServeAPI(ctx, listener) })
 	group.Go(func() error { return a.Worker.Run(ctx) })
-	for _, serve := range a.listeners {
-		group.Go(func() error { return serve(ctx) })
+	if a.Config.InboundSMTPAddress != "" {
+		group.Go(func() error { return a.ServeInboundMail(ctx) })
 	}
 	return group.Wait()
 }
@@ -56,7 +54,31 @@ func (a *App) ServeAPI(ctx context.Context, listener net.Listener) error {
 	return group.Wait()
 }
 
-// addListener makes Serve run serve, which must return when its context ends.
-func (a *App) addListener(serve func(context.Context) error) {
-	a.listeners = append(a.listeners, serve)
+// ServeInboundMail is Serve with only the listener at INBOUND_SMTP_ADDRESS.
+func (a *App) ServeInboundMail(ctx context.Context) error {
+	server := inboundmail.Server{
+		DB: a.DB, Invoices: a.Invoices, Logger: a.Logger,
+		Domain: a.Config.InboundEmailDomain, HourlyFileLimit: a.Config.InboundFileLimitPerHour,
+	}
+	if a.Config.InboundSMTPCertificateFile != "" {
+		certificate, err := tls.LoadX509KeyPair(a.Config.InboundSMTPCertificateFile, a.Config.InboundSMTPKeyFile)
+		if err != nil {
+			return fmt.Errorf("cannot load INBOUND_SMTP_CERTIFICATE_FILE and INBOUND_SMTP_KEY_FILE: %w", err)
+		}
+		server.TLSConfig = &tls.Config{Certificates: []tls.Certificate{certificate}}
+	}
+	listener, err := openListener("INBOUND_SMTP_ADDRESS", a.Config.InboundSMTPAddress)
+	if err != nil {
+		return err
+	}
+	a.Logger.Info("inbound mail started", "address", listener.Addr().String())
+	return server.Serve(ctx, listener)
+}
+
+func openListener(settingName, address string) (net.Listener, error) {
+	listener, err := net.Listen("tcp", address)
+	if err != nil {
+		return nil, fmt.Errorf("cannot listen (%w): stop the other program or change %s", err, settingName)
+	}
+	return listener, nil
 }

@@ -21,6 +21,7 @@ import (
 	"billwren/internal/database"
 	"billwren/internal/mail"
 	"billwren/internal/outbox"
+	"billwren/internal/plaintext"
 )
 
 // OutboxKindSendCode is the job that emails a code. The target is the sign-in request's ID.
@@ -32,8 +33,7 @@ const (
 )
 
 var (
-	codePattern          = regexp.MustCompile(`^[0-9]{6}$`)
-	codeSeparatorPattern = regexp.MustCompile(`[\s\p{Zs}\p{Pd}]`)
+	codePattern = regexp.MustCompile(`^[0-9]{6}$`)
 
 	errCodeMalformed = apperror.NewInvalid("code_incorrect", "Enter the 6-digit code from the email.")
 	errCodeIncorrect = apperror.NewInvalid("code_incorrect", "That code isn't right. Check the latest email and try again.")
@@ -94,11 +94,7 @@ func (s *Service) SendCode(ctx context.Context, job outbox.Job) error {
 	if len(emails) == 0 {
 		return nil
 	}
-	err = s.mail.SendMessage(ctx, buildCodeMessage(emails[0], code))
-	if errors.Is(err, mail.ErrRecipientRejected) {
-		return nil
-	}
-	return err
+	return s.mail.SendMessage(ctx, buildCodeMessage(emails[0], code))
 }
 
 // VerifyCode consumes a correct code and returns the user that it signs in.
@@ -107,7 +103,7 @@ func (s *Service) VerifyCode(ctx context.Context, address, typedCode, clientIP s
 	if err != nil {
 		return account.User{}, err
 	}
-	code := codeSeparatorPattern.ReplaceAllString(typedCode, "")
+	code := plaintext.RemoveSeparators(typedCode)
 	if !codePattern.MatchString(code) {
 		return account.User{}, errCodeMalformed
 	}

@@ -10,6 +10,8 @@ import (
 	"time"
 
 	"github.com/caarlos0/env/v11"
+
+	"billwren/internal/plaintext"
 )
 
 // Config holds every setting. It has no default secret.
@@ -28,7 +30,7 @@ type Config struct {
 	Storage Storage
 	Push    Push
 	Money
-	Intake
+	Integrations
 }
 
 // Auth configures sign-in and sessions.
@@ -86,11 +88,26 @@ func Load(environment map[string]string) (Config, error) {
 	if err := env.ParseWithOptions(&config, env.Options{Environment: environment}); err != nil {
 		return Config{}, describeParseError(err)
 	}
-	config.VirtualBSB = strings.NewReplacer("-", "", " ", "").Replace(config.VirtualBSB)
+	config.VirtualBSB = plaintext.RemoveSeparators(config.VirtualBSB)
+	config.ABABSB = plaintext.RemoveSeparators(config.ABABSB)
+	config.ABAAccountNumber = plaintext.RemoveSeparators(config.ABAAccountNumber)
+	config.TrustedProxies = trimList(config.TrustedProxies)
+	config.ExtraHolidays = trimList(config.ExtraHolidays)
 	if err := errors.Join(config.validate()...); err != nil {
 		return Config{}, err
 	}
 	return config, nil
+}
+
+// trimList removes the spaces around each element, and the empty element that a trailing comma leaves.
+func trimList(elements []string) []string {
+	var trimmed []string
+	for _, element := range elements {
+		if element = strings.TrimSpace(element); element != "" {
+			trimmed = append(trimmed, element)
+		}
+	}
+	return trimmed
 }
 
 func describeParseError(err error) error {

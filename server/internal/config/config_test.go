@@ -33,6 +33,16 @@ func TestLoadAcceptsTheRequiredSettingsAlone(t *testing.T) {
 	assert.Equal(t, config.TLSModeStartTLS, settings.Mail.TLSMode)
 }
 
+func TestLoadAcceptsSpacesAndATrailingCommaInAList(t *testing.T) {
+	environment := buildRequiredEnvironment()
+	environment["TRUSTED_PROXIES"] = "192.0.2.1, 198.51.100.0/24,"
+
+	settings, err := config.Load(environment)
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"192.0.2.1", "198.51.100.0/24"}, settings.TrustedProxies)
+}
+
 func TestLoadNamesEveryMissingSettingAtOnce(t *testing.T) {
 	var expected []string
 	for name := range buildRequiredEnvironment() {
@@ -60,6 +70,7 @@ func TestLoadNamesAnInvalidSettingWithoutQuotingIt(t *testing.T) {
 		{"S3_ENDPOINT", "storage.example.test"},
 		{"PUSH_GATEWAY_URL", "http://gateway-without-bundle-id.test"},
 		{"EXTRACTION_CONCURRENCY", "0"},
+		{"INBOUND_FILE_LIMIT_PER_HOUR", "0"},
 		{"LOG_LEVEL", "loud"},
 	}
 	for _, testCase := range testCases {

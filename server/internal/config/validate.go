@@ -37,7 +37,7 @@ func (c Config) validate() []error {
 		checkOptionalHTTPURL("PUSH_GATEWAY_URL", c.Push.GatewayURL),
 		checkCondition(c.Push.GatewayURL == "" || c.Push.IOSBundleID != "", "PUSH_IOS_BUNDLE_ID must be set with PUSH_GATEWAY_URL"),
 	}
-	return slices.Concat(problems, c.Mail.validate(), c.Money.validate(), c.Intake.validate())
+	return slices.Concat(problems, c.Mail.validate(), c.Money.validate(), c.Integrations.validate())
 }
 
 func (m Mail) validate() []error {

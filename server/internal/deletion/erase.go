@@ -38,10 +38,7 @@ func (s *Service) processRequest(ctx context.Context, id uuid.UUID) error {
 		return err
 	}
 	// The address is no longer stored, so this email has one attempt and no outbox row.
-	if err := s.mail.SendMessage(ctx, buildConfirmationMessage(erasedEmail)); !errors.Is(err, mail.ErrRecipientRejected) {
-		return err
-	}
-	return nil
+	return s.mail.SendMessage(ctx, buildConfirmationMessage(erasedEmail))
 }
 
 // eraseUnlessBlocked returns the erased address, or "" when the request stays open.

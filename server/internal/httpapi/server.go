@@ -5,22 +5,15 @@ package httpapi
 import (
 	"context"
 	"fmt"
-	"log/slog"
 	"net"
 	"time"
 
 	"github.com/gofiber/fiber/v3"
 	"github.com/gofiber/fiber/v3/middleware/cors"
 	"github.com/gofiber/fiber/v3/middleware/requestid"
-	"github.com/jonboulle/clockwork"
-	"gorm.io/gorm"
 
-	"billwren/internal/account"
-	"billwren/internal/auth"
-	"billwren/internal/deletion"
 	"billwren/internal/event"
 	"billwren/internal/httpapi/openapi"
-	"billwren/internal/notification"
 )
 
 const (
@@ -32,19 +25,6 @@ const (
 	readBufferSize  = 16 << 10
 	shutdownTimeout = 20 * time.Second
 )
-
-// Services holds what the handlers call.
-type Services struct {
-	DB            *gorm.DB
-	Clock         clockwork.Clock
-	Logger        *slog.Logger
-	Accounts      *account.Service
-	Auth          *auth.Service
-	Notifications *notification.Service
-	Deletions     *deletion.Service
-	MoneyServices
-	IntakeServices
-}
 
 // Options configures the HTTP layer.
 type Options struct {

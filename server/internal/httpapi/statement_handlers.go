@@ -38,7 +38,7 @@ func (h *handlers) ExportStatement(ctx context.Context, request openapi.ExportSt
 		defer cancel()
 		err := statement.WriteCSV(ctx, writer, h.Wallets, businessID, period)
 		if err != nil && !errors.Is(err, io.ErrClosedPipe) {
-			h.Logger.Error("statement export failed", "businessID", businessID, "error", err)
+			h.Logger.Error("statement export failed", "business_id", businessID, "error", err)
 		}
 		writer.CloseWithError(err)
 	}()

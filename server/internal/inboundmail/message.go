@@ -2,8 +2,8 @@ package inboundmail
 
 import (
 	"bytes"
-	"cmp"
 	"fmt"
+	"regexp"
 	"slices"
 	"strings"
 
@@ -20,47 +20,78 @@ const (
 	maxPartCount       = 500
 	maxForwardingDepth = 5
 	maxAddressLength   = 254
+	maxFileNameLength  = 80
 	contentTypeMessage = "message/rfc822"
 )
 
 var (
 	errTooManyFiles = fmt.Errorf("message has more than %d files", maxFileCount)
 
+	// ancillaryNamePattern matches what mail programs attach of their own accord: signatures, contact cards,
+	// invitations, logos, and the pieces of a body that Exchange splits.
+	ancillaryNamePattern = regexp.MustCompile(`(?i)\.(p7s|asc|vcf|ics|gif|svg|emz|wmz|mso)$|^ATT[0-9]+\.(htm|html|txt)$`)
+
 	parser = enmime.NewParser(enmime.SkipMalformedParts(true), enmime.MaxMIMEParts(maxPartCount), enmime.SetCustomParseMediaType(parseMediaType))
 )
 
-// parseMessage returns the sender and the distinct PDF, JPEG and PNG files of a message. Names, declared
-// types and dispositions are ignored, since mail programs disagree on all three.
+// parseMessage returns the sender and the distinct attachments of a message.
 func parseMessage(content []byte, envelopeSender string) (invoice.Email, error) {
 	root, err := parser.ReadParts(bytes.NewReader(content))
 	if err != nil {
 		return invoice.Email{}, fmt.Errorf("parse MIME structure: %w", err)
 	}
-	files, err := appendFiles(nil, root, 0)
-	return invoice.Email{SenderEmail: getSender(root, envelopeSender), Files: files}, err
+	attachments, err := appendAttachments(nil, root, 0)
+	return invoice.Email{SenderEmail: getSender(root, envelopeSender), Attachments: attachments}, err
 }
 
-func appendFiles(files []invoice.File, root *enmime.Part, forwardingDepth int) ([]invoice.File, error) {
-	leaves := root.DepthMatchAll(func(part *enmime.Part) bool { return part.FirstChild == nil })
-	for _, leaf := range leaves {
+func appendAttachments(attachments []invoice.Attachment, root *enmime.Part, forwardingDepth int) ([]invoice.Attachment, error) {
+	var err error
+	for _, part := range root.DepthMatchAll(func(*enmime.Part) bool { return true }) {
 		// A forwarded message is tested first: an unencoded PDF inside it could make the whole of it detect as one.
-		if forwarded := parseForwardedMessage(leaf, forwardingDepth); forwarded != nil {
-			var err error
-			if files, err = appendFiles(files, forwarded, forwardingDepth+1); err != nil {
-				return nil, err
-			}
-			continue
+		if forwarded := parseForwardedMessage(part, forwardingDepth); forwarded != nil {
+			attachments, err = appendAttachments(attachments, forwarded, forwardingDepth+1)
+		} else if isAttachment(part) || hasMalformedChild(part) {
+			attachments, err = appendDistinct(attachments, invoice.Attachment{Name: normaliseFileName(part.FileName), Content: part.Content})
 		}
-		file, isSupported := invoice.DetectFile(leaf.Content)
-		if !isSupported || slices.ContainsFunc(files, func(other invoice.File) bool { return bytes.Equal(other.Content, file.Content) }) {
-			continue
+		if err != nil {
+			return nil, err
 		}
-		if len(files) == maxFileCount {
-			return nil, errTooManyFiles
-		}
-		files = append(files, file)
 	}
-	return files, nil
+	return attachments, nil
+}
+
+// isAttachment is true for a PDF, JPEG or PNG whatever its name, declared type and disposition, since mail
+// programs disagree on all three. It is also true for any other file that a person attached, so that the
+// members can be told that it was not imported.
+func isAttachment(part *enmime.Part) bool {
+	if _, isSupported := invoice.DetectFile(part.Content); isSupported {
+		return true
+	}
+	isFile := part.FileName != "" || part.Disposition == "attachment" || part.ContentType == contentTypeMessage
+	return isFile && part.FirstChild == nil && !ancillaryNamePattern.MatchString(part.FileName)
+}
+
+// hasMalformedChild reports whether the parser skipped a child of part. The empty part then stands for it.
+func hasMalformedChild(part *enmime.Part) bool {
+	return slices.ContainsFunc(part.Errors, func(problem *enmime.Error) bool { return problem.Name == enmime.ErrorMalformedChildPart })
+}
+
+func appendDistinct(attachments []invoice.Attachment, attachment invoice.Attachment) ([]invoice.Attachment, error) {
+	if slices.ContainsFunc(attachments, func(other invoice.Attachment) bool { return bytes.Equal(other.Content, attachment.Content) }) {
+		return attachments, nil
+	}
+	if len(attachments) == maxFileCount {
+		return nil, errTooManyFiles
+	}
+	return append(attachments, attachment), nil
+}
+
+func normaliseFileName(fileName string) string {
+	characters := []rune(plaintext.NormaliseLine(fileName))
+	if len(characters) > maxFileNameLength {
+		return string(characters[:maxFileNameLength]) + "…"
+	}
+	return string(characters)
 }
 
 // parseForwardedMessage returns nil unless part holds a readable message within the depth limit.
@@ -84,9 +115,9 @@ func getSender(root *enmime.Part, envelopeSender string) string {
 		sender = addresses[0].Address
 	}
 	if len(sender) > maxAddressLength {
-		sender = ""
+		return ""
 	}
-	return cmp.Or(strings.ToLower(plaintext.NormaliseLine(sender)), "an unknown sender")
+	return strings.ToLower(plaintext.NormaliseLine(sender))
 }
 
 // parseMediaType reports every text type as binary, because converting its character set would corrupt

@@ -25,11 +25,9 @@ const (
 	// maxConnectionCount bounds memory, since each connection can hold a whole message.
 	maxConnectionCount = 20
 	maxRecipientCount  = 10
-	// maxLineLength admits HTML bodies on one line, which exceed the standard's limit and are common.
-	maxLineLength   = 1 << 20
-	readTimeout     = 3 * time.Minute
-	writeTimeout    = time.Minute
-	shutdownTimeout = 5 * time.Second
+	readTimeout        = 3 * time.Minute
+	writeTimeout       = time.Minute
+	shutdownTimeout    = 5 * time.Second
 )
 
 // Server accepts mail for the businesses' inbound addresses.
@@ -39,6 +37,8 @@ type Server struct {
 	Logger   *slog.Logger
 	// Domain is the host name in the greeting.
 	Domain string
+	// HourlyFileLimit is the count of files in an hour from which a business's mail is deferred.
+	HourlyFileLimit int
 	// TLSConfig enables STARTTLS when it is not nil.
 	TLSConfig *tls.Config
 }
@@ -53,7 +53,8 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 	smtpServer.TLSConfig = s.TLSConfig
 	smtpServer.MaxMessageBytes = MaxMessageBytes
 	smtpServer.MaxRecipients = maxRecipientCount
-	smtpServer.MaxLineLength = maxLineLength
+	// An HTML body or a whole base64 file on one line exceeds the standard's limit, but senders do both.
+	smtpServer.MaxLineLength = MaxMessageBytes
 	smtpServer.ReadTimeout = readTimeout
 	smtpServer.WriteTimeout = writeTimeout
 	smtpServer.ErrorLog = slog.NewLogLogger(s.Logger.Handler(), slog.LevelWarn)

@@ -24,6 +24,8 @@ var (
 		Message: fmt.Sprintf("Send at most %d files in one email.", maxFileCount)}
 	replyUnreadable = &smtp.SMTPError{Code: 554, EnhancedCode: smtp.EnhancedCode{5, 6, 0},
 		Message: "This email is damaged. Send the invoice in a new one."}
+	replyRateLimited = &smtp.SMTPError{Code: 450, EnhancedCode: smtp.EnhancedCode{4, 2, 1},
+		Message: "This address is receiving too much mail. Try again later."}
 	replyTryLater = &smtp.SMTPError{Code: 451, EnhancedCode: smtp.EnhancedCode{4, 3, 0},
 		Message: "The email could not be stored. Try again later."}
 )
@@ -50,6 +52,14 @@ func (s *session) Rcpt(to string, _ *smtp.RcptOptions) error {
 	if err != nil {
 		return s.deferMessage(err)
 	}
+	fileCount, err := s.server.Invoices.CountRecentEmailFiles(ctx, business.ID, time.Hour)
+	if err != nil {
+		return s.deferMessage(err)
+	}
+	if fileCount >= s.server.HourlyFileLimit {
+		s.server.Logger.Warn("inbound email rate limit reached", "business_id", business.ID)
+		return replyRateLimited
+	}
 	if !slices.Contains(s.businessIDs, business.ID) {
 		s.businessIDs = append(s.businessIDs, business.ID)
 	}
@@ -63,7 +73,8 @@ func (s *session) Data(reader io.Reader) error {
 		return smtp.ErrDataTooLarge
 	}
 	if err != nil {
-		return s.deferMessage(err)
+		// The connection broke, which is no fault of the server to log.
+		return replyTryLater
 	}
 	email, err := parseMessage(content, s.envelopeSender)
 	if errors.Is(err, errTooManyFiles) {

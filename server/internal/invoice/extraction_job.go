@@ -15,7 +15,7 @@ import (
 // KindExtractInvoice is the outbox kind that ExtractInvoice handles. Its target is the invoice.
 const KindExtractInvoice = "invoice.extract"
 
-// maxExtractionAttempts spans about four minutes of backoff. The invoice then fails, so that a fault
+// maxExtractionAttempts spans about eight minutes of backoff. The invoice then fails, so that a fault
 // of the server does not keep the user from manual entry.
 const maxExtractionAttempts = 8
 

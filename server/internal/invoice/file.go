@@ -67,9 +67,13 @@ func (s *Service) GetPageImage(ctx context.Context, actor account.Actor, invoice
 
 // storeFile returns the file's digest. The key derives from it, so storing a file again adds no object.
 func (s *Service) storeFile(ctx context.Context, businessID uuid.UUID, file File) (string, error) {
-	hash := sha256.Sum256(file.Content)
-	digest := hex.EncodeToString(hash[:])
+	digest := computeDigest(file.Content)
 	return digest, s.files.PutObject(ctx, buildFileKey(businessID, digest), file.ContentType, file.Content)
+}
+
+func computeDigest(content []byte) string {
+	hash := sha256.Sum256(content)
+	return hex.EncodeToString(hash[:])
 }
 
 func buildFileKey(businessID uuid.UUID, digest string) string {

@@ -7,6 +7,8 @@ import (
 	"errors"
 	"fmt"
 	htmltemplate "html/template"
+	"log/slog"
+	"strings"
 	texttemplate "text/template"
 	"time"
 
@@ -15,10 +17,11 @@ import (
 	"billwren/internal/config"
 )
 
-const sendTimeout = 20 * time.Second
-
-// ErrRecipientRejected means that the address is permanently undeliverable, so a retry cannot succeed.
-var ErrRecipientRejected = errors.New("SMTP server rejected the recipient")
+const (
+	sendTimeout                    = 20 * time.Second
+	smtpCodeAuthenticationRequired = 530
+	enhancedCodePrefixPolicy       = "5.7."
+)
 
 var (
 	//go:embed message.html.tmpl
@@ -46,14 +49,16 @@ type Message struct {
 // Sender sends messages through one SMTP server, on a new connection each.
 type Sender struct {
 	settings config.Mail
+	logger   *slog.Logger
 }
 
 // NewSender returns a sender. It makes no connection.
-func NewSender(settings config.Mail) *Sender {
-	return &Sender{settings: settings}
+func NewSender(settings config.Mail, logger *slog.Logger) *Sender {
+	return &Sender{settings: settings, logger: logger}
 }
 
-// SendMessage returns once the SMTP server has accepted message.
+// SendMessage returns once the SMTP server has accepted message. A permanently undeliverable address is
+// logged and is no error, since a retry cannot succeed.
 func (s *Sender) SendMessage(ctx context.Context, message Message) error {
 	mimeMessage, err := s.buildMIMEMessage(message)
 	if err != nil {
@@ -64,22 +69,30 @@ func (s *Sender) SendMessage(ctx context.Context, message Message) error {
 		return fmt.Errorf("create SMTP client: %w", err)
 	}
 	err = client.DialAndSendWithContext(ctx, mimeMessage)
-	if sendError, ok := errors.AsType[*gomail.SendError](err); ok && sendError.Reason == gomail.ErrSMTPRcptTo && !sendError.IsTemp() {
-		return ErrRecipientRejected
+	if sendError, ok := errors.AsType[*gomail.SendError](err); ok && isUndeliverable(sendError) {
+		s.logger.WarnContext(ctx, "SMTP_HOST rejected a recipient", "smtp_code", sendError.ErrorCode())
+		return nil
 	}
 	if err != nil {
-		return fmt.Errorf("send mail through SMTP_HOST=%s: %w", s.settings.Host, err)
+		// The error is logged, where the person's address could not be erased.
+		return fmt.Errorf("send mail through SMTP_HOST=%s: %s", s.settings.Host, strings.ReplaceAll(err.Error(), message.To, "RECIPIENT"))
 	}
 	return nil
 }
 
+// isUndeliverable is false for a refusal to relay. Servers also give that in answer to the recipient, but
+// it is a fault of the SMTP_ settings, and the message can be sent once they are corrected.
+func isUndeliverable(sendError *gomail.SendError) bool {
+	isRelayRefused := sendError.ErrorCode() == smtpCodeAuthenticationRequired ||
+		strings.HasPrefix(sendError.EnhancedStatusCode(), enhancedCodePrefixPolicy)
+	return sendError.Reason == gomail.ErrSMTPRcptTo && !sendError.IsTemp() && !isRelayRefused
+}
+
 func (s *Sender) buildMIMEMessage(message Message) (*gomail.Msg, error) {
 	mimeMessage := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
-	if mimeMessage.To(message.To) != nil {
-		return nil, ErrRecipientRejected
-	}
 	mimeMessage.Subject(message.Subject)
 	err := errors.Join(
+		mimeMessage.To(message.To),
 		mimeMessage.From(s.settings.FromAddress),
 		mimeMessage.SetBodyTextTemplate(textTemplate, message),
 		mimeMessage.AddAlternativeHTMLTemplate(htmlTemplate, message),

@@ -103,9 +103,6 @@ func (s *Service) sendEmail(ctx context.Context, notificationID uuid.UUID, recip
 		ActionURL:   "billwren://",
 		Footnote:    "You're getting this email because you have access to " + recipient.BusinessName + " in Billwren.",
 	})
-	if errors.Is(err, mail.ErrRecipientRejected) {
-		return nil
-	}
 	if err != nil {
 		return err
 	}

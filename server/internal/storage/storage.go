@@ -65,3 +65,13 @@ func (s *Store) GetObject(ctx context.Context, key string) ([]byte, error) {
 	}
 	return content, nil
 }
+
+// DeleteObject removes the object under key, if there is one.
+func (s *Store) DeleteObject(ctx context.Context, key string) error {
+	ctx, cancel := context.WithTimeout(ctx, operationTimeout)
+	defer cancel()
+	if _, err := s.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: &s.bucket, Key: &key}); err != nil {
+		return fmt.Errorf("delete object key=%s: %w", key, err)
+	}
+	return nil
+}

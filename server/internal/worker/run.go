@@ -9,6 +9,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/hibiken/asynq"
+	"golang.org/x/sync/semaphore"
 
 	"billwren/internal/outbox"
 )
@@ -47,7 +48,7 @@ func (w *Worker) Run(ctx context.Context) error {
 	defer cancel()
 	var group sync.WaitGroup
 	for _, queue := range w.queues {
-		server, err := w.startQueueServer(redisOptions, queue)
+		stopServer, err := w.startQueueServer(redisOptions, queue)
 		if err != nil {
 			cancel()
 			group.Wait()
@@ -55,7 +56,7 @@ func (w *Worker) Run(ctx context.Context) error {
 		}
 		group.Go(func() {
 			w.repeatUntilDone(ctx, dispatchInterval, func() error { return w.dispatchJobs(ctx, client, queue) })
-			server.Shutdown()
+			stopServer()
 		})
 	}
 	for _, task := range w.periodicTasks {
@@ -65,7 +66,8 @@ func (w *Worker) Run(ctx context.Context) error {
 	return client.Close()
 }
 
-func (w *Worker) startQueueServer(redisOptions asynq.RedisConnOpt, queue *queueState) (*asynq.Server, error) {
+// startQueueServer returns a function that stops the server and waits until no attempt is running.
+func (w *Worker) startQueueServer(redisOptions asynq.RedisConnOpt, queue *queueState) (func(), error) {
 	server := asynq.NewServer(redisOptions, asynq.Config{
 		Concurrency:       queue.concurrency,
 		Queues:            map[string]int{w.getRedisQueueName(queue): 1},
@@ -74,7 +76,12 @@ func (w *Worker) startQueueServer(redisOptions asynq.RedisConnOpt, queue *queueS
 		Logger:            asynqLogger{w.logger},
 		LogLevel:          asynq.WarnLevel,
 	})
+	attempts := semaphore.NewWeighted(int64(queue.concurrency))
 	err := server.Start(asynq.HandlerFunc(func(ctx context.Context, task *asynq.Task) error {
+		if err := attempts.Acquire(ctx, 1); err != nil {
+			return err
+		}
+		defer attempts.Release(1)
 		id, err := uuid.FromBytes(task.Payload())
 		if err != nil {
 			return fmt.Errorf("decode outbox ID: %w", err)
@@ -87,7 +94,16 @@ func (w *Worker) startQueueServer(redisOptions asynq.RedisConnOpt, queue *queueS
 	if err != nil {
 		return nil, fmt.Errorf("start queue=%s: %w", queue.name, err)
 	}
-	return server, nil
+	return func() {
+		// After shutdownTimeout asynq cancels the attempts without waiting for them. Each needs a moment
+		// more to end its subprocesses and release its lease.
+		server.Shutdown()
+		ctx, cancel := context.WithTimeout(context.Background(), leaseMargin)
+		defer cancel()
+		if attempts.Acquire(ctx, int64(queue.concurrency)) != nil {
+			w.logger.Warn("jobs were still running at shutdown", "queue", queue.name)
+		}
+	}, nil
 }
 
 // dispatchJobs enqueues every due row. A row that is claimed but not enqueued is claimed again after

@@ -8,12 +8,13 @@ import (
 // maxCardProcessorTimeout keeps a call within the API's request timeout.
 const maxCardProcessorTimeout = 20 * time.Second
 
-// Intake configures inbound email, the card processor and the bank transfer webhook. Each is off when
+// Integrations configures inbound email, the card processor and the bank transfer webhook. Each is off when
 // its address or secret is unset.
-type Intake struct {
+type Integrations struct {
 	InboundSMTPAddress         string `env:"INBOUND_SMTP_ADDRESS"`
 	InboundSMTPCertificateFile string `env:"INBOUND_SMTP_CERTIFICATE_FILE"`
 	InboundSMTPKeyFile         string `env:"INBOUND_SMTP_KEY_FILE"`
+	InboundFileLimitPerHour    int    `env:"INBOUND_FILE_LIMIT_PER_HOUR" envDefault:"200"`
 
 	CardProcessorURL           string        `env:"CARD_PROCESSOR_URL"`
 	CardProcessorAPIKey        string        `env:"CARD_PROCESSOR_API_KEY"`
@@ -23,12 +24,13 @@ type Intake struct {
 	BankWebhookSecret string `env:"BANK_WEBHOOK_SECRET"`
 }
 
-func (i Intake) validate() []error {
+func (i Integrations) validate() []error {
 	_, _, addressError := net.SplitHostPort(i.InboundSMTPAddress)
 	problems := []error{
 		checkCondition(i.InboundSMTPAddress == "" || addressError == nil, "INBOUND_SMTP_ADDRESS must be HOST:PORT or :PORT"),
 		checkCondition((i.InboundSMTPCertificateFile == "") == (i.InboundSMTPKeyFile == ""),
 			"INBOUND_SMTP_CERTIFICATE_FILE and INBOUND_SMTP_KEY_FILE must be set together"),
+		checkMinimum("INBOUND_FILE_LIMIT_PER_HOUR", i.InboundFileLimitPerHour, 1),
 	}
 	if i.CardProcessorURL != "" {
 		problems = append(problems,
