@@ -16,13 +16,13 @@ export function isQueryInScope(query, scope) {
   return userId === scope.userId && (businessId === null || businessId === scope.businessId);
 }
 
+/** Nothing expires by time, for offline use: the cache is emptied when the user or business changes. */
 export function createQueryClient({ retry = shouldRetryQuery } = {}) {
   return new QueryClient({
     defaultOptions: {
-      // Unused queries stay cached for offline use, until the user or the business changes.
       queries: { gcTime: Infinity, retry },
       // The default mode pauses an offline mutation and sends it on reconnect, without a tap.
-      mutations: { gcTime: 0, networkMode: 'always', retry: false },
+      mutations: { gcTime: Infinity, networkMode: 'always', retry: false },
     },
   });
 }

@@ -23,5 +23,6 @@ export function useQueryLifecycle() {
 
   useEffect(() => {
     queryClient.removeQueries({ predicate: (query) => !isQueryInScope(query, scope) });
+    queryClient.getMutationCache().clear();
   }, [queryClient, scope]);
 }
