@@ -2,6 +2,7 @@ package invoice
 
 import (
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -112,6 +113,24 @@ func RecordPayees(tx *gorm.DB, now time.Time, paidPayees ...PaidPayee) error {
 		database.NewArray(bsbs), database.NewArray(accountNumbers)).Error
 	if err != nil {
 		return fmt.Errorf("record payees count=%d: %w", len(paidPayees), err)
+	}
+	return nil
+}
+
+// RestorePayee undoes RecordPayees for a payout that the bank has returned. Each key of the supplier goes back to the
+// first of paidPayees, which are newest first, that has it. A key that none has keeps the returned account, so that
+// corrected details still need an acknowledgement.
+func RestorePayee(tx *gorm.DB, businessID uuid.UUID, returned Payee, paidPayees []Payee) error {
+	for _, supplierKey := range returned.listSupplierKeys() {
+		index := slices.IndexFunc(paidPayees, func(paid Payee) bool { return slices.Contains(paid.listSupplierKeys(), supplierKey) })
+		if index < 0 {
+			continue
+		}
+		err := tx.Exec(`UPDATE payees SET bsb = ?, account_number = ? WHERE business_id = ? AND supplier_key = ?`,
+			paidPayees[index].BSB, paidPayees[index].AccountNumber, businessID, supplierKey).Error
+		if err != nil {
+			return fmt.Errorf("restore payee of business id=%s: %w", businessID, err)
+		}
 	}
 	return nil
 }

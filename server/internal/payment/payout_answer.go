@@ -115,6 +115,11 @@ func reversePayment(tx *gorm.DB, lockedWallet *wallet.LockedWallet, paymentID uu
 	if err != nil {
 		return err
 	}
+	if payment.IsSupplierPaid {
+		if err := restorePayee(tx, payment); err != nil {
+			return err
+		}
+	}
 	instalmentIDs := make([]uuid.UUID, len(payment.Instalments))
 	for index, instalment := range payment.Instalments {
 		instalmentIDs[index] = instalment.ID
@@ -135,6 +140,21 @@ func reversePayment(tx *gorm.DB, lockedWallet *wallet.LockedWallet, paymentID uu
 	payment.addNotification(notification.KindDebitFailed, "Payment to "+payment.SupplierName+" was returned",
 		message+" Check the bank details, then retry.")
 	return savePayments(tx, lockedWallet.Now, []*Payment{payment}, lockedWallet)
+}
+
+// restorePayee stops the account of payment's returned payout from counting as the one last paid. Otherwise the next
+// invoice with that account, which may be closed or a fraudster's, would be shown as unchanged.
+func restorePayee(tx *gorm.DB, payment *Payment) error {
+	var paidPayees []invoice.Payee
+	err := tx.Raw(`
+		SELECT supplier_name, supplier_abn, payments.bsb, payments.account_number
+		FROM payments JOIN payouts ON payment_id = payments.id
+		WHERE payments.business_id = ? AND status = 'settled' ORDER BY completed_at DESC, payouts.id DESC`,
+		payment.BusinessID).Scan(&paidPayees).Error
+	if err != nil {
+		return fmt.Errorf("list paid payees businessID=%s: %w", payment.BusinessID, err)
+	}
+	return invoice.RestorePayee(tx, payment.BusinessID, payment.getPayee(), paidPayees)
 }
 
 // lockBatchedPayouts locks the wallets of the payouts, then reads the payouts. Each must have been sent to the bank.
