@@ -227,3 +227,18 @@ func TestCancelAgainstTheScheduledRunHasOneWinner(t *testing.T) {
 		}
 	}
 }
+
+func TestSecondFailureReplacesTheReminderSentSinceTheRetry(t *testing.T) {
+	t.Parallel()
+	h := harness.Start(t)
+	owner, plan := createOverduePlan(h)
+	h.RunDebitsOn("2027-02-22")
+	owner.PostPaymentAction(plan.Id, "retry", map[string]any{"date": "2027-02-26"}).RequireStatus(http.StatusOK)
+	h.RunDebitsOn("2027-02-24")
+
+	h.RunDebitsOn("2027-02-26")
+
+	actual := pluckValues(owner.ListNotificationsOfKind(openapi.NotificationKindDebitFailed),
+		func(notification openapi.Notification) bool { return notification.NeedsAction })
+	assert.Equal(t, []bool{true, false, false}, actual)
+}

@@ -24,9 +24,12 @@ func (s *simulation) drawDate() date {
 }
 
 func (s *simulation) createPayment(b *business) {
-	// Some invoices grow with the balance, so that funds keep running short.
+	// Some invoices grow with the balance, so that funds keep running short, and some equal it or exceed it by a cent.
 	principalCents := 1_00 + s.random.Int64N(pickElement(s.random, []int64{10_00, 1000_00, 4000_00, 1 + min(b.balanceCents*3/2, 900_000_00)}))
 	termDays, firstDate, isDraft := pickElement(s.random, []int{0, 0, 30, 60, 90, 120}), s.drawDate(), s.drawChance(15)
+	if b.balanceCents >= 1_00 && b.balanceCents < 900_000_00 && s.drawChance(10) {
+		principalCents, termDays, firstDate = b.balanceCents+s.random.Int64N(2), 0, s.getToday()
+	}
 	model := newModelPayment(b.modelBusiness, principalCents, termDays, firstDate)
 	model.reference, model.accountNumber = fmt.Sprint("INV-", len(s.paymentsByReference)), pickElement(s.random, accountNumbers)
 	payable, err := s.h.App.Invoices.CreateManualInvoice(s.t.Context(), b.viewer, rand.Text(), invoice.Fields{

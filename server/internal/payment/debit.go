@@ -101,6 +101,10 @@ func (p *Payment) completeIfFinished(cause cause) {
 // failDebit records that the balance did not cover a scheduled debit. That is a result to commit, not an error.
 func (p *Payment) failDebit(instalment *Instalment, cause cause) {
 	instalment.State = InstalmentFailed
+	// A weekly reminder may have been sent since the retry. The new notification replaces it.
+	if instalment.IsOverdue {
+		p.unsaved.isFailureResolved = true
+	}
 	if p.hasDebit() {
 		instalment.IsOverdue, p.NextReminderAt = true, new(cause.now.Add(reminderInterval))
 	}
