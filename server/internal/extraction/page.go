@@ -64,8 +64,13 @@ func findFields(pages []*page, hints Hints) fields.Invoice {
 	return fields.Find(contents, hints)
 }
 
-// rereadFields repeats OCR on the words that the fields of invoice came from.
+// rereadFields repeats OCR on the words that the fields of invoice came from. While a field is missing
+// or the amount is in doubt, it also repeats the least legible words, since one of them may be the cause.
 func rereadFields(ctx context.Context, pages []*page, invoice fields.Invoice) error {
+	includesDoubtful := invoice.Amount.Confidence < ReviewThreshold
+	for _, field := range listFields(invoice) {
+		includesDoubtful = includesDoubtful || !field.IsFound()
+	}
 	for index, current := range pages {
 		var boxes []document.Box
 		for _, field := range listFields(invoice) {
@@ -73,10 +78,10 @@ func rereadFields(ctx context.Context, pages []*page, invoice fields.Invoice) er
 				boxes = append(boxes, field.Box)
 			}
 		}
-		if current.scan == nil || len(boxes) == 0 && index > 0 {
+		if current.scan == nil || len(boxes) == 0 && index > 0 && index < len(pages)-1 {
 			continue
 		}
-		if err := current.scan.Reread(ctx, boxes); err != nil {
+		if err := current.scan.Reread(ctx, boxes, includesDoubtful); err != nil {
 			return err
 		}
 		current.mergeSources()

@@ -90,6 +90,9 @@ func continuesPhrase(previous, next Word) bool {
 	}
 	characterCount := utf8.RuneCountInString(previous.Text) + utf8.RuneCountInString(next.Text)
 	maxGap := max(0.65*shorter, 1.7*(previous.Box.Width()+next.Box.Width())/float64(characterCount))
+	if next.Verification != Exact {
+		maxGap *= 1.25 // OCR boxes hug the ink, which widens the spaces and narrows the words.
+	}
 	if characterCount == 2 {
 		maxGap = 1.8 * shorter // Forms print one digit in each box.
 	}

@@ -87,7 +87,7 @@ func parseNumbers(columns []string) ([]float64, bool) {
 
 var characterReplacer = strings.NewReplacer(
 	"‐", "-", "‑", "-", "‒", "-", "–", "-", "—", "-", "−", "-", "\u00ad", "-",
-	"‘", "'", "’", "'", "“", `"`, "”", `"`, "№", "No.", "ﬁ", "fi", "ﬂ", "fl", "ﬀ", "ff", "ﬃ", "ffi", "ﬄ", "ffl",
+	"‘", "'", "’", "'", "“", `"`, "”", `"`, "№", "No.", "Nº", "No", "N°", "No", "ﬁ", "fi", "ﬂ", "fl", "ﬀ", "ff", "ﬃ", "ffi", "ﬄ", "ffl",
 	"\u200b", "", "\ufeff", "", "\x00", "",
 )
 

@@ -50,12 +50,19 @@ func listPayables(amounts ledger) []*payable {
 	supersededValues, derivedValues := map[int64]bool{}, map[int64]bool{}
 	for _, current := range slices.Clone(labelled) {
 		successor := amounts.findSuccessor(current)
-		if successor == nil || successor.role == roleUnknown && current.role == roleDue {
+		if successor == nil || !successor.isPayable() && current.role == roleDue {
 			continue
 		}
 		supersededValues[current.cents], derivedValues[successor.cents] = true, true
 		if !slices.Contains(labelled, successor) {
 			labelled = append(labelled, successor)
+		}
+	}
+	for index, total := range labelled {
+		for _, balance := range labelled[index:].selectRoles(roleDue) {
+			if total.role == roleTotal && total.weight >= minTrustedWeight && amounts.isPrintedPayment(total.cents-balance.cents, total, balance) {
+				supersededValues[total.cents], derivedValues[balance.cents] = true, true
+			}
 		}
 	}
 	candidates := make([]*payable, len(labelled))
@@ -154,9 +161,13 @@ func rateAmountCharacters(best *payable, candidates []*payable, amounts ledger) 
 	}
 }
 
-// guessAmountDue returns the largest amount of a document whose labels could not be read.
+// guessAmountDue handles a document with no known label: it takes the amount that fits the GST, or the largest.
 func guessAmountDue(amounts ledger) (Field[int64], *amount) {
-	largest := selectBest(amounts.selectRoles(roleUnknown), func(current *amount) float64 { return float64(current.cents) })
+	candidates := amounts.selectRoles(roleUnknown)
+	if sums := slices.DeleteFunc(slices.Clone(candidates), func(current *amount) bool { return !amounts.isElevenTimesGST(current.cents) }); len(sums) > 0 {
+		candidates = sums
+	}
+	largest := selectBest(candidates, func(current *amount) float64 { return float64(current.cents) })
 	if largest == nil {
 		return Field[int64]{}, nil
 	}

@@ -66,13 +66,13 @@ var roleRules = []roleRule{
 	{roleGST, newRule(0.6, `\b`+taxWord+`( 10| amount| component| charged| payable)?$`)},
 	{roleAccountBalance, newRule(0.6, `\b(account|statement) (balance|total)\b|\b(balance|outstanding|owing) (on )?(your )?account\b|\ball (invoices|open)\b`)},
 	{roleDue, newRule(0.9, `\bif (you )?(paid|pay) (by|on|before|in full)\b`)},
-	{roleDue, newRule(1, `\b(amount|balance|total|payment|now|net|sum|invoice|deposit|instalment|claim)( \w+){0,2} `+dueWord+`\b|\b(outstanding|remaining|unpaid) (amount|balance|total)\b|\b(please (pay|remit)|pay this amount|you owe|(left|still|need) to pay|amount to (pay|transfer))\b|^`+dueWord+`( now| today| this \w+)?$`)},
+	{roleDue, newRule(1, `\b(amount|balance|total|payment|now|net|sum|invoice|deposit|instalment|claim)( \w+){0,2} `+dueWord+`\b|\b(outstanding|remaining|unpaid) (amount|balance|total)\b|\b(please (pay|remit)|pay this amount|you owe|(left|still|need) to pay|amount to (pay|transfer))\b|^`+dueWord+`( now| today|( for| on)? this \w+)?$`)},
 	{roleDue, newRule(0.6, `\b(instalment|installment|minimum payment)( \d| amount)?$`)},
-	{roleDeduction, newRule(0, `\b(paid|received|deposit|credits?|credited|applied|retention|discount|prepaid|prepayment|rebate|refund|withheld|payment made|thank you)\b|^payment( s)?$`)},
+	{roleDeduction, newRule(0, `\b(paid|received|deposit|credits?|credited|applied|retention|discount|prepaid|prepayment|rebate|refund|withheld|payments|part payment|payment made|thank you)\b|^payment( s| on .*| \d.*)?$`)},
 	{roleSubtotal, newRule(0.4, `\bsub ?total\b|^net( amount| total| value| charges)?$|^total net$`)},
 	{roleDue, newRule(0.8, `^(new |closing |current |invoice |total |final )?balance$|\b(payment|remittance) amount$|^(due|pay|payable) (by|on|before|date)\b`)},
 	{roleTotal, newRule(0.8, `\b(grand|invoice|bill|final|gross) total$|\btotal (amount|(for )?(this )?(invoice|bill|claim)( amount| value)?)$|\b(invoice|bill|claim|claimed) (amount|value)$|\bamount (claimed|this (invoice|claim|bill))$`)},
-	{roleTotal, newRule(0.7, `^total( usd| nzd| gbp| eur| price| cost| charges?| sale| value| fees?| premium)?$|\b(comes? to|totalling|total (cost|price|fee|for .*)|in total|all up)$`)},
+	{roleTotal, newRule(0.7, `^gross( amount| value)?$|^total( usd| nzd| gbp| eur| price| cost| charges?| sale| value| fees?| premium)?$|\b(comes? to|totalling|total (cost|price|fee|for .*)|in total|all up)$`)},
 	{roleDue, newRule(0.6, `\b(pay|remit|owe|(please|kindly|can|to) transfer|`+dueWord+`)( amount| sum)?$|^balance\b`)},
 	{roleTotal, newRule(0.5, `\btotal\b|\b(new|current) charges$|^this (invoice|bill|claim)$`)},
 	{roleTotal, newRule(0.35, `^amount( enclosed)?$|\bbalance\b`)},
@@ -98,6 +98,10 @@ func findAmounts(layout *document.Layout) []*amount {
 	for _, passage := range layout.Passages {
 		for _, parsed := range parse.FindAmounts(passage.Text) {
 			found := &amount{span: newSpan(passage, parsed.Range), parsed: parsed, cents: parsed.Cents}
+			// In running text, as in "the balance ($110.00) is due", parentheses are not a minus sign.
+			if passage.Text[parsed.Start] == '(' && parsed.Start > 0 && passage.Text[parsed.End-1] == ')' {
+				found.parsed.IsNegative = false
+			}
 			found.assignRole(layout)
 			amounts = append(amounts, found)
 		}
@@ -110,7 +114,9 @@ func findAmounts(layout *document.Layout) []*amount {
 			continue
 		}
 		current.role, current.weight = roleTotal, 0.75
-		if slices.ContainsFunc(amounts, func(other *amount) bool { return other.cents*2 >= current.cents*21 && other.isPayable() }) {
+		if slices.ContainsFunc(amounts, func(other *amount) bool {
+			return other.cents*2 >= current.cents*21 && (other.isPayable() || isGSTOf(current.cents, other.cents))
+		}) {
 			current.role, current.weight = roleGST, 0.9
 		}
 	}

@@ -62,12 +62,13 @@ func (l ledger) findSuccessor(start *amount) *amount {
 		if current.parsed.IsNegative {
 			signedCents = -signedCents
 		}
-		isResult := current.role == roleDue || current.role == roleTotal || current.role == roleUnknown && !current.parsed.IsNegative
+		isResult := current.role == roleDue || current.role == roleTotal || (current.role == roleUnknown || current.role == rolePrevious) && !current.parsed.IsNegative
 		if isResult && signedCents != start.cents && reachableSums[signedCents] {
 			successor = current
 			continue
 		}
-		if current.role == roleExcluded && start.role == roleDue {
+		isRepetition := current.cents == start.cents && current.isPayable()
+		if isRepetition || current.role == roleExcluded && start.role == roleDue {
 			continue
 		}
 		extendedSums := map[int64]bool{}
@@ -80,6 +81,14 @@ func (l ledger) findSuccessor(start *amount) *amount {
 		reachableSums = extendedSums
 	}
 	return successor
+}
+
+// isPrintedPayment reports whether an amount that could be a payment equals cents, the difference between
+// total and a later balance.
+func (l ledger) isPrintedPayment(cents int64, total, balance *amount) bool {
+	return cents > 0 && balance.weight >= minTrustedWeight && slices.ContainsFunc(l, func(current *amount) bool {
+		return current.cents == cents && (current.role == roleDeduction || current.role == roleUnknown && cents != total.cents)
+	})
 }
 
 // isSumWithGST reports whether cents is a printed amount plus the printed GST.

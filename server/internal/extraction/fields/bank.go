@@ -3,6 +3,7 @@ package fields
 import (
 	"regexp"
 	"slices"
+	"strings"
 
 	"billwren/internal/extraction/document"
 )
@@ -23,7 +24,7 @@ var (
 		newRule(1, `\bbsb( no| code)?( and)?( (bank )?account( no| details)?)?$`),
 		newRule(1, `\bbank state branch( no| code)?$`),
 		newRule(0.85, `\b(branch|bank) (no|code)$|\bbsb (anz|nab|cba|westpac|boq)$`),
-		newRule(0.7, `\bbranch$|\bbsb( \w+){1,3}$`),
+		newRule(0.7, `\bbranch$|^bank$|\bbsb( \w+){1,6}$`),
 		newRule(0, `\b(abn|acn|ph|phone|tel|fax|mob|mobile|call|biller code|ref|invoice( no)?|order( no)?|licen[cs]e( no)?|sort code)$`),
 	}
 	accountRules = []rule{
@@ -81,7 +82,7 @@ func findBankDetails(layout *document.Layout, numbers []*number, supplier Suppli
 		return bsb, account
 	}
 	account = newField(best.account.digits, best.account.span, min(ceiling, rateBankNumber(best.account, best.accountWeight, supplier.AccountNumber)))
-	if len(account.Value) < minAccountLength || len(account.Value) > maxAccountLength {
+	if len(account.Value) < minAccountLength || len(account.Value) > maxAccountLength || hasUncertainEnds(layout, best.account) {
 		account.Confidence = min(account.Confidence, confidenceLow)
 	}
 	return bsb, account
@@ -118,8 +119,9 @@ func readBankDetails(layout *document.Layout, candidate *number, numbers []*numb
 	if !isLabelled {
 		accountWeight, _, _ := matchLabels(candidate.labels, accountRules)
 		isWholeAccountNumber := accountWeight >= reliableWeight && len(candidate.digits) <= maxAccountLength
-		hasBSBShape := bsbShapePattern.MatchString(details.bsb.getText()) || len(rest) > 0 && len(leading) == 1
-		if !isWholeAccountNumber && hasBSBShape && bankContextPattern.MatchString(readContext(layout, candidate.span)+candidate.getTextAfter()) {
+		hasBSBShape := bsbShapePattern.MatchString(details.bsb.getText()) || len(leading) == 1 && bsbPrefixPattern.MatchString(details.bsb.digits)
+		hasBankContext := bankContextPattern.MatchString(readContext(layout, candidate.span) + candidate.getTextAfter())
+		if !isWholeAccountNumber && hasBSBShape && (hasBankContext || precedesAccountNumber(candidate, numbers)) {
 			details.bsbWeight = 0.5
 		}
 	}
@@ -134,7 +136,7 @@ func readBankDetails(layout *document.Layout, candidate *number, numbers []*numb
 			details.bsbWeight = min(details.bsbWeight, 0.6)
 		}
 	}
-	if details.account == nil && !isLabelled {
+	if details.account == nil && weight < reliableWeight {
 		return nil
 	}
 	context := readContext(layout, candidate.span)
@@ -146,6 +148,15 @@ func readBankDetails(layout *document.Layout, candidate *number, numbers []*numb
 	return details
 }
 
+// precedesAccountNumber recognises a BSB whose own label OCR lost.
+func precedesAccountNumber(candidate *number, numbers []*number) bool {
+	index := slices.Index(numbers, candidate)
+	return strings.Contains(candidate.getText(), "-") && slices.ContainsFunc(numbers[index+1:min(index+4, len(numbers))], func(next *number) bool {
+		weight, _, _ := matchLabels(next.labels, accountRules)
+		return weight == 1 && measureDistance(candidate.span, next.span) <= 4
+	})
+}
+
 // splitUnseparatedDetails handles a BSB and an account number printed as one number under a BSB label.
 func splitUnseparatedDetails(candidate *number, labelWeight float64) *bankDetails {
 	if accountLength := len(candidate.digits) - bsbLength; labelWeight < reliableWeight || accountLength < minAccountLength || accountLength > maxAccountLength {
@@ -154,40 +165,6 @@ func splitUnseparatedDetails(candidate *number, labelWeight float64) *bankDetail
 	bsb, account := *candidate, *candidate
 	bsb.digits, account.digits = candidate.digits[:bsbLength], candidate.digits[bsbLength:]
 	return &bankDetails{bsb: &bsb, account: &account, bsbWeight: 0.6, accountWeight: 0.6}
-}
-
-// findAccountNumber returns the best account number near bsb, with a weight that is reliable only when no
-// other number could be it.
-func findAccountNumber(bsb *number, numbers []*number) (*number, float64) {
-	weights, scores := map[*number]float64{}, map[*number]float64{}
-	for _, candidate := range numbers {
-		distance := measureDistance(bsb.span, candidate.span)
-		if candidate == bsb || distance > maxAccountDistance || len(candidate.digits) > maxAccountLength+3 {
-			continue
-		}
-		weight, _, isLabelled := matchLabels(candidate.labels, accountRules)
-		followsBSB := candidate.phrase == bsb.phrase && candidate.Start > bsb.End && candidate.Start-bsb.End <= len(" / ")
-		switch {
-		case followsBSB:
-			weight = 1
-		case trailingAccountLabelPattern.MatchString(candidate.getTextAfter()):
-			weight = 0.6
-		case !isLabelled && distance <= 3 && len(candidate.digits) >= minAccountLength && len(candidate.digits) <= maxAccountLength:
-			weight = 0.4
-		}
-		weights[candidate], scores[candidate] = weight, weighIf(weight > 0, weight-0.04*distance)
-	}
-	best := selectBest(numbers, func(candidate *number) float64 { return scores[candidate] })
-	if best == nil {
-		return nil, 0
-	}
-	hasRival := slices.ContainsFunc(numbers, func(other *number) bool {
-		return other.digits != best.digits && scores[other] > scores[best]-0.1
-	})
-	if hasRival || measureDistance(bsb.span, best.span) > 5 {
-		return best, min(weights[best], 0.6)
-	}
-	return best, weights[best]
 }
 
 // measurePreference follows the last statement in context about which account this is.

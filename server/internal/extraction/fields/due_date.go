@@ -29,8 +29,8 @@ var (
 		newRule(0.7, `\b(created|sent|raised)( on)?$`),
 	}
 	weekdayPattern       = regexp.MustCompile(` ?\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?$`)
-	termsContextPattern  = regexp.MustCompile(`(?i)\b(terms?|pay\w*|paid|due|settle\w*|strictly|nett?|eom|remit\w*|account)\b`)
-	otherPeriodPattern   = regexp.MustCompile(`(?i)\b(claims?|returns?|returned|warranty|disputes?|disputed|quer(y|ies)|valid|overdue|interest|discount|allow|notice|schedule|cancel\w*|refunds?|late|unpaid|not|review|assess\w*)\b`)
+	termsContextPattern  = regexp.MustCompile(`(?i)\b(terms?|pay\w*|paid|due|settle\w*|strictly|nett?|eom|remit\w*|account|funds|transfer|(invoice|total|amount|balance)\b.* within)\b`)
+	otherPeriodPattern   = regexp.MustCompile(`(?i)\b(claims?|claimed|errors?|discrepanc\w+|returns?|returned|warranty|disputes?|disputed|quer(y|ies)|valid|overdue|interest|discount|allow|notice|schedule|cancel\w*|refunds?|late|unpaid|not|review|assess\w*)\b`)
 	clauseStartPattern   = regexp.MustCompile(`^.*[.;!] `)
 	clauseEndPattern     = regexp.MustCompile(`[.;!,] .*$`)
 	termsKeywordsPattern = regexp.MustCompile(`(?i)day|week|fortnight|net|eom|e\.o\.m|month|receipt|c\.?o\.?d|deliver|immediate`)

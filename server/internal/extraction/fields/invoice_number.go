@@ -17,13 +17,15 @@ const (
 
 var (
 	invoiceNumberRules = []rule{
+		newRule(0.6, `\bcommercial invoice( no)?$`),
 		newRule(0, `\b(previous|original|last|prior|replaces|against|related|overdue|earlier|deposit|paid|received)( \w+)? invoice( no)?$`),
-		newRule(1, `\binvoice (no|ref|code|identifier)( no| date| and date)?$|\binvoice (\w+ )?(\w+ )?no$`),
+		newRule(1, `\binvoice (no|ref|code|identifier)( no| date| and date)?$`),
 		newRule(0.9, `^(\w+ ){0,2}invoice$|\btax invoice$`),
-		newRule(0.85, `\b(bill|document|doc|credit note|adjustment note|fee note|rcti) (no|ref)$|^(credit|adjustment) note$`),
+		newRule(0.85, `\binvoice statement no$|\b(bill|document|doc|credit note|adjustment note|fee note|rcti) (no|ref)$|^(credit|adjustment) note$`),
 		newRule(0.7, `\binvoice$`),
 		newRule(0.6, `\b(statement|docket|receipt|notice|claim|transaction|sale|folio) no$|^(no|bill|receipt|docket)$`),
 		newRule(0, `\b(order|po|purchase|customer|client|account|job|quote|abn|acn|bsb|phone|ph|tel|fax|mob|mobile|code|licen[cs]e|lic|policy|matter|member|page|box|contract|project|your|rego|serial|item|part|bpay|date|total|due|unit|suite|level|shop|card|meter|nmi)( no| ref)?$`),
+		newRule(0.85, `\binvoice (\w+ ){1,2}no$`),
 		newRule(0.5, `\b(our|payment) ref( no)?$|^ref no$`),
 		newRule(0.4, `\bref$|\bquote$|\bno$`),
 	}
@@ -129,7 +131,7 @@ func weighInvoiceNumber(layout *document.Layout, candidate *invoiceNumberCandida
 	weight, matched, isLabelled := matchLabels(labels, invoiceNumberRules)
 	hasInvoicePrefix := invoicePrefixPattern.MatchString(candidate.code)
 	if weight == 0 {
-		return weighIf(hasInvoicePrefix, 0.6-weighIf(isLabelled, 0.3))
+		return max(weighIf(hasInvoicePrefix, 0.6-weighIf(isLabelled, 0.3)), weighIf(!isLabelled && standsBesideTitle(layout, candidate), 0.35))
 	}
 	if matched.placement == placedInline {
 		// "No. 42" or "#42" is the invoice's own number when it stands with the title.
@@ -138,6 +140,9 @@ func weighInvoiceNumber(layout *document.Layout, candidate *invoiceNumberCandida
 		}
 		return weight
 	}
+	if matched.text == "no" && standsBesideTitle(layout, candidate) {
+		return 0.8
+	}
 	isAloneInCell := len(candidate.getTextAfter()) <= 1 || strings.Contains(matched.text, " no")
 	if !isAloneInCell && !hasInvoicePrefix {
 		return 0
@@ -145,6 +150,17 @@ func weighInvoiceNumber(layout *document.Layout, candidate *invoiceNumberCandida
 	isColumnOfInvoices := matched.placement == placedAbove && startsColumnOfCodes(layout, candidate)
 	isBareTitle := strings.HasSuffix(matched.text, "invoice") && !hasInvoicePrefix
 	return weight - weighIf(isColumnOfInvoices, 0.45) - weighIf(isBareTitle, 0.1) - weighIf(len(candidate.code) < 3, 0.2)
+}
+
+// standsBesideTitle reports whether candidate is alone in its cell, within a few lines of the document's title.
+func standsBesideTitle(layout *document.Layout, candidate *invoiceNumberCandidate) bool {
+	if len(candidate.phrase.Words) > 1 || len(candidate.code) < 4 {
+		return false
+	}
+	return slices.ContainsFunc(layout.Phrases, func(phrase *document.Phrase) bool {
+		return phrase.PageIndex == candidate.phrase.PageIndex && phrase.Box.OverlapY(candidate.box) > -3*phrase.Box.Height() &&
+			len(phrase.Words) <= 3 && ownTitlePattern.MatchString(phrase.Text)
+	})
 }
 
 // startsColumnOfCodes reports whether candidate is the first row of a list of invoices, as on a statement.

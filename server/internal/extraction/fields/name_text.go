@@ -91,11 +91,14 @@ func isCapitalised(text string) bool {
 
 var (
 	misreadCapitalIPattern = regexp.MustCompile(`(^| )[l1|]([b-df-hj-np-tv-xz]\pL)`)
+	misreadSuffixPattern   = regexp.MustCompile(` ?P[a-z1]y\.? ?[LlI1]\S?[dg]$`)
 	misreadSmallLPattern   = regexp.MustCompile(`(\pL)[I|](\p{Ll}{2})`)
 )
 
-// repairName undoes OCR's confusion of I and l, which are the same shape in most sans-serif fonts.
+// repairName undoes OCR's confusion of I and l, which are the same shape in most sans-serif fonts,
+// and its misreadings of Pty Ltd.
 func repairName(name string) string {
+	name = misreadSuffixPattern.ReplaceAllString(name, " Pty Ltd")
 	name = misreadCapitalIPattern.ReplaceAllString(name, "${1}I${2}")
 	return misreadSmallLPattern.ReplaceAllString(name, "${1}l${2}")
 }

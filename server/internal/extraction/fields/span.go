@@ -81,6 +81,7 @@ const (
 	placedInline placement = iota
 	placedLeft
 	placedAbove
+	placedBelow
 )
 
 // label is text that may name a value.
@@ -134,6 +135,10 @@ func findLabels(layout *document.Layout, value span) []label {
 	}
 	above := findHeading(layout, value, box)
 	if above == nil {
+		// A headline figure can have a small caption under it.
+		if below := layout.FindBelow(pageIndex, value.box, value.getLineHeight()); below != nil && below.Box.Height() < 0.8*value.getLineHeight() && !hasDigit(below.Text) {
+			labels = append(labels, newLabel(placedBelow, below.Text+" "+before, below))
+		}
 		return labels
 	}
 	if upper := findFirstLineOfHeading(layout, above); upper != nil {

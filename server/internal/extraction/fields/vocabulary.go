@@ -7,7 +7,7 @@ import (
 )
 
 var (
-	abbreviationPattern = regexp.MustCompile(`\b[a-z](?:\. ?[a-z]){2}\b|\b[ab]/[cf]\b|\bp[./]o\b`)
+	abbreviationPattern = regexp.MustCompile(`\b[a-z](?:\. ?[a-z]){2}\b|\b(?:a/c|[bc]/f)\b|\bp[./]o\b`)
 	tokenPattern        = regexp.MustCompile(`[\p{L}\d]+|#`)
 	separatorRemover    = strings.NewReplacer(".", "", " ", "", "/", "")
 )
@@ -25,7 +25,7 @@ var synonyms = buildSynonyms(map[string]string{
 	"excl":     "ex exc excluding exclusive",
 	"ref":      "reference",
 	"net":      "nett",
-	"payment":  "payments pmt pymt",
+	"payment":  "pmt pymt",
 	"customer": "cust",
 	"bsb":      "858 8sb bs8 b5b bss esb bsp 85b",
 	"gst":      "g5t cst gsi 6st ost",
@@ -39,7 +39,7 @@ var synonyms = buildSynonyms(map[string]string{
 var labelWords = strings.Fields("invoice account amount balance total subtotal number payable payment reference outstanding including previous")
 
 // realNeighbours are real words one edit away from a member of labelWords.
-var realNeighbours = strings.Fields("invoiced invoices accounts amounts mount lumber member preference")
+var realNeighbours = strings.Fields("invoiced invoices accounts amounts mount lumber member payments preference")
 
 func buildSynonyms(spellingsByWord map[string]string) map[string]string {
 	words := map[string]string{}
@@ -53,7 +53,7 @@ func buildSynonyms(spellingsByWord map[string]string) map[string]string {
 
 // normaliseLabel reduces text to lower-case words in one spelling: "A/C Number:" becomes "account no".
 func normaliseLabel(text string) string {
-	text = abbreviationPattern.ReplaceAllStringFunc(strings.ToLower(text), separatorRemover.Replace)
+	text = abbreviationPattern.ReplaceAllStringFunc(strings.ReplaceAll(strings.ToLower(text), "a/n", "account no"), separatorRemover.Replace)
 	var words []string
 	for _, token := range tokenPattern.FindAllString(text, -1) {
 		for _, word := range splitJoinedWords(token) {

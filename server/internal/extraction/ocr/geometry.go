@@ -32,31 +32,6 @@ func findCentre(area image.Rectangle) raster.Point {
 	return raster.Point{X: float64(area.Min.X+area.Max.X) / 2, Y: float64(area.Min.Y+area.Max.Y) / 2}
 }
 
-// isSideways reports whether text runs vertically. A letter's nearest neighbour is in its own word.
-// letters must be in order of their top row.
-func isSideways(letters []raster.Component) bool {
-	const searchDistance = 50
-	verticalMajority := 0
-	for index, letter := range letters {
-		centre := findCentre(letter.Rectangle)
-		nearestDistance, vote := float64(searchDistance), 0
-		for _, direction := range []int{-1, 1} {
-			for other := index + direction; other >= 0 && other < len(letters); other += direction {
-				if (letters[other].Min.Y-letter.Min.Y)*direction > searchDistance {
-					break
-				}
-				otherCentre := findCentre(letters[other].Rectangle)
-				distanceX, distanceY := math.Abs(otherCentre.X-centre.X), math.Abs(otherCentre.Y-centre.Y)
-				if distance := max(distanceX, distanceY); distance < nearestDistance {
-					nearestDistance, vote = distance, int(math.Copysign(1, distanceY-distanceX))
-				}
-			}
-		}
-		verticalMajority += vote
-	}
-	return verticalMajority > 0
-}
-
 // skew describes how text lines lie in an image, about its centre: they are turned by angle radians, and
 // perspective changes their slope by convergence for each pixel down the page.
 type skew struct{ angle, convergence float64 }

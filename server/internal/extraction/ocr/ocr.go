@@ -5,6 +5,7 @@ package ocr
 import (
 	"context"
 	"slices"
+	"strings"
 
 	"billwren/internal/extraction/document"
 	"billwren/internal/extraction/raster"
@@ -17,7 +18,7 @@ const (
 	minLegibility = 0.45
 )
 
-var standardRendering = rendering{stretch: 1, whitePoint: 0.15, blackPoint: 0.95}
+var standardRendering = rendering{stretch: 1, whitePoint: 0.1, blackPoint: 0.9}
 
 // Scan is a recognised page. It keeps the page's pixels, so that parts of it can be read again.
 type Scan struct {
@@ -107,14 +108,15 @@ func (s *Scan) Page() document.Page {
 	return page
 }
 
-// isNoise reports whether a reading is what Tesseract makes of a logo, a stain or a texture.
+// isNoise reports whether a reading is what Tesseract makes of a logo, a border, a stain or a texture.
 func isNoise(reading []document.Word) bool {
 	characterCount := 0
 	for _, word := range reading {
 		characterCount += len(word.Text)
 	}
 	confidence := averageConfidence(reading)
-	return confidence < 0.6 && characterCount <= 2 || confidence < 0.3 && countDigits(reading) < 4 && characterCount < 8
+	isCellBorder := characterCount == 1 && strings.ContainsAny(reading[0].Text, "|Il![]")
+	return isCellBorder || confidence < 0.6 && characterCount <= 2 || confidence < 0.3 && countDigits(reading) < 4 && characterCount < 8
 }
 
 // MapToUpright converts a box of Page to fractions of the upright image, which is rotated but not straightened.

@@ -19,7 +19,10 @@ type region struct {
 // maxLetterGap, in letter heights, spans a space or a comma in a monospaced font.
 const maxLetterGap = 1.9
 
-const maxFragmentLetterCount = 3
+const (
+	maxFragmentLetterCount = 3
+	minLeaderDotCount      = 3
+)
 
 // detectRegions finds the text of one polarity, and returns it with the ink image that it refers to.
 func detectRegions(grey *raster.Image, polarity raster.Polarity, letterHeight int) ([]*region, *raster.Image) {
@@ -33,6 +36,8 @@ func detectRegions(grey *raster.Image, polarity raster.Polarity, letterHeight in
 		case component.PeakInk < 55 || component.PixelCount < 3 || height > maxLetterHeight:
 		case height > 3*letterHeight && (component.PixelCount*7 < width*height || component.PeakInk < 75):
 			// Headlines are dense and strongly inked. This is grain, or the outline of a box.
+		case 2*min(width, height) > letterHeight && component.PixelCount*7 > width*height*6 && 2*width > height:
+			// This is a bullet, or a piece of a filled band.
 		case height < max(minLetterHeight, letterHeight*2/5):
 			if width <= 2*letterHeight {
 				marks = append(marks, component)
@@ -128,6 +133,7 @@ func (r *region) looksLikeText(grey *raster.Image, letterHeight int) bool {
 	width := findQuantile(measureEach(r.letters, raster.Component.Dx), 0.75)
 	switch {
 	case height*2 < letterHeight && len(r.letters) < 4,
+		len(r.letters) >= 20 && height*4 < letterHeight*3 && width > height, // A row of equals signs.
 		r.bounds.Dy() > 3*height+r.bounds.Dx()/50,
 		height > 5*width && (len(r.letters) > 3 || height > 2*letterHeight),
 		r.polarity == raster.LightOnDark && len(r.letters) < 2:
@@ -164,19 +170,27 @@ func hasPlainBorder(grey *raster.Image, bounds image.Rectangle, polarity raster.
 	return findQuantile(border, 0.65) > darkLevel+max(22, (lightLevel-darkLevel)/2)
 }
 
-// attachMarks extends the region over adjacent punctuation. It does not follow a row of dot leaders.
+// attachMarks extends the region over adjacent punctuation, but not over the start of a row of dot leaders.
 // marks must be in order of their top row.
 func (r *region) attachMarks(marks []raster.Component) {
-	height := r.bounds.Dy()
-	reach := image.Rect(r.bounds.Min.X-height*3/4, r.bounds.Min.Y-height/4, r.bounds.Max.X+height*3/4, r.bounds.Max.Y)
-	first, _ := slices.BinarySearchFunc(marks, reach.Min.Y, func(mark raster.Component, top int) int { return cmp.Compare(mark.Min.Y, top) })
-	for _, mark := range marks[first:] {
-		if mark.Min.Y >= reach.Max.Y {
-			return
-		}
-		if mark.Min.X >= reach.Min.X && mark.Max.X <= reach.Max.X {
-			r.marks, r.bounds = append(r.marks, mark), r.bounds.Union(mark.Rectangle)
-		}
+	letters, height := r.bounds, r.bounds.Dy()
+	findFirstBelow := func(y int) int {
+		index, _ := slices.BinarySearchFunc(marks, y, func(mark raster.Component, top int) int { return cmp.Compare(mark.Min.Y, top) })
+		return index
+	}
+	marksInRow := marks[findFirstBelow(letters.Min.Y-height/4):findFirstBelow(letters.Max.Y)]
+	selectMarks := func(left, right int) []raster.Component {
+		return slices.DeleteFunc(slices.Clone(marksInRow), func(mark raster.Component) bool { return mark.Min.X < left || mark.Max.X > right })
+	}
+	left, right := letters.Min.X-height*3/4, letters.Max.X+height*3/4
+	if len(selectMarks(left-3*height, left)) >= minLeaderDotCount {
+		left = letters.Min.X
+	}
+	if len(selectMarks(right, right+3*height)) >= minLeaderDotCount {
+		right = letters.Max.X
+	}
+	for _, mark := range selectMarks(left, right) {
+		r.marks, r.bounds = append(r.marks, mark), r.bounds.Union(mark.Rectangle)
 	}
 }
 
@@ -185,39 +199,6 @@ func (r *region) measureLine() (capTop, baseline int) {
 	capTop = findQuantile(measureEach(r.letters, func(letter raster.Component) int { return letter.Min.Y }), 0.12)
 	baseline = findQuantile(measureEach(r.letters, func(letter raster.Component) int { return letter.Max.Y }), 0.45)
 	return capTop, max(baseline, capTop+minLetterHeight)
-}
-
-// isUpsideDown relies on Latin text having more ascenders than descenders, and its full stops on the baseline.
-func isUpsideDown(regions []*region) bool {
-	uprightMajority := 0
-	for _, current := range regions {
-		if len(current.letters) < 4 {
-			continue
-		}
-		top := findQuantile(measureEach(current.letters, func(letter raster.Component) int { return letter.Min.Y }), 0.5)
-		bottom := findQuantile(measureEach(current.letters, func(letter raster.Component) int { return letter.Max.Y }), 0.5)
-		tolerance := max(2, (bottom-top)/6)
-		for _, letter := range current.letters {
-			uprightMajority += countTrue(abs(letter.Min.Y-top) > tolerance) - countTrue(abs(letter.Max.Y-bottom) > tolerance)
-		}
-		for _, mark := range current.marks {
-			uprightMajority += countTrue(abs(mark.Max.Y-bottom) <= tolerance) - countTrue(abs(mark.Min.Y-top) <= tolerance)
-		}
-	}
-	return uprightMajority < 0
-}
-
-// turnOver maps the region into its image of the given size after a rotation by 180 degrees.
-func (r *region) turnOver(size image.Point) {
-	turn := func(area image.Rectangle) image.Rectangle {
-		return image.Rectangle{Min: size.Sub(area.Max), Max: size.Sub(area.Min)}
-	}
-	r.bounds = turn(r.bounds)
-	for _, components := range [][]raster.Component{r.letters, r.marks} {
-		for index := range components {
-			components[index].Rectangle = turn(components[index].Rectangle)
-		}
-	}
 }
 
 func abs(value int) int { return max(value, -value) }

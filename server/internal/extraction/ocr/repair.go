@@ -80,5 +80,21 @@ func (r *region) repairCodePrefix(word document.Word) string {
 }
 
 func isPlainBar(letter raster.Component) bool {
-	return letter.Dx()*3 <= letter.Dy() && letter.PixelCount*4 >= letter.Dx()*letter.Dy()*3
+	return letter.Dx()*7 <= letter.Dy()*2 && letter.PixelCount*5 >= letter.Dx()*letter.Dy()*4
+}
+
+// disputeShortenedWords marks each word that has fewer characters than the page has letters in its place.
+// Tesseract can drop one of a run of equal digits in every rendering.
+func (r *region) disputeShortenedWords(words []document.Word) {
+	capTop, baseline := r.measureLine()
+	for index, word := range words {
+		letterCount := 0
+		for _, letter := range r.letters {
+			centre := findCentre(letter.Rectangle)
+			letterCount += countTrue(centre.X > word.Box.Left && centre.X < word.Box.Right && letter.Dy()*5 >= (baseline-capTop)*4)
+		}
+		if letterCount > len(strings.NewReplacer("-", "", ".", "", ",", "").Replace(word.Text)) {
+			words[index].Verification = document.Disputed
+		}
+	}
 }

@@ -12,20 +12,23 @@ import (
 
 // The alternatives are wider and thinner, and narrower and bolder, than standardRendering.
 var alternativeRenderings = []rendering{
-	{stretch: 1.3, whitePoint: 0.3, blackPoint: 1.05},
-	{stretch: 0.9, whitePoint: 0.1, blackPoint: 0.75},
+	{stretch: 1.3, whitePoint: 0.2, blackPoint: 1.1},
+	{stretch: 0.9, whitePoint: 0.05, blackPoint: 0.7},
 }
 
 const (
 	doubtfulConfidence = 0.7
 	// maxDoubtfulLetterCount bounds the time spent on regions that hold no field.
-	maxDoubtfulLetterCount = 120
+	maxDoubtfulLetterCount = 160
 )
 
-// Reread recognises again, in other renderings, the regions that overlap boxes and those read with least
-// confidence. Each keeps the reading that the others support best, with every word Confirmed or Disputed.
-func (s *Scan) Reread(ctx context.Context, boxes []document.Box) error {
-	indexes := s.selectRegionsToReread(boxes)
+// Reread recognises again, in other renderings, the regions that overlap boxes and, if includesDoubtful, those
+// read with low confidence. Each keeps the reading that the others support best, with every word Confirmed or Disputed.
+func (s *Scan) Reread(ctx context.Context, boxes []document.Box, includesDoubtful bool) error {
+	indexes, doubtfulIndexes := s.selectRegionsToReread(boxes)
+	if includesDoubtful {
+		indexes = append(indexes, doubtfulIndexes...)
+	}
 	var tiles []*tile
 	for _, style := range alternativeRenderings {
 		for _, index := range indexes {
@@ -41,12 +44,12 @@ func (s *Scan) Reread(ctx context.Context, boxes []document.Box) error {
 			readings = append(readings, tiles[styleIndex*len(indexes)+position].words)
 		}
 		s.readings[index] = reconcileReadings(readings)
+		s.layout.regions[index].disputeShortenedWords(s.readings[index])
 	}
 	return nil
 }
 
-func (s *Scan) selectRegionsToReread(boxes []document.Box) []int {
-	var selected, doubtful []int
+func (s *Scan) selectRegionsToReread(boxes []document.Box) (selected, doubtful []int) {
 	for index, reading := range s.readings {
 		holdsField := slices.ContainsFunc(reading, func(word document.Word) bool {
 			return slices.ContainsFunc(boxes, func(box document.Box) bool {
@@ -65,13 +68,12 @@ func (s *Scan) selectRegionsToReread(boxes []document.Box) []int {
 		return cmp.Compare(min(countDigits(s.readings[second]), 4), min(countDigits(s.readings[first]), 4))
 	})
 	letterCount := 0
-	for _, index := range doubtful {
+	for position, index := range doubtful {
 		if letterCount += len(s.layout.regions[index].letters); letterCount > maxDoubtfulLetterCount {
-			break
+			return selected, doubtful[:position]
 		}
-		selected = append(selected, index)
 	}
-	return selected
+	return selected, doubtful
 }
 
 // reconcileReadings returns the reading that the others support best, with the verification of each word.

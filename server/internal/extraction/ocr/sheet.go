@@ -29,8 +29,8 @@ const (
 // Recognition time is measured in pixels of tile width.
 const (
 	rowCost = 40
-	// minSheetCost is about the time that Tesseract takes to start.
-	minSheetCost     = 3000
+	// minSheetCost keeps the time to start Tesseract small beside the time to recognise a sheet.
+	minSheetCost     = 5000
 	sheetConcurrency = 2
 )
 

@@ -9,15 +9,15 @@ import (
 
 // Heights are in ems, as estimated from the widths of the words.
 const (
-	normalHeight       = 1.15
-	minPlausibleHeight = 0.7
+	normalHeight       = 1.1
+	minPlausibleHeight = 0.85
 	maxPlausibleHeight = 1.5
 	// baselineFraction is where the baseline lies in the box of a font without metrics.
 	baselineFraction = 0.73
 )
 
 // correctHeights repairs the boxes of fonts without usable metrics, such as the Type 3 fonts that browsers
-// print. Poppler can make them twice as tall as the text, so that they overlap the adjacent lines.
+// print. Poppler can make them half or twice as tall as the text, which misjoins lines.
 func correctHeights(words []document.Word) {
 	type extent struct{ points, ems float64 }
 	identifyFont := func(word document.Word) int { return int(word.Box.Height()*20 + 0.25) }
@@ -32,7 +32,7 @@ func correctHeights(words []document.Word) {
 		if height >= minPlausibleHeight*fontSize && height <= maxPlausibleHeight*fontSize || fontSize <= 0 {
 			continue
 		}
-		top := word.Box.Top + baselineFraction*height - 0.9*fontSize
+		top := word.Box.Top + baselineFraction*height - 0.85*fontSize
 		words[index].Box.Top, words[index].Box.Bottom = top, top+normalHeight*fontSize
 	}
 }

@@ -1,0 +1,71 @@
+package fields
+
+import (
+	"regexp"
+	"slices"
+
+	"billwren/internal/extraction/document"
+)
+
+var (
+	// foreignEndingPattern matches what follows digits that are part of something else: a code, a period or an address.
+	foreignEndingPattern = regexp.MustCompile(`^(?:\pL|[/,]\d|-\pL|(?i: (days?|(\w+ ){1,2}(st|street|rd|road|ave|avenue|lane|drive))\b))`)
+	// fragmentPattern matches a phrase that starts with the stray digits of a longer number.
+	fragmentPattern         = regexp.MustCompile(`^\d{1,3}($|[.,)]($| )| \()`)
+	unfinishedNumberPattern = regexp.MustCompile(`(?i)\b(account|acct?|a/c|number|no)\W{1,2}\d{1,3}-?$`)
+)
+
+// findAccountNumber returns the best account number near bsb, with a weight that is reliable only when no
+// other number could be it.
+func findAccountNumber(bsb *number, numbers []*number) (*number, float64) {
+	weights, scores := map[*number]float64{}, map[*number]float64{}
+	for _, candidate := range numbers {
+		distance := measureDistance(bsb.span, candidate.span)
+		if candidate == bsb || distance > maxAccountDistance || len(candidate.digits) > maxAccountLength+3 {
+			continue
+		}
+		weight, _, isLabelled := matchLabels(candidate.labels, accountRules)
+		followsBSB := candidate.phrase == bsb.phrase && candidate.Start > bsb.End && candidate.Start-bsb.End <= len(" / ")
+		switch {
+		case followsBSB:
+			weight = 1
+		case trailingAccountLabelPattern.MatchString(candidate.getTextAfter()):
+			weight = 0.6
+		case !isLabelled && distance <= 3 && len(candidate.digits) >= minAccountLength && len(candidate.digits) <= maxAccountLength:
+			weight = 0.4
+		}
+		weights[candidate], scores[candidate] = weight, weighIf(weight > 0, weight-0.04*distance)
+	}
+	best := selectBest(numbers, func(candidate *number) float64 { return scores[candidate] })
+	if best == nil {
+		return nil, 0
+	}
+	hasRival := slices.ContainsFunc(numbers, func(other *number) bool {
+		return other.digits != best.digits && scores[other] > scores[best]-0.1
+	})
+	if hasRival || measureDistance(bsb.span, best.span) > 5 {
+		return best, min(weights[best], 0.6)
+	}
+	return best, weights[best]
+}
+
+// hasUncertainEnds reports whether account may have lost digits to, or gained digits from, the text around it.
+// Its length cannot reveal that, as a BSB's does.
+func hasUncertainEnds(layout *document.Layout, account *number) bool {
+	isInDigitBoxes := len(account.run) > 4
+	if foreignEndingPattern.MatchString(account.getTextAfter()) || isInDigitBoxes && !account.isExact() {
+		return true
+	}
+	pageIndex, height := account.phrase.PageIndex, account.getLineHeight()
+	var neighbours []*document.Phrase
+	if account.Start == 0 {
+		neighbours = append(neighbours, layout.FindLeft(pageIndex, account.box), layout.FindAbove(pageIndex, account.phrase.Box, height))
+	}
+	if account.getTextAfter() == "" {
+		neighbours = append(neighbours, layout.FindRight(pageIndex, account.box), layout.FindBelow(pageIndex, account.phrase.Box, height))
+	}
+	return slices.ContainsFunc(neighbours, func(neighbour *document.Phrase) bool {
+		return neighbour != nil && neighbour.Box.OverlapX(account.phrase.Box) > -2*height &&
+			(fragmentPattern.MatchString(neighbour.Text) || neighbour.Box.Top < account.box.Top && unfinishedNumberPattern.MatchString(neighbour.Text))
+	})
+}
