@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"net/http"
 	"net/url"
+	"slices"
 	"testing"
 	"time"
 
@@ -104,6 +105,26 @@ func TestSupplierSearchIgnoresCaseAndAccentsAndHasNoWildcard(t *testing.T) {
 
 		assert.Equal(t, expected, pluckValues(items, func(item openapi.PaymentSummary) string { return item.SupplierName }), search)
 	}
+}
+
+func TestSupplierSearchPagesThroughManyMatchingSuppliers(t *testing.T) {
+	t.Parallel()
+	owner := harness.Start(t).CreateBusiness(0)
+	saveDraftFor := func(supplierName string) uuid.UUID {
+		fields := harness.BuildInvoiceFields(1_00)
+		fields.SupplierName = supplierName
+		return saveDraft(owner, owner.CreateInvoice(fields).Id, inFull, "2027-02-01").Id
+	}
+	var expected []uuid.UUID
+	for index := range 25 {
+		expected = append(expected, saveDraftFor(fmt.Sprintf("Timber Yard %d", index)))
+	}
+	saveDraftFor("Steel Yard")
+	slices.Reverse(expected)
+
+	actual := collectPagedIDs(owner, "/payments?search=TIMBER", 10)
+
+	assert.Equal(t, expected, actual)
 }
 
 func TestUpcomingPlansListFailedOnesFirstThenByNextDueDate(t *testing.T) {

@@ -52,8 +52,9 @@ CREATE TABLE payments (
     CONSTRAINT payments_failure_valid CHECK ((state = 'failed') = (failure_reason IS NOT NULL))
 ) WITH (fillfactor = 50);
 CREATE UNIQUE INDEX payments_one_active_per_invoice ON payments (invoice_id) WHERE indexed_state <> 'cancelled';
-CREATE INDEX payments_list_index ON payments (business_id, indexed_state, list_order, id);
+CREATE INDEX payments_list_index ON payments (business_id, indexed_state, list_order, id) INCLUDE (search_name);
 CREATE INDEX payments_search_index ON payments (business_id, search_name, indexed_state, list_order, id);
+CREATE INDEX payments_failed_index ON payments (business_id, id) WHERE indexed_state = 'failed';
 CREATE INDEX payments_repaid_index ON payments (business_id, repaid_at, id) WHERE repaid_at IS NOT NULL;
 CREATE INDEX payments_overdue_index ON payments (business_id, next_reminder_at) WHERE next_reminder_at IS NOT NULL;
 
@@ -69,6 +70,8 @@ CREATE TABLE instalments (
     id uuid PRIMARY KEY,
     payment_id uuid NOT NULL REFERENCES payments,
     business_id uuid NOT NULL,
+    -- True when the payment's mode is instalments.
+    is_plan boolean NOT NULL,
     seq integer NOT NULL,
     due_date date NOT NULL,
     amount_cents bigint NOT NULL,
@@ -89,8 +92,10 @@ CREATE TABLE instalments (
         CASE WHEN state = 'paid' THEN paid_at IS NOT NULL AND NOT is_outstanding ELSE paid_at IS NULL AND NOT paid_early END
     )
 );
-CREATE INDEX instalments_outstanding_index ON instalments (business_id, due_date) WHERE is_outstanding;
-CREATE INDEX instalments_due_index ON instalments (due_date) WHERE is_outstanding;
+-- These hold every column that the totals of unpaid instalments need, so those queries read neither table.
+CREATE INDEX instalments_outstanding_index ON instalments (business_id, due_date)
+    INCLUDE (payment_id, amount_cents, fee_cents, is_plan, is_overdue) WHERE is_outstanding;
+CREATE INDEX instalments_due_index ON instalments (due_date) INCLUDE (business_id, payment_id) WHERE is_outstanding;
 
 -- from_state is NULL in a payment's first event, and equals to_state in an event that only adds a note.
 CREATE TABLE payment_events (

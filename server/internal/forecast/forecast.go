@@ -4,6 +4,7 @@ package forecast
 import (
 	"context"
 
+	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
@@ -47,18 +48,36 @@ func (s *Service) GetForecast(ctx context.Context, currentWallet wallet.Wallet) 
 }
 
 func (s *Service) calculateForecast(ctx context.Context, currentWallet wallet.Wallet, today, lastDate calendar.Date) (Forecast, error) {
-	debits, err := s.payments.ListScheduledDebits(ctx, currentWallet.BusinessID, lastDate)
+	totals, err := s.payments.ListScheduledTotals(ctx, currentWallet.BusinessID, lastDate)
 	if err != nil {
 		return Forecast{}, err
 	}
 	var forecast Forecast
 	projection := wallet.NewProjection(currentWallet, today)
-	for _, debit := range debits {
-		forecast.ScheduledCents += debit.AmountCents
-		shortfallCents := projection.ApplyDebit(debit.DueDate, debit.AmountCents)
-		if shortfallCents > 0 && forecast.Shortfall == nil {
-			forecast.Shortfall = &Shortfall{Debit: debit, ShortfallCents: shortfallCents}
+	for _, total := range totals {
+		forecast.ScheduledCents += total.AmountCents
+		projectionBefore := *projection
+		if projection.ApplyDebit(total.DueDate, total.AmountCents) == 0 || forecast.Shortfall != nil {
+			continue
+		}
+		if forecast.Shortfall, err = s.findShortfall(ctx, currentWallet.BusinessID, total.DueDate, projectionBefore); err != nil {
+			return Forecast{}, err
 		}
 	}
 	return forecast, nil
+}
+
+// findShortfall returns the first debit on date that projection does not cover. It is nil if the debits have
+// changed since their total was read, and are now covered.
+func (s *Service) findShortfall(ctx context.Context, businessID uuid.UUID, date calendar.Date, projection wallet.Projection) (*Shortfall, error) {
+	debits, err := s.payments.ListScheduledDebits(ctx, businessID, date)
+	if err != nil {
+		return nil, err
+	}
+	for _, debit := range debits {
+		if shortfallCents := projection.ApplyDebit(date, debit.AmountCents); shortfallCents > 0 {
+			return &Shortfall{Debit: debit, ShortfallCents: shortfallCents}, nil
+		}
+	}
+	return nil, nil
 }

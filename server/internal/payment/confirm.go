@@ -203,7 +203,7 @@ func (p *Payment) setTerms(payable invoice.Invoice, mode Mode, schedule []Schedu
 	p.Instalments = make([]*Instalment, len(schedule))
 	for index, item := range schedule {
 		p.Instalments[index] = &Instalment{
-			ID: database.NewID(), PaymentID: p.ID, BusinessID: p.BusinessID, Seq: item.Seq,
+			ID: database.NewID(), PaymentID: p.ID, BusinessID: p.BusinessID, IsPlan: mode == ModeInstalments, Seq: item.Seq,
 			AmountCents: item.AmountCents, FeeCents: item.FeeCents,
 			InstalmentProgress: InstalmentProgress{DueDate: item.DueDate, State: InstalmentUpcoming},
 		}

@@ -33,11 +33,9 @@ func queryCredit(tx *gorm.DB, businessID uuid.UUID, countsRejectedPlans bool) (c
 	err := tx.Raw(`
 		SELECT greatest(instalment_limit_cents - unpaid.principal_cents, 0)::bigint AS available_cents, has_overdue_instalment
 		FROM businesses, (
-			SELECT coalesce(sum(instalments.amount_cents - instalments.fee_cents), 0) AS principal_cents,
-				coalesce(bool_or(is_overdue), false) AS has_overdue_instalment
-			FROM instalments JOIN payments ON payments.id = payment_id
-			WHERE instalments.business_id = @business AND is_outstanding AND mode = 'instalments'
-				AND (@countsRejected OR failure_reason IS DISTINCT FROM 'bank_rejected')
+			SELECT coalesce(sum(amount_cents - fee_cents), 0) AS principal_cents, coalesce(bool_or(is_overdue), false) AS has_overdue_instalment
+			FROM instalments WHERE business_id = @business AND is_outstanding AND is_plan
+				AND (@countsRejected OR payment_id NOT IN (`+failedPaymentIDsQuery+` AND failure_reason = 'bank_rejected'))
 		) AS unpaid
 		WHERE businesses.id = @business`,
 		map[string]any{"business": businessID, "countsRejected": countsRejectedPlans}).Take(&result).Error

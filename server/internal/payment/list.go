@@ -2,6 +2,7 @@ package payment
 
 import (
 	"context"
+	"fmt"
 	"math"
 	"strings"
 	"unicode"
@@ -34,8 +35,12 @@ type listKey struct {
 
 var firstListKey = listKey{ListOrder: math.MaxInt32, ID: uuid.Max}
 
+// maxSupplierRanges is the most suppliers whose payments a search reads from separate index ranges. When more
+// match, their payments are frequent enough that filtering the list's own index fills a page sooner.
+const maxSupplierRanges = 20
+
 // ListPayments returns a page of the business's payments. It reads at most one page from each index range, which
-// is a state or, in a search, a state of one matching supplier. So its cost does not grow with history.
+// is a state or, in a narrow search, a state of one matching supplier. So its cost does not grow with history.
 func (s *Service) ListPayments(ctx context.Context, businessID uuid.UUID, filter Filter, request database.PageRequest) (database.Page[*Payment], error) {
 	after := firstListKey
 	if _, err := request.DecodeCursor(&after); err != nil {
@@ -43,11 +48,21 @@ func (s *Service) ListPayments(ctx context.Context, businessID uuid.UUID, filter
 	}
 	sources, conditions := "@ranges", ""
 	search := normaliseSearchText(filter.Search)
+	var supplierNames []string
 	if search != "" {
-		sources += ` JOIN payment_search_names AS names ON names.business_id = @business AND strpos(names.search_name, @search) > 0`
-		conditions += " AND search_name = names.search_name"
+		var err error
+		if supplierNames, err = s.findSearchNames(ctx, businessID, search); err != nil {
+			return database.Page[*Payment]{}, err
+		}
+		if len(supplierNames) > maxSupplierRanges {
+			conditions += " AND strpos(search_name, @search) > 0"
+		} else {
+			sources += " CROSS JOIN unnest(CAST(@names AS text[])) AS matching_name"
+			conditions += " AND search_name = matching_name"
+		}
 	}
-	if filter.State != nil {
+	// The other states equal their indexed_state, and omitting the test spares a read of each row.
+	if filter.State != nil && listGroups[*filter.State] == listGroups[StateScheduled] {
 		conditions += " AND state = @state"
 	}
 	query := `
@@ -64,11 +79,23 @@ func (s *Service) ListPayments(ctx context.Context, businessID uuid.UUID, filter
 
 	payments, err := s.readPayments(ctx, businessID, query, map[string]any{
 		"business": businessID, "ranges": buildIndexRanges(filter.State, after),
-		"search": search, "state": filter.State, "limit": request.GetLimit() + 1,
+		"search": search, "names": database.NewArray(supplierNames), "state": filter.State, "limit": request.GetLimit() + 1,
 	})
 	return database.BuildPage(payments, request, func(payment *Payment) any {
 		return listKey{ListGroup: listGroups[payment.State], ListOrder: payment.ListOrder, ID: payment.ID}
 	}), err
+}
+
+// findSearchNames returns the business's supplier names that contain search, up to one more than maxSupplierRanges.
+func (s *Service) findSearchNames(ctx context.Context, businessID uuid.UUID, search string) ([]string, error) {
+	var names []string
+	err := s.db.WithContext(ctx).
+		Raw(`SELECT search_name FROM payment_search_names WHERE business_id = ? AND strpos(search_name, ?) > 0 LIMIT ?`,
+			businessID, search, maxSupplierRanges+1).Scan(&names).Error
+	if err != nil {
+		return nil, fmt.Errorf("find supplier names businessID=%s: %w", businessID, err)
+	}
+	return names, nil
 }
 
 // buildIndexRanges returns, for each value of payments.indexed_state that can follow after, where its scan starts.

@@ -15,7 +15,8 @@ func NewProjection(wallet Wallet, today calendar.Date) *Projection {
 }
 
 // ApplyDebit returns the cents that the balance will lack for a debit, or 0 if it is covered. Call it in
-// debit order. Later debits assume that exactly the missing amount was added.
+// debit order. Later debits assume that exactly the missing amount was added, so a date's total leaves the same
+// balance as its separate debits.
 func (p *Projection) ApplyDebit(date calendar.Date, amountCents int64) (shortfallCents int64) {
 	// One date's debits run together, so a refill can settle only between dates.
 	if date > p.date {
