@@ -1,8 +1,8 @@
+const { execFileSync } = require('node:child_process');
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 const { defineConfig } = require('@playwright/test');
 
-const EXPORT_PORT = 8082;
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
@@ -19,12 +19,24 @@ function findChromium() {
   return executablePath;
 }
 
+/** Uses a child process, because Node binds a port asynchronously and this file is synchronous. */
+function findFreePort() {
+  const script = `const server = require('node:net').createServer().listen(0, () => {
+    process.stdout.write(String(server.address().port));
+    server.close();
+  });`;
+  return execFileSync(process.execPath, ['-e', script], { encoding: 'utf8' });
+}
+
+// Each worker evaluates this file again, and inherits the port through the environment.
+process.env.EXPORT_PORT ??= findFreePort();
+const exportPort = Number(process.env.EXPORT_PORT);
 const previewUrl = process.env.PREVIEW_URL;
 
 // A development bundle keeps the console warnings that the gallery checks.
 const exportServer = {
-  command: `npx expo export --dev --platform web --output-dir dist dev && npx expo serve dev --port ${EXPORT_PORT}`,
-  port: EXPORT_PORT,
+  command: `npx expo export --dev --no-minify --platform web --output-dir dist dev && npx expo serve dev/dist --port ${exportPort}`,
+  port: exportPort,
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   timeout: 600_000,
 };
@@ -37,7 +49,7 @@ module.exports = defineConfig({
   expect: { timeout: 20_000 },
   webServer: previewUrl ? undefined : exportServer,
   use: {
-    baseURL: previewUrl ?? `http://localhost:${EXPORT_PORT}`,
+    baseURL: previewUrl ?? `http://localhost:${exportPort}`,
     viewport: { width: 390, height: 844 },
     locale: 'en-AU',
     timezoneId: 'Australia/Sydney',
