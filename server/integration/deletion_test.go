@@ -29,12 +29,7 @@ func readDeletionRequest(client *harness.Client) openapi.DeletionRequest {
 }
 
 func scheduleFuturePayment(client *harness.Client) openapi.Payment {
-	invoice := harness.Decode[openapi.Invoice](client.Post("/invoices", map[string]any{
-		"supplierName": "Harbour Produce", "bsb": "062184", "accountNumber": "10293847", "invoiceNumber": "INV-42", "amountCents": 10_000,
-	}), http.StatusCreated)
-	return harness.Decode[openapi.Payment](client.Post("/payments", map[string]any{
-		"invoiceId": invoice.Id, "mode": "full", "firstDate": "2027-02-01", "invoiceVersion": invoice.Version, "totalCents": 10_000,
-	}), http.StatusCreated)
+	return harness.Decode[openapi.Payment](postPayment(client, enterInvoice(client, nil), "2027-02-01", nil), http.StatusCreated)
 }
 
 // listTablesContaining searches every row of every table for text.
@@ -85,7 +80,7 @@ func TestDeletionErasesThePersonFromEveryTable(t *testing.T) {
 	}
 }
 
-func TestDeletionKeepsTheBusinesssPaymentsWithoutTheActorsEmail(t *testing.T) {
+func TestDeletionKeepsPaymentsWithoutTheActorsEmail(t *testing.T) {
 	t.Parallel()
 	h := harness.Start(t)
 	owner := h.CreateBusiness(50_000)

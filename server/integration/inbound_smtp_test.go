@@ -52,6 +52,17 @@ func TestEmailToUnknownRecipientIsRefused(t *testing.T) {
 	assertSMTPReply(t, 550, err)
 }
 
+func TestEmailToABusinessWithoutMembersIsRefused(t *testing.T) {
+	t.Parallel()
+	mailbox := startMailbox(t)
+	requestDeletion(mailbox.owner)
+	runDeletionJob(mailbox.h)
+
+	err := mailbox.sendMessage(buildMessage(), mailbox.owner.Business.InboundEmail)
+
+	assertSMTPReply(t, 550, err)
+}
+
 func TestOversizedEmailIsRefused(t *testing.T) {
 	t.Parallel()
 	mailbox := startMailbox(t)

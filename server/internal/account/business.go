@@ -95,8 +95,10 @@ func LockBusiness(tx *gorm.DB, id uuid.UUID) (Business, error) {
 }
 
 // FindBusinessByInboundEmail returns the business that receives invoices at address, in any letter case.
+// One without members receives none, since nobody would see them.
 func FindBusinessByInboundEmail(tx *gorm.DB, address string) (Business, error) {
-	return takeBusiness(tx.Where("inbound_email = ?", strings.ToLower(plaintext.NormaliseLine(address))))
+	return takeBusiness(tx.Where("inbound_email = ? AND EXISTS (SELECT FROM memberships WHERE business_id = businesses.id)",
+		strings.ToLower(plaintext.NormaliseLine(address))))
 }
 
 // FindBusinessByVirtualAccount returns the business that receives transfers at accountNumber.

@@ -44,7 +44,7 @@ func TestStartOfWeekIsTheMondayOnOrBefore(t *testing.T) {
 }
 
 func TestParseDateRejectsInvalidText(t *testing.T) {
-	for _, text := range []string{"", "2027-02-29", "18/01/2027", "2027-01-18T00:00:00Z"} {
+	for _, text := range []string{"", "0000-01-01", "2027-02-29", "18/01/2027", "2027-01-18T00:00:00Z"} {
 		_, err := calendar.ParseDate(text)
 		assert.Error(t, err, text)
 	}

@@ -23,10 +23,10 @@ func mustLoadLocation(name string) *time.Location {
 // It has no time or offset that a conversion could shift. Build one with ParseDate, NewDate or ConvertToDate.
 type Date string
 
-// ParseDate parses text in YYYY-MM-DD format.
+// ParseDate parses text in YYYY-MM-DD format. It refuses year 0, which Go has and PostgreSQL does not.
 func ParseDate(text string) (Date, error) {
 	parsed, err := time.Parse(time.DateOnly, text)
-	if err != nil {
+	if err != nil || parsed.Year() == 0 {
 		return "", fmt.Errorf("parse date text=%q: expected a valid YYYY-MM-DD date", text)
 	}
 	return NewDate(parsed.Date()), nil

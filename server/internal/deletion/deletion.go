@@ -20,7 +20,7 @@ import (
 // startDelay lets the user see that the request was received before erasure ends their session.
 const startDelay = time.Minute
 
-// Status is how far a request has got.
+// Status is the progress of a request.
 type Status string
 
 const (
