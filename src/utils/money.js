@@ -37,7 +37,7 @@ function describeInvalidAmount(amountText) {
   if (/^[-−–(]/.test(amountText)) {
     return 'Enter an amount without a minus sign.';
   }
-  if (/^[\d.\s]+,\d{1,2}$/.test(amountText)) {
+  if (/^[\d.,\s]+,\d{1,2}$/.test(amountText)) {
     return 'Use a full stop for cents, like 45.50.';
   }
   return 'Enter an amount in dollars, like 1,250.00.';
@@ -76,15 +76,17 @@ export function createAmountSchema({ minCents, maxCents }) {
   });
 }
 
+// Leading zeros stay, so that replacing the 5 of '5,000' with a 6 gives '6,000' and not '60'.
 function regroupAmountText(text) {
-  return text.replace(/^[\d,]+/, (dollars) =>
-    groupThousands(dollars.replaceAll(',', '').replace(/^0+(?=\d)/, '')),
-  );
+  return text.replace(/^[\d,]+/, (dollars) => {
+    const digits = dollars.replaceAll(',', '');
+    return digits.startsWith('0') ? digits : groupThousands(digits);
+  });
 }
 
 /** Returns the character that `longerText` adds to `shorterText`, or null for any other edit. */
 function findAddedCharacter(shorterText, longerText) {
-  const index = [...longerText].findIndex((character, at) => character !== shorterText[at]);
+  const index = [...longerText].findIndex((character, offset) => character !== shorterText[offset]);
   const remainder = longerText.slice(0, index) + longerText.slice(index + 1);
   return index >= 0 && remainder === shorterText ? longerText[index] : null;
 }

@@ -53,6 +53,7 @@ test.each([
 test.each([
   ['45,50', 'Use a full stop for cents, like 45.50.'],
   ['1.024,10', 'Use a full stop for cents, like 45.50.'],
+  ['1,024,10', 'Use a full stop for cents, like 45.50.'],
   ['', 'Enter an amount.'],
   ['-5', 'Enter an amount without a minus sign.'],
   ['1.005', 'Use at most two digits for cents.'],
@@ -78,6 +79,17 @@ test.each([
 
 test('regroups after a digit is deleted', () => {
   expect(formatTypedAmount('10,24', '10,245')).toBe('1,024');
+});
+
+test.each([
+  ['5,000.00', '6,000.00'],
+  ['1,050.00', '6,050.00'],
+  ['1,000,000', '6,000,000'],
+  ['105.50', '605.50'],
+])('replacing the first digit of %j with 6 gives %j', (text, expected) => {
+  const afterDeletion = formatTypedAmount(text.slice(1), text);
+
+  expect(formatTypedAmount(`6${afterDeletion}`, afterDeletion)).toBe(expected);
 });
 
 test('keeps the comma of an amount pasted over another', () => {
