@@ -67,11 +67,15 @@ export function isFileRefused(draft) {
   return Boolean(draft.fileName && draft.failure?.isPermanent);
 }
 
-/** Finds a draft by either of the IDs that a route can carry. */
-export function findDraft(state, { draftId, invoiceId }) {
-  return draftId
-    ? state.drafts[draftId]
-    : Object.values(state.drafts).find((draft) => draft.invoiceId === invoiceId);
+/**
+ * Finds a draft by either of the IDs that a route can carry. After a lost upload response an invoice
+ * can have two drafts; the one that was opened by `invoiceId` holds the edits made there.
+ */
+export function findDraft({ drafts }, { draftId, invoiceId }) {
+  if (draftId) {
+    return drafts[draftId];
+  }
+  return drafts[invoiceId] ?? Object.values(drafts).find((draft) => draft.invoiceId === invoiceId);
 }
 
 export function getDraft(draftId) {

@@ -29,6 +29,17 @@ export function startDraftSync({ getApi, invoiceFiles, onInvoiceSaved }) {
   let retryTimer;
   let retryDelayMs = MIN_RETRY_DELAY_MS;
 
+  /** Creates the invoice, and discards it if the user discarded its draft during the request. */
+  async function postInvoice(draftId, options) {
+    const invoice = await getApi().POST('/invoices', options);
+    // Sign-out also removes drafts, and stops this task.
+    if (getDraft(draftId) || isStopped) {
+      return invoice;
+    }
+    const params = { path: { id: invoice.id } };
+    return getApi().POST('/invoices/{id}/discard', { params, businessId: options.businessId });
+  }
+
   async function uploadFile({ id, businessId, fileName, source }) {
     const file = await invoiceFiles.getUploadPart(fileName);
     if (!file) {
@@ -38,7 +49,7 @@ export function startDraftSync({ getApi, invoiceFiles, onInvoiceSaved }) {
     body.append('source', source);
     body.append('file', file);
     const options = { body, businessId, idempotencyKey: id, timeoutMs: UPLOAD_TIMEOUT_MS };
-    const invoice = await getApi().POST('/invoices', options);
+    const invoice = await postInvoice(id, options);
 
     onInvoiceSaved(invoice, businessId);
     updateDraft(id, { invoiceId: invoice.id, fileName: null });
@@ -51,7 +62,7 @@ export function startDraftSync({ getApi, invoiceFiles, onInvoiceSaved }) {
     const request = creationRequest ?? { idempotencyKey: uuid.v4(), body: reviewedFields };
     updateDraft(id, { creationRequest: request });
     await useInvoiceDraftStore.flush();
-    const invoice = await getApi().POST('/invoices', { ...request, businessId });
+    const invoice = await postInvoice(id, { ...request, businessId });
 
     onInvoiceSaved(invoice, businessId);
     const savedChanges = getSavedChanges(id, request.body);

@@ -4,16 +4,18 @@ import { waitFor } from '@testing-library/react-native';
 import { createFakeInvoiceServices } from '../../dev/fakes/invoiceServices';
 import { createId } from '../../dev/fakes/server/common';
 import { createFakeServer } from '../../dev/fakes/server/createFakeServer';
+import { buildUnreadInvoice } from '../../dev/fakes/server/invoices';
 import { addReviewedDraft, buildInvoiceFields } from '../../dev/testing/invoiceDrafts';
 import { restartUserStores } from '../../dev/testing/restartUserStores';
 import { createApiClient } from '../api/createApiClient';
 import { clearUserStores, getSignOutWarnings } from './createUserStore';
 import { queueInvoiceFile } from './invoiceCapture';
-import { getDraft, retryDrafts, updateDraft } from './invoiceDraftStore';
+import { getDraft, removeDraft, retryDrafts, updateDraft } from './invoiceDraftStore';
 import { startDraftSync } from './invoiceDraftSync';
 
 const CREATE = 'POST /invoices';
 const REVIEW = 'PUT /invoices/{id}';
+const DISCARD = 'POST /invoices/{id}/discard';
 const ACTIVE_BUSINESS_ID = createId(10);
 const OTHER_BUSINESS_ID = createId(11);
 
@@ -95,6 +97,20 @@ test('deletes the stored file after its upload', async () => {
   startSync();
 
   await waitFor(() => expect(services.invoiceFiles.listFileNames()).toEqual([]));
+});
+
+test('discards the invoice of a draft that was discarded during its upload', async () => {
+  const draftId = await queueFile();
+  server.respond(CREATE, async () => {
+    await removeDraft(draftId, services.invoiceFiles);
+    return buildUnreadInvoice({ id: createId(207) });
+  });
+
+  startSync();
+
+  await waitFor(() =>
+    expect(server.getRequests(DISCARD)).toMatchObject([{ params: { id: createId(207) } }]),
+  );
 });
 
 test('retries by itself after a server error', async () => {
