@@ -15,7 +15,7 @@ const STUB_ROUTE_NAMES = [
   ...['Previous', 'Tabs', 'Wallet', 'Payments', 'Instalments', 'Settings'],
   ...['SignIn', 'SignInCode', 'NoAccount', 'BusinessPicker', 'Inbox', 'DataDeletion'],
   ...['Activity', 'AddFunds', 'AutoRefill', 'LowBalanceAlert', 'SavedCards', 'StatementExport'],
-  ...['InvoiceCapture', 'InvoiceReview', 'InvoiceDocument'],
+  ...['InvoiceCapture', 'WaitingInvoices', 'InvoiceReview', 'InvoiceDocument'],
   ...['PaymentOptions', 'PaymentDetail', 'InstalmentDetail'],
 ];
 

@@ -42,8 +42,8 @@ captureScreen('invoices/capture-empty', {
   expectedText: "You're all caught up",
 });
 
-captureScreen('invoices/capture-waiting-list', {
-  ...capture,
+captureScreen('invoices/waiting-list', {
+  route: 'WaitingInvoices',
   arrange: (server) =>
     server.respond(
       'GET /invoices',
@@ -70,7 +70,6 @@ captureScreen('invoices/capture-waiting-list', {
         buildUnreadInvoice({ id: createId(205), status: 'failed' }),
       ]),
     ),
-  act: (page) => page.getByText("We couldn't read it").scrollIntoViewIfNeeded(),
   expectedText: 'Reading the details…',
 });
 
@@ -124,6 +123,16 @@ captureScreen('invoices/review-edited-amount', {
   ...review,
   act: (page) => getField(page, 'Amount').fill('4260'),
   expectedText: 'Use this',
+});
+
+captureScreen('invoices/review-flagged-bsb', {
+  ...review,
+  arrange: serveInvoice(buildInvoice({ fieldConfidence: buildFieldConfidence({ bsb: 0.55 }) })),
+  act: async (page) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await getButton(page, 'Yes, it matches').scrollIntoViewIfNeeded();
+  },
+  expectedText: 'Does the BSB match?',
 });
 
 captureScreen('invoices/review-invalid', {

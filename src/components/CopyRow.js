@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { copyToClipboard } from '../hooks/copyToClipboard';
+import { useClipboard } from '../hooks/useClipboard';
 import { layoutTokens } from '../styles/layoutTokens';
 import { useThemedStyles } from '../styles/useThemedStyles';
 import { AppText } from './AppText';
@@ -11,6 +11,7 @@ import { PressableSurface } from './PressableSurface';
 /** `copyValue` replaces `value` on the clipboard, such as digits without their separators. */
 export function CopyRow({ label, value, copyValue = value }) {
   const styles = useThemedStyles(createStyles);
+  const { copyText } = useClipboard();
 
   return (
     <ListRow
@@ -20,7 +21,7 @@ export function CopyRow({ label, value, copyValue = value }) {
       trailing={
         <PressableSurface
           aria-label={`Copy ${label}`}
-          onPress={() => copyToClipboard(copyValue, label)}
+          onPress={() => copyText(copyValue, label)}
           style={styles.target}
         >
           <View style={styles.pill}>

@@ -1,8 +1,10 @@
+import { ApiError } from '../api/ApiError';
 import { EmptyState } from './EmptyState';
 
 export function ErrorState({ error, onRetry }) {
-  // Only an API error has a code, and only its message is written for users.
-  const message = error?.code ? error.message : 'Something went wrong. Try again in a moment.';
+  // Only an ApiError's message is written for users.
+  const message =
+    error instanceof ApiError ? error.message : 'Something went wrong. Try again in a moment.';
   return (
     <EmptyState
       icon="alert-circle-outline"

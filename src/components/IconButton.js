@@ -12,13 +12,17 @@ export function IconButton({ icon, label, variant, badgeCount, color, style, ...
   const styles = useThemedStyles(createStyles);
 
   return (
-    <PressableSurface aria-label={label} style={[styles.button, style]} {...props}>
+    <PressableSurface
+      aria-label={label}
+      style={[styles.button, props.disabled && styles.disabled, style]}
+      {...props}
+    >
       {variant === 'filled' ? (
         <View style={styles.disc}>
           <Icon name={icon} size={22} color="onButton" />
         </View>
       ) : (
-        <Icon name={icon} size={24} color={props.disabled ? 'textSecondary' : color} />
+        <Icon name={icon} size={24} color={color} />
       )}
       {badgeCount > 0 && (
         <View style={styles.badge}>
@@ -39,6 +43,7 @@ const createStyles = (palette) =>
       alignItems: 'center',
       justifyContent: 'center',
     },
+    disabled: { opacity: 0.35 },
     disc: {
       width: 32,
       height: 32,

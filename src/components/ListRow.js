@@ -22,7 +22,6 @@ function Caption({ children }) {
 export function ListRow({
   title,
   titleVariant = 'bodyStrong',
-  titleColor,
   subtitle,
   overline,
   leading,
@@ -43,20 +42,19 @@ export function ListRow({
   const isStacked = isLargeText || title?.length + (value?.length ?? 0) > characterLimit;
 
   // A narrow row has no room for a decorative tile as well as a title and a value.
-  const hasLeading = !(isNarrow && value);
+  const hasValue = Boolean(value || badge);
+  const hasLeading = Boolean(leading) && !(isNarrow && hasValue);
 
   const content = (
     <>
-      {hasLeading && leading}
+      {hasLeading && <View style={isStacked && styles.stackedLeading}>{leading}</View>}
       <View style={isStacked ? styles.stackedBody : styles.inlineBody}>
         <View style={!isStacked && styles.inlineText}>
           <Caption>{overline}</Caption>
-          <AppText variant={titleVariant} color={titleColor}>
-            {title}
-          </AppText>
+          <AppText variant={titleVariant}>{title}</AppText>
           <Caption>{subtitle}</Caption>
         </View>
-        {Boolean(value || badge) && (
+        {hasValue && (
           <View style={isStacked ? styles.stackedValue : styles.inlineValue}>
             {Boolean(value) && (
               <AppText
@@ -109,6 +107,7 @@ const styles = StyleSheet.create({
   inlineBody: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
   inlineText: { flex: 1 },
   inlineValue: { alignItems: 'flex-end' },
+  stackedLeading: { alignSelf: 'flex-start' },
   stackedBody: { flex: 1, gap: 4 },
   stackedValue: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
 });

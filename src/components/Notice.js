@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { layoutTokens } from '../styles/layoutTokens';
 import { getToneColors, usePalette } from '../styles/palette';
 import { AppText } from './AppText';
@@ -27,14 +27,7 @@ export function Notice({
 }) {
   const { background } = getToneColors(usePalette(), tone);
   const isAlert = tone === 'danger' || tone === 'warning';
-  const announcement = tone === 'danger' ? [title, message].filter(Boolean).join(' ') : '';
-
-  // VoiceOver does not speak a view merely because it has the alert role.
-  useEffect(() => {
-    if (announcement) {
-      AccessibilityInfo.announceForAccessibility(announcement);
-    }
-  }, [announcement]);
+  useAnnouncement(tone === 'danger' && [title, message].filter(Boolean).join(' '));
 
   return (
     <View style={[styles.notice, { backgroundColor: background }, style]}>

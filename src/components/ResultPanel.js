@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { HeadlineAmount } from './HeadlineAmount';
 import { IconTile } from './IconTile';
@@ -13,9 +13,7 @@ const STATUS_TILES = {
 
 /** The outcome of a money action. `status` is 'success', 'pending' or 'failure'. */
 export function ResultPanel({ status = 'success', title, message, cents, children }) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View style={styles.panel}>

@@ -11,18 +11,16 @@ import { useThemedStyles } from '../styles/useThemedStyles';
 import { AppText } from './AppText';
 import { OfflineBanner } from './OfflineBanner';
 
-// The space kept under a focused input, for its error message.
-const INPUT_CLEARANCE = 48;
+const ERROR_MESSAGE_CLEARANCE = 48;
 
-function ScrollingBody({ onRefresh, scrollRef, bottomInset, footerHeight, children }) {
+function ScrollingBody({ onRefresh, bottomInset, keyboardOffset, children }) {
   const palette = usePalette();
   const styles = useThemedStyles(createStyles);
   const refreshProps = usePullToRefresh(onRefresh);
 
   return (
     <KeyboardAwareScrollView
-      ref={scrollRef}
-      bottomOffset={footerHeight + INPUT_CLEARANCE}
+      bottomOffset={keyboardOffset}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={[
@@ -53,7 +51,6 @@ function ScreenFooter({ note, bottomInset, onLayout, children }) {
       >
         {Boolean(note) && (
           <AppText
-            aria-live="polite"
             variant="caption"
             color="textSecondary"
             align="center"
@@ -70,7 +67,9 @@ function ScreenFooter({ note, bottomInset, onLayout, children }) {
 
 /**
  * The frame of every screen. `footerNote` says why the footer's action is disabled, and
- * `updatedAt` is the time of the cached data that the offline banner reports.
+ * `updatedAt` is the time of the cached data that the offline banner reports. `inputClearance` is
+ * the height kept visible under a focused input. Pass `onRefresh` always or never: on Android,
+ * adding it remounts the children.
  */
 export function Screen({
   header,
@@ -81,7 +80,7 @@ export function Screen({
   background = 'screen',
   updatedAt,
   hasTabBar,
-  scrollRef,
+  inputClearance = ERROR_MESSAGE_CLEARANCE,
   children,
 }) {
   const palette = usePalette();
@@ -104,9 +103,8 @@ export function Screen({
       {isScrollable ? (
         <ScrollingBody
           onRefresh={onRefresh}
-          scrollRef={scrollRef}
           bottomInset={bodyInset}
-          footerHeight={footer ? footerHeight : 0}
+          keyboardOffset={(footer ? footerHeight : 0) + inputClearance}
         >
           {children}
         </ScrollingBody>

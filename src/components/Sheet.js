@@ -57,6 +57,7 @@ function PresentedSheet({ isVisible, isDismissible, title, onClose, onDismiss, c
       accessibilityLabel={null}
       enablePanDownToClose={isDismissible}
       maxDynamicContentSize={height - insets.top - layoutTokens.gutter}
+      containerComponent={SheetContainer}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -79,6 +80,16 @@ function PresentedSheet({ isVisible, isDismissible, title, onClose, onDismiss, c
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+// VoiceOver skips only the siblings of a modal view, so this view must be beside the navigator.
+function SheetContainer({ children }) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
   );
 }
 
@@ -124,6 +135,7 @@ export function Sheet({ isVisible, isDismissible = true, onClose, ...props }) {
 
 const createStyles = (palette) =>
   StyleSheet.create({
+    container: { pointerEvents: 'box-none' },
     backdrop: { backgroundColor: palette.backdrop },
     background: {
       backgroundColor: palette.surface,

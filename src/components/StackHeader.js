@@ -7,28 +7,21 @@ import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';
 import { SegmentProgress } from './SegmentProgress';
 
-export function StackHeader({
-  title,
-  step,
-  stepCount = 3,
-  action,
-  onBack,
-  backIcon = 'chevron-back',
-  hasBack = true,
-}) {
+// Capture, review and options.
+const STEP_COUNT = 3;
+
+export function StackHeader({ title, step, action, onBack }) {
   const navigation = useNavigation();
 
   return (
     <HeaderBar hasBorder={Boolean(title)}>
       <View style={styles.row}>
         <View style={styles.side}>
-          {hasBack && (
-            <IconButton
-              icon={backIcon}
-              label={backIcon === 'close' ? 'Close' : 'Back'}
-              onPress={onBack ?? (() => navigation.goBack())}
-            />
-          )}
+          <IconButton
+            icon="chevron-back"
+            label="Back"
+            onPress={onBack ?? (() => navigation.goBack())}
+          />
         </View>
         <View style={styles.title}>
           {Boolean(title) && (
@@ -41,9 +34,9 @@ export function StackHeader({
       </View>
       {step > 0 && (
         <SegmentProgress
-          count={stepCount}
+          count={STEP_COUNT}
           completedCount={step}
-          label={`Step ${step} of ${stepCount}`}
+          label={`Step ${step} of ${STEP_COUNT}`}
           style={styles.progress}
         />
       )}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { layoutTokens } from '../styles/layoutTokens';
 import { usePalette } from '../styles/palette';
 import { bareInputStyle, textStyles } from '../styles/textStyles';
@@ -35,9 +36,10 @@ export function TextField({
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   const highlightColor = selectHighlightColor({ error, isFlagged, isFocused });
-  const isReadOnly = inputProps.editable === false || inputProps.readOnly;
+  const isReadOnly = inputProps.editable === false;
   const textStyle = isLarge ? styles.largeText : textStyles.input;
   const maxFontScale = isLarge ? 1.2 : 2;
+  useAnnouncement(error && `${label}. ${error}`);
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -87,7 +89,6 @@ export function TextField({
       {Boolean(error || hint) && (
         <AppText
           role={error ? 'alert' : undefined}
-          aria-live={error ? 'polite' : undefined}
           variant="caption"
           color={error ? 'danger' : 'textSecondary'}
         >

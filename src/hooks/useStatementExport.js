@@ -5,6 +5,8 @@ import { buildStatementFileName } from '../utils/statementPeriods';
 import { useApi } from './useApi';
 import { useSession } from './useSession';
 
+// A financial year of entries can take longer than an ordinary request.
+const DOWNLOAD_TIMEOUT_MS = 60_000;
 const SHARE_FAILURE_MESSAGE = "We couldn't open the share sheet. Try again.";
 
 /** Downloads the CSV for `{ from, to }` and shares it. A statement with no rows is not shared. */
@@ -17,6 +19,7 @@ export function useStatementExport() {
     const content = await api.GET('/statement', {
       params: { query: { from, to } },
       parseAs: 'text',
+      timeoutMs: DOWNLOAD_TIMEOUT_MS,
     });
     if (!hasDataRows(content)) {
       return { isEmpty: true };

@@ -31,12 +31,13 @@ export const lightPalette = {
   danger: '#B91C1C',
   dangerTint: '#FEE2E2',
   neutral: '#5B6472',
-  neutralTint: '#F3F4F6',
+  neutralTint: '#EEF0F3',
   inverse: '#1C1C1E',
   onInverse: '#FFFFFF',
   backdrop: '#111827',
   cardShadow: '0 1px 2px rgba(16, 24, 40, 0.05)',
   raisedShadow: '0 1px 3px rgba(16, 24, 40, 0.16)',
+  pageShadow: '0 2px 12px rgba(16, 24, 40, 0.2)',
 };
 
 export const darkPalette = {
@@ -68,6 +69,7 @@ export const darkPalette = {
   backdrop: '#000000',
   cardShadow: '0 1px 2px rgba(0, 0, 0, 0.3)',
   raisedShadow: '0 1px 3px rgba(0, 0, 0, 0.4)',
+  pageShadow: '0 2px 12px rgba(0, 0, 0, 0.4)',
 };
 
 export function usePalette() {

@@ -39,7 +39,7 @@ const STATUS_BADGES = {
 
 export function getWaitingBadge({ status, isOverdue, paymentId }) {
   if (isOverdue) {
-    return { label: 'Overdue', tone: 'danger' };
+    return { label: 'Overdue', tone: 'warning' };
   }
   return paymentId ? { label: 'Draft', tone: 'neutral' } : STATUS_BADGES[status];
 }

@@ -9,7 +9,7 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { TextButton } from '../../components/TextButton';
-import { copyToClipboard } from '../../hooks/copyToClipboard';
+import { useClipboard } from '../../hooks/useClipboard';
 import { useInvoiceCapture } from '../../hooks/useInvoiceCapture';
 import { useSession } from '../../hooks/useSession';
 import { usePalette } from '../../styles/palette';
@@ -43,6 +43,7 @@ function PickerRow({ icon, isBusy, ...props }) {
 
 export function CaptureOptions({ onQueued, onEnterDetails }) {
   const { business } = useSession();
+  const { copyText } = useClipboard();
   const { capture, openCameraSettings, activePicker, problem, isCameraDenied } = useInvoiceCapture({
     onQueued,
   });
@@ -89,7 +90,7 @@ export function CaptureOptions({ onQueued, onEnterDetails }) {
         <PickerRow
           icon="document-attach-outline"
           title="Upload a file"
-          subtitle={'PDF, JPG or PNG, up to 10\u00A0MB'}
+          subtitle={'PDF, JPG or PNG, up\u00A0to\u00A010\u00A0MB'}
           isBusy={activePicker === 'file'}
           onPress={() => startCapture('file')}
         />
@@ -107,7 +108,7 @@ export function CaptureOptions({ onQueued, onEnterDetails }) {
           subtitle={business.inboundEmail.replace('@', '\u200B@')}
           label={`Email it in. Copy the address ${business.inboundEmail}`}
           trailing={<Icon name="copy-outline" color="primary" />}
-          onPress={() => copyToClipboard(business.inboundEmail, 'Email address')}
+          onPress={() => copyText(business.inboundEmail, 'Email address')}
         />
         <PickerRow
           icon="create-outline"

@@ -1,52 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import uuid from 'react-native-uuid';
 
-import { ListCardItem } from '../../components/ListCardItem';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { StackHeader } from '../../components/StackHeader';
-import { useLocalDrafts, useWaitingInvoices } from '../../hooks/useInvoices';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { retryDrafts } from '../../stores/invoiceDraftStore';
-import { layoutTokens, listContentStyle } from '../../styles/layoutTokens';
+import { useWaitingInvoices } from '../../hooks/useInvoices';
+import { layoutTokens } from '../../styles/layoutTokens';
 import { CaptureOptions } from './CaptureOptions';
-import { LocalDraftRow } from './LocalDraftRow';
-import { WaitingInvoiceRow } from './WaitingInvoiceRow';
-import { WaitingListStatus } from './WaitingListStatus';
+import { WaitingInvoiceList } from './WaitingInvoiceList';
 
 export function InvoiceCaptureScreen({ navigation }) {
   const query = useWaitingInvoices();
-  const drafts = useLocalDrafts();
-  const refreshProps = usePullToRefresh(() => {
-    retryDrafts();
-    return query.refetch();
-  });
-  const rows = [...drafts, ...query.items];
-
-  function openDraft(draftId) {
-    navigation.navigate('InvoiceReview', { draftId });
-  }
-
-  function openInvoice({ id, paymentId }) {
-    if (paymentId) {
-      navigation.navigate('PaymentDetail', { paymentId });
-    } else {
-      navigation.navigate('InvoiceReview', { invoiceId: id });
-    }
-  }
-
-  function renderRow({ item, index }) {
-    return (
-      <ListCardItem isFirst={index === 0} isLast={index === rows.length - 1}>
-        {drafts.includes(item) ? (
-          <LocalDraftRow draft={item} onPress={() => openDraft(item.id)} />
-        ) : (
-          <WaitingInvoiceRow invoice={item} onPress={() => openInvoice(item)} />
-        )}
-      </ListCardItem>
-    );
-  }
+  const openDraft = (draftId) => navigation.navigate('InvoiceReview', { draftId });
 
   return (
     <Screen
@@ -54,21 +19,14 @@ export function InvoiceCaptureScreen({ navigation }) {
       isScrollable={false}
       updatedAt={query.dataUpdatedAt}
     >
-      <FlashList
-        data={rows}
-        keyExtractor={(item) => item.id}
-        renderItem={renderRow}
-        contentContainerStyle={listContentStyle}
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={query.loadMore}
-        ListHeaderComponent={
+      <WaitingInvoiceList
+        query={query}
+        header={
           <View style={styles.header}>
             <CaptureOptions onQueued={openDraft} onEnterDetails={() => openDraft(uuid.v4())} />
             <SectionHeader title="Waiting for you" />
           </View>
         }
-        ListFooterComponent={<WaitingListStatus query={query} hasRows={rows.length > 0} />}
-        {...refreshProps}
       />
     </Screen>
   );

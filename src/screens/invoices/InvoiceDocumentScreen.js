@@ -6,7 +6,8 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useShareInvoiceFile, useStoredFileUri } from '../../hooks/useInvoiceFile';
 import { useInvoiceDraft } from '../../hooks/useInvoiceDraft';
-import { PageSkeleton, PageViewer } from './PageViewer';
+import { PageSkeleton } from './PageSkeleton';
+import { PageViewer } from './PageViewer';
 
 function StoredFile({ fileName }) {
   const uri = useStoredFileUri(fileName);
@@ -70,6 +71,7 @@ export function InvoiceDocumentScreen({ route }) {
   const shareButton = Boolean(invoice?.fileUrl) && (
     <IconButton
       icon="share-outline"
+      color="primary"
       label="Share the original file"
       disabled={shareFile.isPending}
       onPress={startSharing}

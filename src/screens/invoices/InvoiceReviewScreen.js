@@ -10,7 +10,8 @@ import { useInvoiceDraft } from '../../hooks/useInvoiceDraft';
 import { layoutTokens } from '../../styles/layoutTokens';
 import { isInvoiceReadOnly } from '../../utils/invoiceReview';
 import { ReadOnlyInvoice } from './ReadOnlyInvoice';
-import { FIELD_ROWS, MIN_FIELD_WIDTH, ReviewForm } from './ReviewForm';
+import { MIN_FIELD_WIDTH } from './ReviewFieldRow';
+import { FIELD_ROWS, ReviewForm } from './ReviewForm';
 
 function ReviewSkeleton() {
   return (

@@ -8,7 +8,7 @@ import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { InvoicePageImage } from '../../components/InvoicePageImage';
-import { Skeleton } from '../../components/Skeleton';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePageZoom } from '../../hooks/usePageZoom';
 import { getCardStyle, layoutTokens } from '../../styles/layoutTokens';
 import { useThemedStyles } from '../../styles/useThemedStyles';
@@ -16,11 +16,6 @@ import { fitPage } from '../../utils/pageGeometry';
 
 const A4_PAGE = { width: 210, height: 297 };
 const ZOOM_STEP = 1.75;
-
-export function PageSkeleton() {
-  const styles = useThemedStyles(createStyles);
-  return <Skeleton width="auto" height={400} radius={4} style={styles.skeleton} />;
-}
 
 /** Shows the pages of `invoice`, or the one image at `storedUri`, with zoom. */
 export function PageViewer({ invoice, storedUri, pageCount, initialPageNumber = 1 }) {
@@ -31,6 +26,8 @@ export function PageViewer({ invoice, storedUri, pageCount, initialPageNumber = 
   const [hasImageError, setHasImageError] = useState(false);
   const pageSize = fitPage(invoice?.pages[pageNumber - 1] ?? storedImageSize, viewport);
   const { gesture, zoomStyle, zoomBy, resetZoom } = usePageZoom(pageSize, viewport, turnPage);
+  const pageLabel = `Invoice page ${pageNumber} of ${pageCount}`;
+  useAnnouncement(pageLabel);
 
   function turnPage(offset) {
     setPageNumber((current) => Math.min(pageCount, Math.max(1, current + offset)));
@@ -44,7 +41,7 @@ export function PageViewer({ invoice, storedUri, pageCount, initialPageNumber = 
 
   const imageProps = {
     accessible: true,
-    accessibilityLabel: `Invoice page ${pageNumber} of ${pageCount}`,
+    accessibilityLabel: pageLabel,
     // A downscaled image would blur when zoomed.
     allowDownscaling: false,
     contentFit: 'fill',
@@ -101,12 +98,7 @@ export function PageViewer({ invoice, storedUri, pageCount, initialPageNumber = 
               disabled={pageNumber === 1}
               onPress={() => handleTurnPress(-1)}
             />
-            <AppText
-              variant="calloutStrong"
-              aria-live="polite"
-              isTabular
-              maxFontSizeMultiplier={1.3}
-            >
+            <AppText variant="calloutStrong" isTabular maxFontSizeMultiplier={1.3}>
               {pageNumber} of {pageCount}
             </AppText>
             <IconButton
@@ -127,10 +119,9 @@ export function PageViewer({ invoice, storedUri, pageCount, initialPageNumber = 
 
 const createStyles = (palette) =>
   StyleSheet.create({
-    skeleton: { margin: layoutTokens.gutter },
     stage: { flex: 1, padding: layoutTokens.gap, overflow: 'hidden' },
     viewport: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-    page: { position: 'absolute', backgroundColor: palette.track, boxShadow: palette.raisedShadow },
+    page: { position: 'absolute', backgroundColor: palette.track, boxShadow: palette.pageShadow },
     image: { flex: 1 },
     toolbar: {
       ...getCardStyle(palette),

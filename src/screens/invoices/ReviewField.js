@@ -63,7 +63,7 @@ export function ReviewField({ name, review, onSelect }) {
 
   function handleBlur() {
     setIsFirstEntry(false);
-    form.setValue(name, normaliseFieldText(name, value));
+    form.setValue(name, normaliseFieldText(name, form.getValues(name)));
     onBlur();
   }
 

@@ -16,9 +16,12 @@ export function ReviewFooter({ review, onContinue }) {
   return (
     <>
       {issue && (
-        <PressableSurface onPress={() => review.form.setFocus(issue.name)} style={styles.reason}>
+        <PressableSurface
+          aria-live="polite"
+          onPress={() => review.form.setFocus(issue.name)}
+          style={styles.reason}
+        >
           <AppText
-            aria-live="polite"
             variant="caption"
             color="textSecondary"
             align="center"
@@ -36,10 +39,13 @@ export function ReviewFooter({ review, onContinue }) {
 }
 
 const styles = StyleSheet.create({
-  // The touch target overlaps the footer's spacing instead of enlarging it.
+  // The touch target overlaps the footer's spacing instead of enlarging it. The padding keeps
+  // large text inside the footer, which clips.
   reason: {
     minHeight: layoutTokens.touchTarget,
     justifyContent: 'center',
+    paddingTop: 12,
+    paddingBottom: 10,
     marginTop: -12,
     marginBottom: -10,
   },

@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
-import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useInvoiceReviewForm } from '../../hooks/useInvoiceReviewForm';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { InvoiceMenu } from './InvoiceMenu';
 import { DuplicateCheck, PayeeCheck } from './ReviewChecks';
-import { ReviewField } from './ReviewField';
+import { ReviewFieldRow } from './ReviewFieldRow';
 import { ReviewFooter } from './ReviewFooter';
 import { ReviewNotices } from './ReviewNotices';
 import { ReviewStatusCard } from './ReviewStatusCard';
-import { SourcePanels } from './SourcePanels';
 
 export const FIELD_ROWS = [
   ['supplierName'],
@@ -23,22 +21,17 @@ export const FIELD_ROWS = [
   ['dueDate'],
 ];
 
-// The width of an ABN with its marker. A longer invoice number needs the whole row.
-export const MIN_FIELD_WIDTH = 168;
-const MAX_PAIRED_INVOICE_NUMBER_LENGTH = 11;
-
-function getMinFieldWidth(names, readings) {
-  const needsWholeRow =
-    names.includes('invoiceNumber') &&
-    readings.invoiceNumber.text.length > MAX_PAIRED_INVOICE_NUMBER_LENGTH;
-  return needsWholeRow ? 2 * MIN_FIELD_WIDTH : MIN_FIELD_WIDTH;
-}
+// Above the keyboard, a short screen has room for a field's crop but not for its whole panel.
+const SHORT_SCREEN_HEIGHT = 640;
+const SOURCE_CROP_CLEARANCE = 96;
+const SOURCE_PANEL_CLEARANCE = 140;
 
 /** Typing re-renders only the field and the parts that subscribe to the draft's edits. */
 export function ReviewForm({ draft, query }) {
   const navigation = useNavigation();
   const invoice = query.data;
   const isOnline = useIsOnline();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const isUploading = Boolean(draft.fileName) && !draft.failure;
   const isReading = isOnline && (isUploading || invoice?.status === 'extracting');
   const review = { ...useInvoiceReviewForm(draft, invoice), isReading };
@@ -62,7 +55,7 @@ export function ReviewForm({ draft, query }) {
       footer={
         <ReviewFooter review={review} onContinue={review.form.handleSubmit(continueToOptions)} />
       }
-      onRefresh={invoice ? query.refetch : undefined}
+      inputClearance={isShortScreen ? SOURCE_CROP_CLEARANCE : SOURCE_PANEL_CLEARANCE}
       updatedAt={query.dataUpdatedAt}
     >
       <ReviewStatusCard review={review} />
@@ -70,16 +63,11 @@ export function ReviewForm({ draft, query }) {
       <DuplicateCheck review={review} />
       {FIELD_ROWS.map((names) => (
         <Fragment key={names[0]}>
-          <AdaptiveRow minItemWidth={getMinFieldWidth(names, review.readings)}>
-            {names.map((name) => (
-              <ReviewField key={name} name={name} review={review} onSelect={setSelectedName} />
-            ))}
-          </AdaptiveRow>
-          <SourcePanels
+          <ReviewFieldRow
             names={names}
-            selectedName={selectedName}
             review={review}
-            onResolved={() => setSelectedName(null)}
+            selectedName={selectedName}
+            onSelect={setSelectedName}
           />
           {names.includes('bsb') && <PayeeCheck review={review} />}
         </Fragment>

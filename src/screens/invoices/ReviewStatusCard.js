@@ -21,12 +21,10 @@ function describeStatus({ draft, invoice, isReading }, issueCount) {
   if (invoice.status === 'extracting' || invoice.status === 'failed') {
     return { title: 'Your file is saved', subtitle: 'It stays with this invoice' };
   }
-  return issueCount > 0
-    ? {
-        title: `${formatCount(issueCount, 'detail')} to check`,
-        subtitle: 'Tap one to see it on the invoice',
-      }
-    : { title: "We've read your invoice", subtitle: 'Tap a detail to see it on the invoice' };
+  return {
+    title: issueCount > 0 ? `${formatCount(issueCount, 'detail')} to check` : 'Check the details',
+    subtitle: 'Tap one to see it on the invoice',
+  };
 }
 
 export function ReviewStatusCard({ review }) {

@@ -35,7 +35,7 @@ export function SourceCrop({ invoice, name, isFlagged }) {
       style={styles.viewport}
     >
       {hasImageError && (
-        <AppText variant="caption" color="textSecondary" align="center">
+        <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
           We couldn&apos;t load the picture. Tap to open the invoice.
         </AppText>
       )}

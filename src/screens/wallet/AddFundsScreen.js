@@ -5,13 +5,13 @@ import { MoneyActionNotice } from '../../components/MoneyActionNotice';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useTopupForm } from '../../hooks/useTopupForm';
 import { formatMoney } from '../../utils/money';
 import { TOPUP_LIMITS } from '../../utils/walletSchemas';
 import { BankTransferDetails } from './BankTransferDetails';
 import { CardsUnavailableState } from './CardsUnavailableState';
 import { TopupFields } from './TopupFields';
 import { TopupResult } from './TopupResult';
-import { useTopupForm } from './useTopupForm';
 import { WalletLoader } from './WalletLoader';
 
 const TAB_OPTIONS = [

@@ -74,7 +74,7 @@ function AutoRefillForm({ wallet, screenProps }) {
           name="autoRefillOn"
           icon="sync-outline"
           title="Auto refill"
-          subtitle="Up to three times a day"
+          subtitle="Up to 3 times a day"
           disabled={!canMoveMoney}
         />
       </ListCard>

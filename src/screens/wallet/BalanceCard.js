@@ -5,13 +5,12 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { HeadlineAmount } from '../../components/HeadlineAmount';
-import { LoadingState } from '../../components/LoadingState';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
 import { formatMoney } from '../../utils/money';
 import { BalanceChart } from './BalanceChart';
 import { NetChangeSummary } from './NetChangeSummary';
-import { SectionError } from './SectionError';
+import { SectionStates } from './SectionStates';
 
 const RANGE_OPTIONS = [
   { value: 7, label: '7 days' },
@@ -30,22 +29,6 @@ function CoverageLine({ forecast: { scheduledCents, shortfall } }) {
     <AppText variant="caption" color="textSecondary">
       {scheduledCents > 0 ? formatMoney(scheduledCents) : 'No payments'} due in the next 30 days
     </AppText>
-  );
-}
-
-function BalanceTrend({ query, dayCount, thresholdCents }) {
-  if (query.data) {
-    return (
-      <BalanceChart balances={query.data.items.slice(-dayCount)} thresholdCents={thresholdCents} />
-    );
-  }
-  if (query.isError || query.isPaused) {
-    return <SectionError subject="the chart" query={query} />;
-  }
-  return (
-    <LoadingState>
-      <Skeleton height={124} radius={10} />
-    </LoadingState>
   );
 }
 
@@ -74,11 +57,18 @@ export function BalanceCard({ wallet, balancesQuery }) {
         </AppText>
       )}
       <View style={styles.trend}>
-        <BalanceTrend
+        <SectionStates
           query={balancesQuery}
-          dayCount={dayCount}
-          thresholdCents={wallet.lowThresholdCents}
-        />
+          subject="the chart"
+          skeleton={<Skeleton height={124} radius={10} />}
+        >
+          {({ items }) => (
+            <BalanceChart
+              balances={items.slice(-dayCount)}
+              thresholdCents={wallet.lowThresholdCents}
+            />
+          )}
+        </SectionStates>
       </View>
       <Divider />
       <NetChangeSummary wallet={wallet} />

@@ -2,40 +2,39 @@ import { useController } from 'react-hook-form';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
-import { LoadingState } from '../../components/LoadingState';
+import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/SkeletonList';
+import { useAddCardAction } from '../../hooks/useAddCardAction';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSession } from '../../hooks/useSession';
 import { CardRadioRow } from './CardRadioRow';
-import { SectionError } from './SectionError';
-import { useAddCardAction } from './useAddCardAction';
+import { SectionStates } from './SectionStates';
 
-function CardOptions({ query, currentDate, selectedId, onSelect }) {
-  const { canMoveMoney } = useSession();
-
-  if (!query.data) {
-    return query.isError || query.isPaused ? (
-      <SectionError subject="your saved cards" query={query} />
-    ) : (
-      <LoadingState>
-        <SkeletonList rowCount={1} />
-      </LoadingState>
+function CardOptions({ cards, currentDate, selectedId, disabled, onSelect }) {
+  if (cards.length === 0) {
+    return (
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="card-outline" tone="neutral" />}
+          title="No saved cards"
+          subtitle="Add one to use auto refill"
+        />
+      </ListCard>
     );
-  }
-  if (query.data.items.length === 0) {
-    return <AppText color="textSecondary">You have no saved cards yet.</AppText>;
   }
   return (
     <ListCard role="radiogroup" aria-label="Card to charge">
-      {query.data.items.map((card) => (
+      {cards.map((card) => (
         <CardRadioRow
           key={card.id}
           card={card}
           currentDate={currentDate}
           isSelected={card.id === selectedId}
-          disabled={!canMoveMoney}
+          disabled={disabled}
           onPress={() => onSelect(card.id)}
         />
       ))}
@@ -43,23 +42,11 @@ function CardOptions({ query, currentDate, selectedId, onSelect }) {
   );
 }
 
-export function RefillCardPicker({ control, cardsQuery, currentDate }) {
-  const { field, fieldState } = useController({ control, name: 'cardId' });
-  const { addCard, isPending, error, disabledReason } = useAddCardAction((card) =>
-    field.onChange(card.id),
-  );
-  const errorMessage = error?.message ?? fieldState.error?.message;
-
+function AddCardButton({ onAdded }) {
+  const { addCard, isPending, error, disabledReason } = useAddCardAction(onAdded);
   return (
     <>
-      <SectionHeader variant="label" title="Card to charge" />
-      <CardOptions
-        query={cardsQuery}
-        currentDate={currentDate}
-        selectedId={field.value}
-        onSelect={field.onChange}
-      />
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+      {error && <Notice tone="danger" message={error.message} />}
       <Button
         variant="secondary"
         icon="add"
@@ -73,6 +60,39 @@ export function RefillCardPicker({ control, cardsQuery, currentDate }) {
           {disabledReason}
         </AppText>
       )}
+    </>
+  );
+}
+
+export function RefillCardPicker({ control, cardsQuery, currentDate }) {
+  const { canMoveMoney } = useSession();
+  const { field, fieldState } = useController({ control, name: 'cardId' });
+  useAnnouncement(fieldState.error?.message);
+
+  return (
+    <>
+      <SectionHeader variant="label" title="Card to charge" />
+      <SectionStates
+        query={cardsQuery}
+        subject="your saved cards"
+        skeleton={<SkeletonList rowCount={1} />}
+      >
+        {({ items }) => (
+          <CardOptions
+            cards={items}
+            currentDate={currentDate}
+            selectedId={field.value}
+            disabled={!canMoveMoney}
+            onSelect={field.onChange}
+          />
+        )}
+      </SectionStates>
+      {fieldState.error && (
+        <AppText role="alert" variant="caption" color="danger">
+          {fieldState.error.message}
+        </AppText>
+      )}
+      {canMoveMoney && <AddCardButton onAdded={(card) => field.onChange(card.id)} />}
     </>
   );
 }

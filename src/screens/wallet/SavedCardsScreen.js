@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -11,13 +12,13 @@ import { Notice } from '../../components/Notice';
 import { QueryStates } from '../../components/QueryStates';
 import { Screen } from '../../components/Screen';
 import { SkeletonList } from '../../components/SkeletonList';
+import { useAddCardAction } from '../../hooks/useAddCardAction';
 import { useCards, useRemoveCard } from '../../hooks/useCards';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSession } from '../../hooks/useSession';
 import { showToast } from '../../stores/toastStore';
 import { describeCard, describeCardExpiry, isCardExpired } from '../../utils/walletSummaries';
 import { CardsUnavailableState } from './CardsUnavailableState';
-import { useAddCardAction } from './useAddCardAction';
 import { WalletLoader } from './WalletLoader';
 
 function isRefillCard(card, wallet) {
@@ -43,15 +44,16 @@ function CardList({ cards, wallet, onRemove }) {
             title={describeCard(card)}
             subtitle={
               describeCardExpiry(card, wallet.currentDate) +
-              (isRefillCard(card, wallet) ? ' · Auto refill' : '')
+              (isRefillCard(card, wallet) ? ' · Auto\u00A0refill' : '')
             }
             trailing={
               <IconButton
                 icon="trash-outline"
-                color="danger"
+                color="textSecondary"
                 label={`Remove ${describeCard(card)}`}
                 disabled={!canMoveMoney || !isOnline}
                 onPress={() => onRemove(card)}
+                style={styles.removeButton}
               />
             }
           />
@@ -142,3 +144,7 @@ function SavedCards({ wallet, screenProps }) {
 export function SavedCardsScreen() {
   return <WalletLoader title="Saved cards">{(loaded) => <SavedCards {...loaded} />}</WalletLoader>;
 }
+
+const styles = StyleSheet.create({
+  removeButton: { marginHorizontal: -10 },
+});

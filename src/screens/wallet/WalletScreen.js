@@ -1,5 +1,5 @@
-import { ListCard } from '../../components/ListCard';
 import { IconTile } from '../../components/IconTile';
+import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { QueryStates } from '../../components/QueryStates';
 import { Screen } from '../../components/Screen';
@@ -64,7 +64,7 @@ export function WalletScreen({ navigation }) {
                     overdueCount > 0 ? `${overdueCount} overdue` : 'Ready to review and pay'
                   }
                   hasChevron
-                  onPress={() => navigation.navigate('InvoiceCapture')}
+                  onPress={() => navigation.navigate('WaitingInvoices')}
                 />
               </ListCard>
             )}

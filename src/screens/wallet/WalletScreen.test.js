@@ -113,6 +113,23 @@ test('keeps the cached balance offline, with the time of its last update', async
   expect(screen.getByText('A$700.00')).toBeOnTheScreen();
 });
 
+test('says that the server is unreachable', async () => {
+  const server = createFakeServer();
+  server.drop('GET /wallet');
+
+  await renderScreen(WalletScreen, { server });
+
+  expect(await screen.findByText(/^We can't reach Billwren/)).toBeOnTheScreen();
+});
+
+test('opens the waiting invoices from their count', async () => {
+  const { user, getCurrentRoute } = await renderWallet();
+
+  await user.press(await screen.findByRole('button', { name: /2 invoices waiting/ }));
+
+  expect(getCurrentRoute().name).toBe('WaitingInvoices');
+});
+
 test('loads the wallet on a retry after a failure', async () => {
   const server = createFakeServer();
   server.fail('GET /wallet');

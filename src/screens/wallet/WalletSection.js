@@ -1,30 +1,21 @@
 import { ListCard } from '../../components/ListCard';
-import { LoadingState } from '../../components/LoadingState';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/SkeletonList';
-import { SectionError } from './SectionError';
-
-function SectionBody({ title, query, emptyRow, renderRow }) {
-  if (query.data) {
-    const { items } = query.data;
-    return <ListCard>{items.length > 0 ? items.map(renderRow) : emptyRow}</ListCard>;
-  }
-  if (query.isError || query.isPaused) {
-    return <SectionError subject={`your ${title.toLowerCase()}`} query={query} />;
-  }
-  return (
-    <LoadingState>
-      <SkeletonList rowCount={3} />
-    </LoadingState>
-  );
-}
+import { SectionStates } from './SectionStates';
 
 /** A titled preview of a list query, which loads and fails apart from the rest of the Wallet. */
-export function WalletSection({ onSeeAll, ...bodyProps }) {
+export function WalletSection({ title, query, emptyRow, renderRow, onSeeAll }) {
+  const isEmpty = query.data?.items.length === 0;
   return (
     <>
-      <SectionHeader title={bodyProps.title} actionLabel="See all" onAction={onSeeAll} />
-      <SectionBody {...bodyProps} />
+      <SectionHeader title={title} actionLabel={isEmpty ? null : 'See all'} onAction={onSeeAll} />
+      <SectionStates
+        query={query}
+        subject={`your ${title.toLowerCase()}`}
+        skeleton={<SkeletonList rowCount={3} />}
+      >
+        {({ items }) => <ListCard>{isEmpty ? emptyRow : items.map(renderRow)}</ListCard>}
+      </SectionStates>
     </>
   );
 }

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { useCards } from '../../hooks/useCards';
-import { usePaymentSheet } from '../../hooks/usePaymentSheet';
-import { useSession } from '../../hooks/useSession';
-import { useCreateTopup, useUnresolvedTopup } from '../../hooks/useTopup';
-import { formatAmountInput } from '../../utils/money';
-import { TOPUP_LIMITS, topupSchema } from '../../utils/walletSchemas';
-import { isCardExpired } from '../../utils/walletSummaries';
+import { formatAmountInput } from '../utils/money';
+import { TOPUP_LIMITS, topupSchema } from '../utils/walletSchemas';
+import { isCardExpired } from '../utils/walletSummaries';
+import { useCards } from './useCards';
+import { usePaymentSheet } from './usePaymentSheet';
+import { useSession } from './useSession';
+import { useCreateTopup, useUnresolvedTopup } from './useTopup';
 
 /** State of the Card tab. A null `cardId` stands for the device payment sheet. */
 export function useTopupForm({ suggestedCents, currentDate }) {

@@ -1,10 +1,10 @@
-import { useAddCard } from '../../hooks/useCards';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { usePaymentSheet } from '../../hooks/usePaymentSheet';
-import { useSession } from '../../hooks/useSession';
-import { showToast } from '../../stores/toastStore';
-import { playErrorHaptic, playSuccessHaptic } from '../../utils/haptics';
-import { describeCard } from '../../utils/walletSummaries';
+import { showToast } from '../stores/toastStore';
+import { playErrorHaptic, playSuccessHaptic } from '../utils/haptics';
+import { describeCard } from '../utils/walletSummaries';
+import { useAddCard } from './useCards';
+import { useIsOnline } from './useIsOnline';
+import { usePaymentSheet } from './usePaymentSheet';
+import { useSession } from './useSession';
 
 /** The "Add a card" action with its feedback, and the reason when it cannot be used. */
 export function useAddCardAction(onAdded) {
