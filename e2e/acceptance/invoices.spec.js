@@ -79,6 +79,7 @@ test('main path: sign in, upload an invoice, put it on a plan, pay an instalment
   });
 
   await test.step('the wallet shows the new balance without a refresh', async () => {
+    await getButton(page, 'Back').click();
     await page.getByRole('tab', { name: 'Wallet' }).click();
     await expectText(page, 'A$4,192.98');
   });
