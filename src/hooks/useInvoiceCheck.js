@@ -1,8 +1,10 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
+import { resolveFormValues } from '../utils/invoiceReview';
 import { invoiceSchema } from '../utils/invoiceSchema';
 import { useBusinessQuery } from './useBusinessQuery';
 import { useDebouncedValue } from './useDebouncedValue';
+import { useDraftEdits } from './useInvoiceDraft';
 
 const CHECKED_FIELD_NAMES = [
   'supplierName',
@@ -14,10 +16,11 @@ const CHECKED_FIELD_NAMES = [
 const DEBOUNCE_MS = 400;
 
 /**
- * Compares the form's valid `values` with earlier invoices and payments. `isCurrent` is false while
- * `result` belongs to earlier values.
+ * Compares the review form's valid values with earlier invoices and payments. Callers share one
+ * request. `isCurrent` is false while `result` belongs to earlier values.
  */
-export function useInvoiceCheck(invoiceId, values) {
+export function useInvoiceCheck({ draft: { id, invoiceId }, readings }) {
+  const values = resolveFormValues(readings, useDraftEdits(id));
   const entries = CHECKED_FIELD_NAMES.map((name) => [
     name,
     invoiceSchema.shape[name].safeParse(values[name]).data,

@@ -2,22 +2,14 @@ import { BankChangeNotice } from '../../components/BankChangeNotice';
 import { DuplicateNotice } from '../../components/DuplicateNotice';
 import { Notice } from '../../components/Notice';
 import { useInvoiceCheck } from '../../hooks/useInvoiceCheck';
-import { useDraftEdits } from '../../hooks/useInvoiceDraft';
-import { resolveFormValues } from '../../utils/invoiceReview';
-
-// Both components use the same query key, so they share one request.
-function useReviewCheck({ draft, readings }) {
-  const edits = useDraftEdits(draft.id);
-  return useInvoiceCheck(draft.invoiceId, resolveFormValues(readings, edits));
-}
 
 export function DuplicateCheck({ review }) {
-  const { result } = useReviewCheck(review);
+  const { result } = useInvoiceCheck(review);
   return <DuplicateNotice duplicateOf={result?.duplicateOf} />;
 }
 
 export function PayeeCheck({ review }) {
-  const { result, checkedValues, isCurrent, isError } = useReviewCheck(review);
+  const { result, checkedValues, isCurrent, isError } = useInvoiceCheck(review);
   const { supplierName, bsb, accountNumber } = checkedValues;
 
   // "Same account" must never describe details other than those on screen.

@@ -86,6 +86,16 @@ test('shows changed bank details beside the earlier ones', async () => {
   expect(screen.getByText('BSB 062-184')).toBeOnTheScreen();
 });
 
+test('repeats a change of bank details beside Continue', async () => {
+  await renderWithCheck({
+    payeeCheck: { status: 'changed', previousBsb: '083004', previousAccountNumber: '55120987' },
+  });
+
+  expect(
+    await screen.findByRole('button', { name: "This isn't the account you last paid" }),
+  ).toBeOnTheScreen();
+});
+
 test('withdraws "Same account as last time" when the account is edited', async () => {
   const { user, server } = await renderWithCheck({ payeeCheck: { status: 'same' } });
   await screen.findByText('Same account as last time');
