@@ -16,8 +16,8 @@ var binaryTypes = map[string]bool{
 	"uuid": true, "bigint": true, "integer": true, "boolean": true, "timestamptz": true, "text": true,
 }
 
-// RowSet passes any number of rows to one statement, as one array parameter per column. The statement's text does
-// not depend on the row count, so it is prepared once. As a query argument it expands to a table named row_set.
+// RowSet passes any number of rows to one statement, as one parameter per column: an array, or the value itself when
+// there is one row. So a statement has two texts to prepare. As a query argument it expands to a table named row_set.
 type RowSet struct {
 	names   []string
 	types   []string
@@ -47,18 +47,30 @@ func (r *RowSet) Append(values ...any) {
 
 // Build implements clause.Expression.
 func (r *RowSet) Build(builder clause.Builder) {
-	placeholders, arrays := make([]string, len(r.columns)), make([]any, len(r.columns))
-	for index, columnType := range r.types {
-		placeholders[index], arrays[index] = "?::"+columnType+"[]", NewArray(r.columns[index])
-		if !binaryTypes[columnType] {
-			placeholders[index] = "?::text[]::" + columnType + "[]"
+	isSingleRow := len(r.columns[0]) == 1
+	parameters, elements := make([]string, len(r.names)), make([]string, len(r.names))
+	arguments := make([]any, len(r.names))
+	for index, name := range r.names {
+		typeSuffix := ""
+		if isSingleRow {
+			arguments[index] = r.columns[index][0]
+		} else {
+			arguments[index], typeSuffix = NewArray(r.columns[index]), "[]"
 		}
+		cast := "::" + r.types[index] + typeSuffix
+		if !binaryTypes[r.types[index]] {
+			cast = "::text" + typeSuffix + cast
+		}
+		parameters[index], elements[index] = "?"+cast+" AS "+name, "unnest("+name+") AS "+name
 	}
-	// The subquery hides the row count from the planner. When it sees a single row, PostgreSQL judges its cached
-	// generic plan too costly, and plans the whole statement again on every execution.
-	placeholders[0] = "(SELECT " + placeholders[0] + ")"
-	sql := "unnest(" + strings.Join(placeholders, ", ") + ") AS row_set (" + strings.Join(r.names, ", ") + ")"
-	clause.Expr{SQL: sql, Vars: arrays}.Build(builder)
+	// OFFSET 0 hides the values from the planner, which then joins by key and keeps one generic plan. If it sees a
+	// long array it scans the whole joined table for every batch, and if it sees a short one it plans every execution.
+	sql := "(SELECT " + strings.Join(parameters, ", ") + " OFFSET 0)"
+	if !isSingleRow {
+		// In the select list unnest streams its rows. In FROM it would first copy each array to a tuple store.
+		sql = "(SELECT " + strings.Join(elements, ", ") + " FROM " + sql + " AS arrays)"
+	}
+	clause.Expr{SQL: sql + " AS row_set", Vars: arguments}.Build(builder)
 }
 
 // IsEmpty reports whether no row has been appended.

@@ -70,22 +70,12 @@ func AddToBatch(batch *database.Batch, now time.Time, requests ...Request) {
 	if len(requests) == 0 {
 		return
 	}
-	var (
-		ids, businessIDs, targetIDs []uuid.UUID
-		kinds, titles, bodies       []string
-		needsActionFlags            []bool
-		deliveries                  []outbox.Message
-		events                      []event.Event
-	)
+	rows := database.NewRowSet("id uuid, business_id uuid, kind text, target_id uuid, title text, body text, needs_action boolean")
+	var deliveries []outbox.Message
+	var events []event.Event
 	for _, request := range requests {
 		id := database.NewID()
-		ids = append(ids, id)
-		businessIDs = append(businessIDs, request.BusinessID)
-		targetIDs = append(targetIDs, request.TargetID)
-		kinds = append(kinds, string(request.Kind))
-		titles = append(titles, request.Title)
-		bodies = append(bodies, request.Body)
-		needsActionFlags = append(needsActionFlags, request.Kind.needsAction())
+		rows.Append(id, request.BusinessID, request.Kind, request.TargetID, request.Title, request.Body, request.Kind.needsAction())
 		events = append(events, event.Event{BusinessID: request.BusinessID, Type: event.TypeNotification, ID: id})
 		if request.SendPush {
 			deliveries = append(deliveries, outbox.Message{Kind: OutboxKindPush, TargetID: id})
@@ -97,11 +87,7 @@ func AddToBatch(batch *database.Batch, now time.Time, requests ...Request) {
 	batch.Add(`
 		INSERT INTO notifications (id, user_id, business_id, kind, target_id, title, body, needs_action, created_at)
 		SELECT id, user_id, business_id, kind, target_id, title, body, needs_action, ?::timestamptz
-		FROM unnest(?::uuid[], ?::uuid[], ?::text[], ?::uuid[], ?::text[], ?::text[], ?::boolean[])
-			AS request (id, business_id, kind, target_id, title, body, needs_action)
-		JOIN memberships USING (business_id)`,
-		now, database.NewUUIDArray(ids), database.NewUUIDArray(businessIDs), database.NewArray(kinds),
-		database.NewUUIDArray(targetIDs), database.NewArray(titles), database.NewArray(bodies), database.NewArray(needsActionFlags))
+		FROM ? JOIN memberships USING (business_id)`, now, rows)
 	outbox.AddToBatch(batch, now, deliveries...)
 	event.AddToBatch(batch, events...)
 }
