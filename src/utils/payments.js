@@ -31,7 +31,8 @@ export function hasActivePayout(payment) {
 /** The caption of a payment in a list. */
 export function describePayment(payment, currentDate) {
   const isPlan = payment.instalmentCount > 1;
-  const day = formatDayLabel(payment.firstDate, currentDate);
+  // The section title of a closed payment already gives the year.
+  const day = formatDayLabel(payment.firstDate, currentDate).replace(/ \d{4}$/, '');
   if (payment.state === 'failed') {
     return FAILURE_LABELS[payment.failure.reason];
   }

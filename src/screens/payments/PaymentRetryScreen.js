@@ -8,6 +8,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { StackHeader } from '../../components/StackHeader';
 import { useCorrectedPayee } from '../../hooks/useCorrectedPayee';
 import { usePaymentAction, usePaymentDateQuote } from '../../hooks/usePayments';
+import { useWallet } from '../../hooks/useWallet';
 import { showToast } from '../../stores/toastStore';
 import { formatCalendarDate } from '../../utils/calendarDate';
 import { playErrorHaptic, playSuccessHaptic } from '../../utils/haptics';
@@ -31,13 +32,14 @@ export function PaymentRetryScreen({ navigation, route }) {
 function RetryForm({ header, payment, onDone }) {
   const [requestedDate, setRequestedDate] = useState();
   const payee = useCorrectedPayee(payment);
+  const wallet = useWallet().data;
   const action = usePaymentAction(payment.id, 'retry', { onSuccess: handleSuccess });
   const query = usePaymentDateQuote(payment.id, requestedDate, action);
 
   const quote = query.isPlaceholderData ? undefined : query.data;
   const wasReturned = payment.failure?.reason === 'bank_rejected';
   const isBusy = action.isPending || action.isUnconfirmed;
-  const blocker = isBusy ? null : getBlocker(payee);
+  const blocker = isBusy ? null : getBlocker(payee, quote, wallet);
 
   function handleSuccess({ state }) {
     if (state === 'failed') {
@@ -121,7 +123,10 @@ function PayeeCorrection({ payment, payee, isEditable }) {
   );
 }
 
-function getBlocker(payee) {
+function getBlocker(payee, quote, wallet) {
+  if (quote?.isDebitImmediate && quote.debitCents > wallet?.balanceCents) {
+    return 'Add funds or choose a later date to continue';
+  }
   if (!payee.details) {
     return 'Enter a 6-digit BSB and a 6 to 9-digit account number';
   }

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFakeServer } from '../../../dev/fakes/server/createFakeServer';
 import * as examples from '../../../dev/fakes/server/paymentExamples';
+import { buildWallet } from '../../../dev/fakes/server/wallet';
 import { pressButtons } from '../../../dev/testing/pressButtons';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { PaymentRetryScreen } from './PaymentRetryScreen';
@@ -9,8 +11,11 @@ const { failedPayment, failedPlan, rejectedPayment } = examples;
 const RETRY_ROUTE = 'POST /payments/{id}/retry';
 const SUBMIT_LABEL = 'Pay A$3,795.00 now';
 
-async function renderRetry(payment) {
-  const context = await renderScreen(PaymentRetryScreen, { params: { paymentId: payment.id } });
+async function renderRetry(payment, server) {
+  const context = await renderScreen(PaymentRetryScreen, {
+    server,
+    params: { paymentId: payment.id },
+  });
   await screen.findByText('Debited now');
   return context;
 }
@@ -77,6 +82,16 @@ test('needs a new acknowledgement after a further edit', async () => {
 
   await user.paste(screen.getByLabelText('Account number'), '10458833');
 
+  expect(getSubmitButton()).toBeDisabled();
+});
+
+test('disables an immediate retry that the wallet cannot cover', async () => {
+  const server = createFakeServer();
+  server.respond('GET /wallet', buildWallet({ balanceCents: 379499 }));
+
+  await renderRetry(failedPayment, server);
+
+  expect(await screen.findByText('Your wallet is A$0.01 short.')).toBeOnTheScreen();
   expect(getSubmitButton()).toBeDisabled();
 });
 
