@@ -1,9 +1,11 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, notifyManager, onlineManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
 
+import { setConnectionStatus } from '../../src/stores/connectionStore';
 import { resetUserStores } from '../../src/stores/createUserStore';
 import { clearPendingRoute } from '../../src/stores/pendingRouteStore';
 import { hideToast } from '../../src/stores/toastStore';
@@ -46,18 +48,19 @@ function runInAct(callback) {
 }
 
 // react-query, the navigators and FlashList update components from timers, outside the act() of the
-// event that caused the update. The worklets mock replaces requestAnimationFrame, so it loads first.
-require('react-native-worklets');
-notifyManager.setNotifyFunction(runInAct);
-globalThis.requestAnimationFrame = (callback) =>
-  setTimeout(() => runInAct(() => callback(performance.now())));
-globalThis.cancelAnimationFrame = (timer) => clearTimeout(timer);
+// event that caused the update. The mocked requestAnimationFrame is also a timer.
+const setNodeTimeout = globalThis.setTimeout;
+globalThis.setTimeout = (callback, delayMs, ...parameters) =>
+  setNodeTimeout(() => runInAct(() => callback(...parameters)), delayMs);
 
 beforeEach(async () => {
   resetUserStores();
   clearPendingRoute();
   hideToast();
-  onlineManager.setOnline(true);
+  setConnectionStatus('online');
   focusManager.setFocused(true);
   await AsyncStorage.clear();
 });
+
+// The library's own hook lets pending responses update the screen, outside act(), before it unmounts.
+afterEach(cleanupAsync);

@@ -5,9 +5,10 @@ import {
   buildSecondBusiness,
   buildUser,
 } from '../../dev/fakes/server/account';
-import { createId } from '../../dev/fakes/server/common';
+import { buildPage, createId } from '../../dev/fakes/server/common';
 import { backgroundApp, seedSession } from '../support/app';
 import { captureQueryStates, captureScreen } from './captureScreen';
+import { pressButtons } from './pressButtons';
 
 const businesses = [
   buildBusiness(),
@@ -24,13 +25,17 @@ function listBusinesses(server) {
   server.respond('GET /businesses', { items: businesses });
 }
 
-function pressButton(name) {
-  return (page) => page.getByRole('button', { name, exact: true }).click();
-}
-
 const picker = { route: 'BusinessPicker', arrange: listBusinesses, expectedText: 'Ridgeline' };
 captureScreen('account/picker', picker);
 captureScreen('account/picker-offline', { ...picker, isOffline: true });
+captureScreen('account/picker-loading', {
+  ...picker,
+  isSignedIn: false,
+  arrange: (server, page) => {
+    server.hang('GET /businesses');
+    return seedSession(page, { token: 'gallery', user: buildUser(), businesses });
+  },
+});
 captureScreen('account/picker-error', {
   ...picker,
   arrange: (server) => server.fail('GET /businesses'),
@@ -75,6 +80,11 @@ captureScreen('account/inbox-push-denied', {
 const settings = { route: 'Settings', arrange: listBusinesses, expectedText: 'Saved cards' };
 captureScreen('account/settings', settings);
 captureScreen('account/settings-offline', { ...settings, isOffline: true });
+captureScreen('account/settings-unreachable', {
+  ...settings,
+  arrange: (server) => server.fail('HEAD /health'),
+  expectedText: "We can't reach Billwren",
+});
 captureScreen('account/settings-viewer-error', {
   ...settings,
   role: 'viewer',
@@ -82,7 +92,7 @@ captureScreen('account/settings-viewer-error', {
 });
 captureScreen('account/sign-out', {
   ...settings,
-  act: pressButton('Sign out'),
+  act: pressButtons('Sign out'),
   expectedText: 'Sign out of Billwren?',
 });
 
@@ -93,7 +103,7 @@ captureQueryStates('account/deletion', {
 });
 captureScreen('account/deletion-confirm', {
   route: 'DataDeletion',
-  act: pressButton('Request data deletion'),
+  act: pressButtons('Request data deletion'),
   expectedText: 'Delete your personal data?',
 });
 captureScreen('account/deletion-blocked', {
@@ -104,4 +114,11 @@ captureScreen('account/deletion-blocked', {
     server.respond('GET /deletion-requests', { items: [request] });
   },
   expectedText: "We can't finish yet",
+});
+
+captureScreen('account/recovery', {
+  route: 'Inbox',
+  arrange: (server) => server.respond('GET /notifications', buildPage([{ createdAt: 'invalid' }])),
+  expectedText: 'Something went wrong',
+  expectedError: /Invalid time value/,
 });

@@ -1,9 +1,9 @@
-export const OFFLINE_MESSAGE = "You're offline. Connect to the internet and try again.";
+export const UNREACHABLE_MESSAGE =
+  "We can't reach Billwren. Check your connection, or try again in a moment.";
 
 const DEFAULT_MESSAGES = {
-  offline: OFFLINE_MESSAGE,
-  unreachable:
-    "We can't reach Billwren, so you may be offline. Check your connection and try again.",
+  offline: "You're offline. Connect to the internet and try again.",
+  unreachable: UNREACHABLE_MESSAGE,
   timeout: 'Billwren is taking too long to respond. Try again.',
   server: 'Something went wrong on our side. Try again in a moment.',
   refused: "We couldn't do that. Try again.",
@@ -29,9 +29,5 @@ export class ApiError extends Error {
   /** True when the server may have applied the request. */
   get isOutcomeUnknown() {
     return this.kind !== 'refused' && this.kind !== 'offline';
-  }
-
-  get isConnectionError() {
-    return this.kind === 'offline' || this.kind === 'unreachable';
   }
 }

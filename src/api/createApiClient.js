@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import createClient from 'openapi-fetch';
 
-import { ApiError } from './ApiError';
+import { ApiError, UNREACHABLE_MESSAGE } from './ApiError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -9,7 +9,14 @@ export const REQUEST_TIMEOUT_MS = 15_000;
  * Creates a client for server/openapi.yaml. Each method takes openapi-fetch's path and options, plus
  * `businessId`, `idempotencyKey` and `timeoutMs`. It resolves to the response body or throws an ApiError.
  */
-export function createApiClient({ apiUrl, fetch, token, businessId, onUnauthorized }) {
+export function createApiClient({
+  apiUrl,
+  fetch,
+  token,
+  businessId,
+  isServerUnreachable,
+  onUnauthorized,
+}) {
   /** @type {import('openapi-fetch').Client<import('./schema').paths>} */
   const client = createClient({ baseUrl: apiUrl, fetch });
 
@@ -24,7 +31,10 @@ export function createApiClient({ apiUrl, fetch, token, businessId, onUnauthoriz
 
   async function sendRequest(method, path, options = {}) {
     if (!onlineManager.isOnline()) {
-      throw new ApiError('offline');
+      throw new ApiError(
+        'offline',
+        isServerUnreachable?.() ? { message: UNREACHABLE_MESSAGE } : {},
+      );
     }
     const { params, body, parseAs } = options;
     const headers = buildHeaders(options);

@@ -50,7 +50,7 @@ export function createPersistOptions(appVersion) {
   };
 }
 
-export function serializeCache(cache) {
+function serializeCache(cache) {
   const queries = [...cache.clientState.queries]
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     .slice(0, MAX_PERSISTED_QUERY_COUNT)

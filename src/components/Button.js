@@ -9,6 +9,7 @@ import { PressableSurface } from './PressableSurface';
 const VARIANT_COLORS = {
   primary: { fill: 'button', pressedFill: 'buttonPressed', content: 'onButton' },
   secondary: { fill: 'primaryTint', content: 'primary' },
+  onBrand: { fill: 'onButton', content: 'button' },
   plain: { content: 'primary' },
   danger: { fill: 'dangerTint', content: 'danger' },
   dangerPlain: { content: 'danger' },

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { createApiClient } from '../api/createApiClient';
 import { useServices } from '../context/ServicesContext';
+import { useConnectionStore } from '../stores/connectionStore';
 import { eraseSession, suspendSession, useSessionStore } from '../stores/sessionStore';
 
 /** An API client bound to the session and the business of the current render. */
@@ -29,6 +30,7 @@ export function useApi() {
       fetch,
       token,
       businessId,
+      isServerUnreachable: () => useConnectionStore.getState().isServerUnreachable,
       onUnauthorized: handleUnauthorized,
     });
   }, [services, token, businessId]);

@@ -39,10 +39,15 @@ export function usePagedBusinessQuery(path, { params, ...options } = {}) {
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
 
-  function loadMore() {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
+  async function loadMore() {
+    if (!query.hasNextPage || query.isFetchingNextPage) {
+      return;
     }
+    // Fetching a page would cancel a refetch in flight, and leave the earlier pages out of date.
+    if (query.isFetching) {
+      await query.refetch({ cancelRefetch: false });
+    }
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return { ...query, items, loadMore };

@@ -31,6 +31,15 @@ export function useLiveUpdates() {
     await queryClient.cancelQueries({ queryKey, type: 'active' });
     await queryClient.invalidateQueries({ queryKey });
   });
+  // The socket opens during the first load. Cancelling those requests would delay the first screen.
+  const refreshAfterLoading = useEffectEvent(async () => {
+    const queryKey = [userId, businessId];
+    await queryClient.refetchQueries(
+      { queryKey, fetchStatus: 'fetching' },
+      { cancelRefetch: false },
+    );
+    await queryClient.invalidateQueries({ queryKey });
+  });
 
   useEffect(() => {
     if (!isOnline || !isForeground) {
@@ -49,7 +58,7 @@ export function useLiveUpdates() {
       apiUrl,
       openSocket,
       token,
-      onOpen: scheduleRefresh,
+      onOpen: () => refreshAfterLoading(),
       onEvent: (event) => isActiveBusiness(event) && scheduleRefresh(),
       onClose: () => checkAccess(),
     });

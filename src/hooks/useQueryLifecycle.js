@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { isQueryInScope } from '../api/queryCache';
 import { useServices } from '../context/ServicesContext';
+import { setConnectionStatus } from '../stores/connectionStore';
 import { useQueryScope } from './useQueryScope';
 
 /** Connects react-query to the device, and drops the queries of any other user or business. */
@@ -11,7 +12,10 @@ export function useQueryLifecycle() {
   const queryClient = useQueryClient();
   const scope = useQueryScope();
 
-  useEffect(() => onlineManager.setEventListener(connectivity.subscribe), [connectivity]);
+  useEffect(
+    () => onlineManager.setEventListener(() => connectivity.subscribe(setConnectionStatus)),
+    [connectivity],
+  );
 
   useEffect(
     () =>

@@ -6,6 +6,7 @@ import {
   buildNotification,
   buildSecondBusiness,
 } from '../../dev/fakes/server/account';
+import { createId } from '../../dev/fakes/server/common';
 import { createFakeServer } from '../../dev/fakes/server/createFakeServer';
 import { buildWallet } from '../../dev/fakes/server/wallet';
 import { renderApp } from '../../dev/testing/renderApp';
@@ -16,6 +17,14 @@ const businessB = buildSecondBusiness();
 const session = { businesses: [businessA, businessB] };
 const BALANCE_A = /A\$1,111/;
 const BALANCE_B = /A\$2,222/;
+const WALLET_ROUTES = [
+  'GET /wallet',
+  'GET /daily-balances',
+  'GET /instalments/next',
+  'GET /ledger-entries',
+  'GET /invoices',
+  'GET /notifications',
+];
 
 const useUploadStore = createUserStore('testUploads', () => ({ uploadCount: 0 }), {
   getSignOutWarning: ({ uploadCount }) => (uploadCount > 0 ? 'An invoice is unsent.' : null),
@@ -152,6 +161,15 @@ describe('live updates', () => {
     expect(await screen.findByText(BALANCE_A)).toBeOnTheScreen();
   });
 
+  test('a change made before the socket opened is fetched', async () => {
+    const { services, server } = await renderWallet();
+    server.respond('GET /wallet', buildWallet({ balanceCents: 333300 }));
+
+    await act(async () => void services.sockets.at(-1).onopen());
+
+    expect(await screen.findByText(/A\$3,333/)).toBeOnTheScreen();
+  });
+
   test('the socket opens again when the connection returns', async () => {
     const { services, setOnline } = await renderWallet();
     await setOnline(false);
@@ -162,17 +180,81 @@ describe('live updates', () => {
   });
 });
 
-test('an offline cold start shows the cached balance and its age', async () => {
-  await renderWallet();
-  await waitFor(async () =>
-    expect(await AsyncStorage.getItem('billwren.queries')).toContain('111100'),
-  );
-  await screen.unmountAsync();
+test('a tapped push closes an open sheet', async () => {
+  const { user, services } = await renderWallet();
+  await openSignOutDialog(user);
+  const data = { notificationId: createId(10), kind: 'low_balance', businessId: businessA.id };
 
-  await renderApp({ session, isOnline: false });
+  await act(async () => services.pushService.tapPush({ data }));
 
-  expect(await screen.findByText(BALANCE_A)).toBeOnTheScreen();
-  expect(screen.getByText(/Last updated/)).toBeOnTheScreen();
+  expect(screen.queryByText('Sign out of Billwren?')).toBeNull();
+});
+
+test('a server that is down is not reported as the phone being offline', async () => {
+  const { services } = await renderWallet();
+
+  await act(async () => services.connectivity.emit('unreachable'));
+
+  expect(screen.getByText(/^We can't reach Billwren\. Last updated/)).toBeOnTheScreen();
+});
+
+describe('cold start', () => {
+  async function cacheWallet() {
+    await renderWallet();
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem('billwren.queries')).toContain('111100'),
+    );
+    await screen.unmountAsync();
+  }
+
+  function createSilentServer() {
+    const server = createFakeServer();
+    WALLET_ROUTES.forEach(server.hang);
+    return server;
+  }
+
+  const countWalletRequests = (server) =>
+    WALLET_ROUTES.map((route) => server.getRequests(route).length);
+
+  test('offline, shows the cached balance and its age', async () => {
+    await cacheWallet();
+
+    await renderApp({ session, isOnline: false });
+
+    expect(await screen.findByText(BALANCE_A)).toBeOnTheScreen();
+    expect(screen.getByText(/Last updated/)).toBeOnTheScreen();
+  });
+
+  test('shows the cached balance before any response', async () => {
+    await cacheWallet();
+
+    await renderApp({ session, server: createSilentServer() });
+
+    expect(await screen.findByText(BALANCE_A)).toBeOnTheScreen();
+  });
+
+  test("sends all of the Wallet's requests before any response", async () => {
+    const { server } = await renderApp({ server: createSilentServer() });
+
+    await waitFor(() => expect(countWalletRequests(server)).toEqual(WALLET_ROUTES.map(() => 1)));
+  });
+
+  test('shows the first response although the socket opened while it was in flight', async () => {
+    const server = createFakeServer();
+    let sendResponse;
+    server.respond(
+      'GET /wallet',
+      (request) => new Promise((resolve) => (sendResponse = () => resolve(getWalletFor(request)))),
+    );
+    const { services } = await renderApp({ server });
+    await waitFor(() => expect(sendResponse).toBeDefined());
+    server.hang('GET /wallet');
+
+    await act(async () => void services.sockets.at(-1).onopen());
+    await act(async () => sendResponse());
+
+    expect(await screen.findByText(BALANCE_A)).toBeOnTheScreen();
+  });
 });
 
 describe('sign-out', () => {

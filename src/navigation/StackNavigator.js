@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { BottomSheetModalProvider, useBottomSheetModal } from '@gorhom/bottom-sheet';
 import {
   DarkTheme,
   DefaultTheme,
@@ -8,6 +8,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { clearPendingRoute, usePendingRouteStore } from '../stores/pendingRouteStore';
@@ -22,25 +23,33 @@ function createNavigationTheme(palette) {
   return { ...baseTheme, colors: { ...baseTheme.colors, primary, background, card, text, border } };
 }
 
+function PendingRouteOpener({ navigationRef, rootName }) {
+  const pendingRoute = usePendingRouteStore((state) => state.route);
+  const { dismissAll } = useBottomSheetModal();
+
+  useEffect(() => {
+    if (!pendingRoute) {
+      return;
+    }
+    clearPendingRoute();
+    // Sheets draw above every screen, so one left open would seem to belong to the new screen.
+    dismissAll();
+    const { name, params } = pendingRoute;
+    // A push keeps the screen underneath, with whatever the user has typed into it.
+    const createAction = name === rootName ? StackActions.popTo : StackActions.push;
+    navigationRef.dispatch(createAction(name, params));
+  }, [pendingRoute, navigationRef, rootName, dismissAll]);
+
+  return null;
+}
+
 /** A navigation root for `routes`, which starts at the first one and opens any pending route. */
 export function StackNavigator({ routes }) {
   const palette = usePalette();
   const theme = useMemo(() => createNavigationTheme(palette), [palette]);
   const isMotionReduced = useReducedMotion();
   const navigationRef = useNavigationContainerRef();
-  const pendingRoute = usePendingRouteStore((state) => state.route);
   const [isReady, setIsReady] = useState(false);
-
-  useEffect(() => {
-    if (!isReady || !pendingRoute) {
-      return;
-    }
-    clearPendingRoute();
-    const { name, params } = pendingRoute;
-    // A push keeps the screen underneath, with whatever the user has typed into it.
-    const createAction = name === routes[0].name ? StackActions.popTo : StackActions.push;
-    navigationRef.dispatch(createAction(name, params));
-  }, [isReady, pendingRoute, navigationRef, routes]);
 
   return (
     <BottomSheetModalProvider>
@@ -55,6 +64,8 @@ export function StackNavigator({ routes }) {
             headerShown: false,
             cardStyle: { flex: 1 },
             animation: isMotionReduced ? 'none' : 'slide_from_right',
+            // By default, turning the animation off also turns off iOS's swipe back.
+            gestureEnabled: Platform.OS === 'ios',
           }}
         >
           {routes.map((route) => (
@@ -62,6 +73,7 @@ export function StackNavigator({ routes }) {
           ))}
         </Stack.Navigator>
       </NavigationContainer>
+      {isReady && <PendingRouteOpener navigationRef={navigationRef} rootName={routes[0].name} />}
     </BottomSheetModalProvider>
   );
 }

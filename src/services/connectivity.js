@@ -1,12 +1,14 @@
 import NetInfo from '@react-native-community/netinfo';
 
-/** "Online" means that the API answers, so a network with no route to it counts as offline. */
+/**
+ * `subscribe` reports 'online', 'offline' (the phone has no network) or 'unreachable' (it has one,
+ * but the API is down or the network has no route to it).
+ */
 export function createConnectivity(apiUrl) {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityMethod: 'HEAD',
-    // Any status proves the connection; a failing server is reported by the request that meets it.
-    reachabilityTest: async () => true,
+    reachabilityTest: async (response) => response.status < 500,
     reachabilityShortTimeout: 3_000,
     reachabilityLongTimeout: 30_000,
     useNativeReachability: false,
@@ -14,10 +16,14 @@ export function createConnectivity(apiUrl) {
   });
 
   return {
-    subscribe: (listener) =>
-      // Each value is null until it is known, and an unknown state must not block requests.
-      NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-        listener(isConnected !== false && isInternetReachable !== false),
-      ),
+    subscribe: (listener) => NetInfo.addEventListener((state) => listener(getStatus(state))),
   };
+}
+
+// Each value is null until it is known, and an unknown state must not block requests.
+function getStatus({ isConnected, isInternetReachable }) {
+  if (isConnected === false) {
+    return 'offline';
+  }
+  return isInternetReachable === false ? 'unreachable' : 'online';
 }

@@ -15,13 +15,21 @@ test("probes the API instead of the library's default third-party address", () =
   );
 });
 
+test('counts a failing health check as unreachable', async () => {
+  createConnectivity('https://api.billwren.test');
+
+  const { reachabilityTest } = NetInfo.configure.mock.lastCall[0];
+
+  expect(await reachabilityTest({ status: 503 })).toBe(false);
+});
+
 test.each([
-  [{ isConnected: true, isInternetReachable: true }, true],
-  [{ isConnected: true, isInternetReachable: null }, true],
-  [{ isConnected: null, isInternetReachable: null }, true],
-  [{ isConnected: true, isInternetReachable: false }, false],
-  [{ isConnected: false, isInternetReachable: null }, false],
-])('maps the state %j to isOnline %s', (state, expected) => {
+  [{ isConnected: true, isInternetReachable: true }, 'online'],
+  [{ isConnected: true, isInternetReachable: null }, 'online'],
+  [{ isConnected: null, isInternetReachable: null }, 'online'],
+  [{ isConnected: true, isInternetReachable: false }, 'unreachable'],
+  [{ isConnected: false, isInternetReachable: false }, 'offline'],
+])('maps the state %j to %s', (state, expected) => {
   const listener = jest.fn();
   createConnectivity('https://api.billwren.test').subscribe(listener);
 

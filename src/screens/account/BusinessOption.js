@@ -6,17 +6,18 @@ import { Icon } from '../../components/Icon';
 import { InitialsAvatar } from '../../components/InitialsAvatar';
 import { ListRow } from '../../components/ListRow';
 import { PressableSurface } from '../../components/PressableSurface';
+import { Skeleton } from '../../components/Skeleton';
 import { getCardStyle, layoutTokens } from '../../styles/layoutTokens';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { formatAbn } from '../../utils/identifiers';
 import { formatMoney } from '../../utils/money';
 import { ROLE_LABELS } from '../../utils/roles';
 
-export function BusinessOption({ business, isActive, onPress }) {
+export function BusinessOption({ business, isActive, isBalanceLoading, onPress }) {
   const styles = useThemedStyles(createStyles);
   const abn = `ABN ${formatAbn(business.abn)}`;
   const role = ROLE_LABELS[business.role];
-  const balance = formatMoney(business.balanceCents);
+  const balance = isBalanceLoading ? 'loading' : formatMoney(business.balanceCents);
   const label = [business.name, abn, role, `wallet balance ${balance}`, isActive && 'open now'];
 
   return (
@@ -42,9 +43,13 @@ export function BusinessOption({ business, isActive, onPress }) {
       <Divider />
       <View style={styles.balance}>
         <AppText color="textSecondary">Wallet balance</AppText>
-        <AppText variant="section" isTabular>
-          {balance}
-        </AppText>
+        {isBalanceLoading ? (
+          <Skeleton width={96} height={16} />
+        ) : (
+          <AppText variant="section" isTabular>
+            {balance}
+          </AppText>
+        )}
       </View>
     </PressableSurface>
   );
@@ -60,6 +65,7 @@ const createStyles = (palette) =>
       alignItems: 'center',
       justifyContent: 'space-between',
       columnGap: 8,
+      minHeight: 52,
       paddingVertical: 14,
     },
   });

@@ -16,7 +16,7 @@ import { playSelectionHaptic } from '../../utils/haptics';
 import { formatTimestamp } from '../../utils/timestamp';
 import { BusinessOption } from './BusinessOption';
 
-/** The session always holds the list, so the screen has no loading state. */
+/** The session always holds the list, so only the balances have a loading state. */
 export function BusinessPickerScreen({ navigation }) {
   const { user, business: activeBusiness, businesses } = useSession();
   const query = useBusinesses();
@@ -64,6 +64,7 @@ export function BusinessPickerScreen({ navigation }) {
         <BusinessOption
           key={business.id}
           business={business}
+          isBalanceLoading={query.isFetching && !query.isFetchedAfterMount}
           isActive={business.id === activeBusiness?.id}
           onPress={() => openBusiness(business.id)}
         />

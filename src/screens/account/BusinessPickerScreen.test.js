@@ -24,6 +24,15 @@ test('replaces the stored balances with current ones', async () => {
   expect(await screen.findByText('A$700.00')).toBeOnTheScreen();
 });
 
+test('withholds a stored balance while the current one loads', async () => {
+  const server = createFakeServer();
+  server.hang('GET /businesses');
+
+  await renderScreen(BusinessPickerScreen, { server });
+
+  expect(screen.getByRole('button', { name: /wallet balance loading/ })).toBeEnabled();
+});
+
 test('makes the chosen business active', async () => {
   const { user } = await renderScreen(BusinessPickerScreen, { session });
 

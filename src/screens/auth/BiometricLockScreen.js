@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { TextButton } from '../../components/TextButton';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBiometricCapability, useUnlockPrompt } from '../../hooks/useBiometrics';
 import { useSignOut } from '../../hooks/useSignOut';
 import { BrandCover } from './BrandCover';
@@ -24,7 +25,9 @@ export function BiometricLockScreen({ onUnlock }) {
   const { mutate: promptForUnlock, data: attempt = {}, isPending } = useUnlockPrompt(onUnlock);
   const signOut = useSignOut({ keepsDrafts: true });
   const methodName = attempt.usesPasscode ? 'passcode' : capability?.methodName;
+  const message = describeAttempt(attempt);
 
+  useAnnouncement(attempt.result && attempt.result !== 'success' && message);
   useEffect(() => promptForUnlock(), [promptForUnlock]);
 
   return (
@@ -33,14 +36,14 @@ export function BiometricLockScreen({ onUnlock }) {
         <>
           <Button
             label={methodName ? `Unlock with ${methodName}` : 'Unlock'}
-            variant="secondary"
+            variant="onBrand"
             icon="lock-open-outline"
             onPress={() => !isPending && promptForUnlock()}
           />
           <TextButton
-            label="Sign in with email instead"
+            label={signOut.isPending ? 'Signing out…' : 'Sign in with email instead'}
             color="onButton"
-            onPress={() => signOut.mutate()}
+            onPress={() => !signOut.isPending && signOut.mutate()}
           />
         </>
       }
@@ -48,8 +51,8 @@ export function BiometricLockScreen({ onUnlock }) {
       <AppText role="heading" variant="title" color="onButton" align="center">
         Billwren is locked
       </AppText>
-      <AppText aria-live="polite" color="onButton" align="center">
-        {describeAttempt(attempt)}
+      <AppText color="onButton" align="center">
+        {message}
       </AppText>
     </BrandCover>
   );

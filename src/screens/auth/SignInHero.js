@@ -29,7 +29,7 @@ export function SignInHero() {
           Billwren
         </AppText>
       </View>
-      {isRoomy && <SignInIllustration />}
+      <SignInIllustration />
       <View style={styles.message}>
         <AppText
           variant={isRoomy ? 'display' : 'title'}
@@ -59,7 +59,7 @@ const createStyles = (palette) =>
     hero: {
       flexGrow: 1,
       justifyContent: 'space-between',
-      gap: 16,
+      gap: 4,
       padding: 24,
       borderRadius: layoutTokens.radius.sheet,
       backgroundColor: palette.button,

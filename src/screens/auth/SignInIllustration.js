@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { lightPalette as colors } from '../../styles/palette';
 
+const MIN_LEGIBLE_HEIGHT = 72;
 const INVOICE_LINE_WIDTHS = [78, 60, 70];
 const INSTALMENT_OFFSETS = [0, 42, 84];
 
@@ -69,18 +71,25 @@ function InstalmentPlan() {
 
 /** A scanned invoice that becomes a plan. It sits on the brand blue, so it ignores the colour scheme. */
 export function SignInIllustration() {
+  const [height, setHeight] = useState(0);
   return (
-    <View aria-hidden style={styles.frame}>
-      <Svg width="100%" height="100%" viewBox="0 0 300 190" style={StyleSheet.absoluteFill}>
-        <Circle cx={160} cy={95} r={92} fill={colors.buttonPressed} />
-        <Invoice />
-        <InstalmentPlan />
-      </Svg>
+    <View
+      aria-hidden
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={styles.frame}
+    >
+      {height >= MIN_LEGIBLE_HEIGHT && (
+        <Svg width="100%" height="100%" viewBox="0 0 300 190" style={StyleSheet.absoluteFill}>
+          <Circle cx={160} cy={95} r={92} fill={colors.buttonPressed} />
+          <Invoice />
+          <InstalmentPlan />
+        </Svg>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   // The drawing scales to whatever height the rest of the screen leaves.
-  frame: { flexGrow: 1, minHeight: 64 },
+  frame: { flexGrow: 1, marginBottom: 4 },
 });

@@ -30,16 +30,20 @@ export function SignInScreen({ navigation }) {
   });
   const submitForm = handleSubmit(({ email }) => requestCode.mutate(email));
   const { error, isPending } = requestCode;
+  const emailError = error?.fields?.email;
 
   return (
     <Screen
       background="surface"
       footer={
-        <Button
-          label={error?.isOutcomeUnknown ? 'Try again' : 'Email me a code'}
-          isLoading={isPending}
-          onPress={submitForm}
-        />
+        <>
+          {error && !emailError && <Notice tone="danger" message={error.message} />}
+          <Button
+            label={error?.isOutcomeUnknown ? 'Try again' : 'Email me a code'}
+            isLoading={isPending}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <SignInHero />
@@ -59,7 +63,7 @@ export function SignInScreen({ navigation }) {
             label="Email"
             placeholder="name@business.com.au"
             value={field.value}
-            error={fieldState.error?.message ?? error?.fields?.email ?? error?.message}
+            error={fieldState.error?.message ?? emailError}
             inputMode="email"
             autoComplete="email"
             autoCapitalize="none"

@@ -26,12 +26,12 @@ function DeletionScope() {
       <ListCard>
         <ListRow
           title="Your email and sign-in"
-          subtitle={`${user.email}, on every phone`}
+          subtitle={user.email}
           leading={<IconTile icon="person-outline" tone="danger" />}
         />
         <ListRow
           title="Your access and inbox"
-          subtitle="For every business you belong to"
+          subtitle="In all your businesses"
           leading={<IconTile icon="key-outline" tone="danger" />}
         />
       </ListCard>
@@ -71,7 +71,7 @@ export function DataDeletionScreen() {
           />
         )
       }
-      footerNote={isOnline ? undefined : 'Connect to the internet to send a request'}
+      footerNote={isOnline ? undefined : 'Sending a request needs a connection'}
       updatedAt={query.dataUpdatedAt}
       onRefresh={query.refetch}
     >

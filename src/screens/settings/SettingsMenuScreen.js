@@ -13,6 +13,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { useServices } from '../../context/ServicesContext';
 import { useCards } from '../../hooks/useCards';
 import { useDeletionRequest } from '../../hooks/useDeletionRequest';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useSession } from '../../hooks/useSession';
 import { useWallet } from '../../hooks/useWallet';
 import { ROLE_LABELS } from '../../utils/roles';
@@ -39,6 +40,7 @@ export function SettingsMenuScreen({ navigation }) {
   const cards = useCards();
   const deletionRequest = useDeletionRequest();
   const [isSigningOut, setIsSigningOut] = useState(false);
+  const isNarrowScreen = useIsNarrowScreen();
   const canSwitch = businesses.length > 1;
 
   function renderLink({ route, icon, tone, ...rowProps }) {
@@ -62,7 +64,7 @@ export function SettingsMenuScreen({ navigation }) {
       <ListCard>
         <ListRow
           title={business.name}
-          subtitle={`${user.email} · ${ROLE_LABELS[role]}`}
+          subtitle={[user.email, ROLE_LABELS[role]].join(isNarrowScreen ? '\n' : ' · ')}
           leading={<InitialsAvatar name={business.name} isSolid />}
           trailing={
             canSwitch && (
