@@ -6,6 +6,7 @@ import { createFakeServer } from '../../dev/fakes/server/createFakeServer';
 import { navigateTo, seedSession } from '../support/app';
 import { connectFakeServer } from './connectFakeServer';
 import { listAccessibilityProblems, watchConsole } from './pageChecks';
+import { stabilisePage } from './stabilisePage';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const COLOR_SCHEMES = ['light', 'dark'];
@@ -19,12 +20,12 @@ const TAB_NAMES = ['Wallet', 'Payments', 'Instalments', 'Settings'];
 /**
  * Declares one screen state, and writes it to `screenshots/<name>.<scheme>.<width>.png`.
  * The order is: `arrange(server, page)`, open `route`, go offline, `act(page, server)`, and wait
- * for `expectedText`.
+ * for `expectedText`. A console message that matches `expectedError` is not a problem.
  */
 export function captureScreen(name, state) {
   test(name, async ({ page }) => {
     const problems = new Set();
-    const reportProblem = (problem) => problems.add(problem);
+    const reportProblem = (problem) => state.expectedError?.test(problem) || problems.add(problem);
     const server = createFakeServer();
     watchConsole(page, reportProblem);
     await connectFakeServer(page, server, reportProblem);
@@ -73,6 +74,7 @@ export function captureQueryStates(name, { request, expectedText, ...state }) {
 async function openScreen(page, server, state) {
   const { route, params, role, isSignedIn = true, isOffline, arrange, act, expectedText } = state;
   await page.clock.setSystemTime(NOW);
+  await stabilisePage(page);
   if (role) {
     server.respond('GET /businesses', { items: [buildBusiness({ role })] });
   }

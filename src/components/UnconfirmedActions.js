@@ -16,11 +16,17 @@ export function UnconfirmedActions({ scopePrefix = '' }) {
 
 function UnconfirmedAction({ record }) {
   const action = useMoneyAction(record.scope);
+  const { canMoveMoney } = useSession();
+  const removeRecord = useMoneyActionStore((state) => state.removeRecord);
+  const title = `${record.description} is unconfirmed.`;
 
   // Resolving the record unmounts this notice, so the outcome is reported in a toast.
   async function handleCheckAgain() {
     const { result, error } = await action.checkAgain();
-    if (result) {
+    // The request can succeed while its debit (`state`) or its card charge (`status`) fails.
+    if (result?.state === 'failed' || result?.status === 'failed') {
+      showToast(`${record.description} didn't go through`, { tone: 'danger' });
+    } else if (result) {
       showToast(`${record.description} went through`, { tone: 'success' });
     } else if (error) {
       showToast(error.isOutcomeUnknown ? 'Still no answer. Try again soon.' : error.message, {
@@ -32,14 +38,26 @@ function UnconfirmedAction({ record }) {
   if (!action.isUnconfirmed) {
     return null;
   }
+  if (!canMoveMoney) {
+    return (
+      <Notice
+        tone="warning"
+        icon="help-circle"
+        title={title}
+        message="As a viewer you can't check it. Look in Payments and Activity to see if it happened."
+        actionLabel="Dismiss"
+        onAction={() => removeRecord(record.idempotencyKey)}
+      />
+    );
+  }
   return (
     <Notice
       tone="warning"
       icon="help-circle"
-      title={`${record.description} is unconfirmed.`}
+      title={title}
       message={
         action.isBlockedOffline
-          ? 'You are offline. Reconnect to check again.'
+          ? 'Checking again needs a connection.'
           : 'Checking again finishes it if needed, and never pays twice.'
       }
       actionLabel={action.isPending ? 'Checking…' : 'Check again'}

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { useServices } from '../context/ServicesContext';
 import { useSessionStore } from '../stores/sessionStore';
 
-export const LOCK_TIMEOUT_MS = 5 * 60 * 1000;
+const LOCK_TIMEOUT_MS = 5 * 60 * 1000;
 
 /** `isLocked` needs an unlock. `isCovered` lasts only while the app is not in front. */
 export function useAppLock() {

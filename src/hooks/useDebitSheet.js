@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { showToast } from '../stores/toastStore';
 import { sumAmounts } from '../utils/instalments';
 import { formatMoney } from '../utils/money';
+import { useBusinessCache } from './useBusinessQuery';
 import { useMoneyAction } from './useMoneyAction';
 import { getPaymentScope } from './usePayments';
+import { useWallet } from './useWallet';
 
 // These refusals mean that the sheet describes a debit that no longer exists.
 const OUTDATED_DEBIT_CODES = ['amount_changed', 'instalment_already_paid'];
@@ -16,12 +18,19 @@ const OUTDATED_DEBIT_CODES = ['amount_changed', 'instalment_already_paid'];
 export function useDebitSheet() {
   const [debit, setDebit] = useState(null);
   const [isOpen, setIsOpen] = useState(false);
+  const cache = useBusinessCache();
+  const wallet = useWallet().data;
   const action = useMoneyAction(debit?.scope, { onError: handleError });
 
   function handleError(error) {
     if (OUTDATED_DEBIT_CODES.includes(error.code)) {
       setIsOpen(false);
       showToast(error.message, { tone: 'danger' });
+    } else if (error.code === 'insufficient_funds' && wallet) {
+      // The sheet derives the shortfall from the wallet, so that it clears when funds arrive.
+      const balanceCents = debit.amountCents - error.details.shortfallCents;
+      cache.setData('/wallet', undefined, { ...wallet, balanceCents });
+      action.reset();
     }
   }
 

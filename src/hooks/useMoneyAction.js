@@ -1,6 +1,7 @@
 import { onlineManager, useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import uuid from 'react-native-uuid';
+
 import { findRecord, useMoneyActionStore } from '../stores/moneyActionStore';
 import { playErrorHaptic } from '../utils/haptics';
 import { useApi } from './useApi';
@@ -8,9 +9,7 @@ import { useBusinessCache } from './useBusinessQuery';
 import { useIsOnline } from './useIsOnline';
 import { useSession } from './useSession';
 
-// The server gives these before it looks up the idempotency key, so they say nothing about an
-// earlier attempt.
-const INCONCLUSIVE_STATUSES = [401, 408, 429];
+const BUSINESS_RULE_STATUSES = [404, 409, 422];
 
 const STORAGE_FAILURE_MESSAGE =
   "Your phone couldn't save this request, so nothing was sent. Free up some storage and try again.";
@@ -34,8 +33,6 @@ export function useMoneyAction(scope, { onSuccess, onError } = {}) {
     mutationKey,
     mutationFn: (attempt) =>
       attempt.isRepeat ? repeatRequest(api, attempt.record) : sendRequest(api, attempt.record),
-    networkMode: 'always',
-    retry: false,
     onError: () => {
       playErrorHaptic();
     },
@@ -106,10 +103,16 @@ async function sendRequest(api, record) {
 }
 
 function repeatRequest(api, record) {
-  return postRecord(
-    api,
-    record,
-    (error) => error.kind === 'refused' && !INCONCLUSIVE_STATUSES.includes(error.status),
+  return postRecord(api, record, isRefusalAfterKeyLookup);
+}
+
+/**
+ * A repeat that the server refuses after looking up its key was never applied, or it would have been
+ * replayed. Any other 4xx (session, role, rate limit, a proxy's own) says nothing about the first attempt.
+ */
+function isRefusalAfterKeyLookup({ status, code }) {
+  return (
+    BUSINESS_RULE_STATUSES.includes(status) && Boolean(code) && code !== 'idempotency_key_reused'
   );
 }
 

@@ -6,17 +6,24 @@ import { createId } from '../../dev/fakes/server/common';
 import { createFakeServer } from '../../dev/fakes/server/createFakeServer';
 import { pressButtons } from '../../dev/testing/pressButtons';
 import { renderScreen } from '../../dev/testing/renderScreen';
+import { restartUserStores } from '../../dev/testing/restartUserStores';
 import { Button } from '../components/Button';
 import { MoneyActionButton } from '../components/MoneyActionButton';
 import { MoneyActionNotice } from '../components/MoneyActionNotice';
 import { UnconfirmedActions } from '../components/UnconfirmedActions';
-import { getSignOutWarnings, hydrateUserStores, resetUserStores } from '../stores/createUserStore';
+import { getSignOutWarnings } from '../stores/createUserStore';
 import { useMoneyActionStore } from '../stores/moneyActionStore';
 import { useMoneyAction } from './useMoneyAction';
 
 const ROUTE = 'POST /topups';
 const STORAGE_KEY = 'billwren.moneyActions';
 const REQUEST = { path: '/topups', body: { amountCents: 20000 }, description: 'Top-up of A$200' };
+const RECORD = {
+  ...REQUEST,
+  scope: 'topup',
+  businessId: buildBusiness().id,
+  idempotencyKey: 'key',
+};
 
 function TopupForm() {
   const action = useMoneyAction('topup');
@@ -31,6 +38,9 @@ function TopupForm() {
 const listKeys = (server) =>
   server.getRequests(ROUTE).map(({ headers }) => headers['idempotency-key']);
 
+const listStoredKeys = () =>
+  useMoneyActionStore.getState().records.map(({ idempotencyKey }) => idempotencyKey);
+
 async function renderUnconfirmed(breakRoute = 'drop') {
   const context = await renderScreen(TopupForm);
   context.server[breakRoute](ROUTE);
@@ -38,15 +48,6 @@ async function renderUnconfirmed(breakRoute = 'drop') {
   await screen.findByText('This is unconfirmed.');
   context.server.restore(ROUTE);
   return context;
-}
-
-/** Discards everything in memory, and keeps what is on disk. */
-async function restartApp() {
-  await screen.unmountAsync();
-  const storedValue = await AsyncStorage.getItem(STORAGE_KEY);
-  resetUserStores();
-  await AsyncStorage.setItem(STORAGE_KEY, storedValue);
-  await hydrateUserStores();
 }
 
 test('stores the request and its key before sending', async () => {
@@ -102,7 +103,8 @@ test.each(['drop', 'fail'])('checks again with the same key after a %s', async (
 
 test('checks again with the same key and body after a restart', async () => {
   const { server } = await renderUnconfirmed();
-  await restartApp();
+  await screen.unmountAsync();
+  await restartUserStores();
   const { user } = await renderScreen(UnconfirmedActions, { server });
 
   await pressButtons(user, 'Check again');
@@ -124,13 +126,54 @@ test('uses a new key after a refusal', async () => {
   expect(new Set(listKeys(server)).size).toBe(2);
 });
 
-test('stays unconfirmed when the check is rate-limited', async () => {
+test.each([
+  [400, undefined],
+  [403, 'forbidden'],
+  [404, undefined],
+  [408, undefined],
+  [422, 'idempotency_key_reused'],
+  [429, 'rate_limited'],
+])('keeps the key when the check is refused with status %i and code %s', async (status, code) => {
   const { user, server } = await renderUnconfirmed();
-  server.refuse(ROUTE, { status: 429, code: 'rate_limited', message: 'Slow down.' });
+  server.refuse(ROUTE, { status, code, message: 'Refused.' });
 
   await pressButtons(user, 'Check again');
 
-  expect(await screen.findByRole('button', { name: 'Check again', busy: false })).toBeEnabled();
+  await screen.findByText(/(Refused|couldn't do that).* Checking again/);
+  expect(listStoredKeys()).toEqual([listKeys(server)[0]]);
+});
+
+test('releases the key when a business rule refuses the check', async () => {
+  const { user, server } = await renderUnconfirmed();
+  server.refuse(ROUTE, {
+    status: 404,
+    code: 'not_found',
+    message: 'That card is no longer saved.',
+  });
+
+  await pressButtons(user, 'Check again');
+
+  await screen.findByText('That card is no longer saved.');
+  expect(listStoredKeys()).toEqual([]);
+});
+
+test('does not report a replayed top-up that failed as a success', async () => {
+  useMoneyActionStore.getState().addRecord(RECORD);
+  const { user, server } = await renderScreen(UnconfirmedActions);
+  server.respond(ROUTE, { status: 'failed' });
+
+  await pressButtons(user, 'Check again');
+
+  expect(await screen.findByText("Top-up of A$200 didn't go through")).toBeOnTheScreen();
+});
+
+test('lets a user who has become a viewer dismiss the notice', async () => {
+  useMoneyActionStore.getState().addRecord(RECORD);
+  const { user } = await renderScreen(UnconfirmedActions, { role: 'viewer' });
+
+  await pressButtons(user, 'Dismiss');
+
+  expect(listStoredKeys()).toEqual([]);
 });
 
 test('blocks the action offline, with the cached balance', async () => {
@@ -162,8 +205,7 @@ test('warns at sign-out while an action is unconfirmed', async () => {
 });
 
 test("hides another business's unconfirmed action", async () => {
-  const record = { ...REQUEST, scope: 'topup', businessId: createId(99), idempotencyKey: 'key' };
-  useMoneyActionStore.getState().addRecord(record);
+  useMoneyActionStore.getState().addRecord({ ...RECORD, businessId: createId(99) });
 
   await renderScreen(UnconfirmedActions);
 

@@ -59,7 +59,7 @@ export function usePaymentOptions({ invoice, invoiceId, draftPayment, onSubmitte
       confirmation.submit({
         path: '/payments',
         body: { ...buildBody(), acknowledgesBankChange: isBankChangeAcknowledged },
-        description: `Paying ${formatMoney(quote.totalCents)} for ${invoice.supplierName}`,
+        description: `Scheduling ${formatMoney(quote.totalCents)} for ${invoice.supplierName}`,
       });
     }
   }

@@ -11,6 +11,7 @@ import { createFakeServer } from '../../dev/fakes/server/createFakeServer';
 import { buildWallet } from '../../dev/fakes/server/wallet';
 import { renderApp } from '../../dev/testing/renderApp';
 import { createUserStore } from '../stores/createUserStore';
+import { useMoneyActionStore } from '../stores/moneyActionStore';
 
 const businessA = buildBusiness();
 const businessB = buildSecondBusiness();
@@ -81,6 +82,24 @@ describe('sign-in', () => {
 
     expect(await screen.findByLabelText('Email')).toHaveDisplayValue('owner@example.com');
     expect(useUploadStore.getState().uploadCount).toBe(1);
+  });
+
+  test('a 401 on checking an unconfirmed action keeps its key', async () => {
+    const record = {
+      businessId: businessA.id,
+      scope: 'topup',
+      path: '/topups',
+      description: 'Top-up',
+      idempotencyKey: 'key',
+    };
+    useMoneyActionStore.getState().addRecord(record);
+    const { user, server } = await renderWallet();
+    server.refuse('POST /topups', { status: 401, code: 'unauthenticated', message: 'Sign in.' });
+
+    await user.press(screen.getByRole('button', { name: 'Check again' }));
+
+    await screen.findByLabelText('Email');
+    expect(useMoneyActionStore.getState().records).toEqual([record]);
   });
 
   test('a completed deletion clears the phone and says so', async () => {

@@ -61,7 +61,7 @@ export function describeQuotedInstalment(instalment, { instalmentCount, feeCents
 }
 
 /** Explains why `requestedDate` is not a debit date. A weekday can only have been a holiday. */
-export function describeMovedDate(requestedDate) {
+function describeMovedDate(requestedDate) {
   const dayName = formatCalendarDate(requestedDate, 'dayName');
   return ['Saturday', 'Sunday'].includes(dayName)
     ? `Moved from ${dayName}`

@@ -23,9 +23,7 @@ export function buildTimeline(payment, userId) {
 }
 
 function buildEventStep(event, userId) {
-  const detail = [formatTimestamp(event.at), describeActor(event, userId)]
-    .filter(Boolean)
-    .join(' · ');
+  const detail = formatTimestamp(event.at) + describeActor(event, userId);
   if (event.fromState === event.toState) {
     return {
       title: event.note.replace(/\.$/, ''),
@@ -41,11 +39,12 @@ function buildEventStep(event, userId) {
   };
 }
 
+// An email address rarely fits beside the time, so it takes its own line.
 function describeActor({ actorId, actorEmail }, userId) {
   if (!actorId) {
-    return null;
+    return '';
   }
-  return actorId === userId ? 'by you' : `by ${actorEmail ?? 'a former member'}`;
+  return actorId === userId ? ' · by you' : `\nby ${actorEmail ?? 'a former member'}`;
 }
 
 // The server records a completed payout as an event, so only one in progress needs a step.

@@ -20,7 +20,7 @@ test('lists each state and the payout in order', () => {
 test('names the user, another member, and nobody for the system', () => {
   const steps = buildTimeline(failedPayment, USER_ID);
 
-  const actors = steps.map((step) => step.detail.split(' · ')[1]);
+  const actors = steps.map((step) => step.detail.split(/ · |\n/)[1]);
 
   expect(actors).toEqual(['by bookkeeper@example.com', 'by you', undefined, undefined]);
 });

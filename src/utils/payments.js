@@ -45,7 +45,9 @@ export function describePayment(payment, currentDate) {
   if (isPlan && payment.paidInstalmentCount > 0 && payment.state === 'scheduled') {
     return describeProgress(payment);
   }
-  return isPlan ? `${day} · ${formatCount(payment.instalmentCount, 'instalment')}` : day;
+  return isPlan
+    ? `${formatCalendarDate(payment.firstDate, 'short')} · ${formatCount(payment.instalmentCount, 'instalment')}`
+    : formatDayLabel(payment.firstDate, currentDate);
 }
 
 /** Flattens payments, in the server's order, into section titles and rows for one list. */

@@ -5,7 +5,7 @@ import { buildPaymentListItems, describePayment, describeSupplierPayment } from 
 test.each([
   ['Not enough funds', examples.failedPayment],
   ['Returned by the bank', examples.rejectedPayment],
-  ['Thu 14 Jan · 3 instalments', examples.scheduledPlan],
+  ['14 Jan · 3 instalments', examples.scheduledPlan],
   ['1 of 3 paid', examples.processingPlan],
   ['Thu 7 Jan', examples.cancelledPayment],
 ])('describes a payment as "%s"', (expected, payment) => {

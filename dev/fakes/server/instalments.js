@@ -6,7 +6,7 @@ export function buildPlanPage(plans, dueIn30DaysCents = 603930) {
   return buildPage(plans, { dueIn30DaysCents });
 }
 
-export function buildNextInstalment(plan, seq) {
+function buildNextInstalment(plan, seq) {
   const { supplierName, instalmentCount } = plan;
   return { ...plan.instalments[seq - 1], supplierName, instalmentCount };
 }

@@ -58,11 +58,10 @@ export function DebitSheet({ sheet }) {
 
 function getShortfallCents({ amountCents }, wallet, action) {
   // The balance may already include a debit that is in flight or unconfirmed.
-  if (action.isPending || action.isUnconfirmed) {
+  if (!wallet || action.isPending || action.isUnconfirmed) {
     return 0;
   }
-  const balanceCents = wallet?.balanceCents ?? amountCents;
-  return action.error?.details?.shortfallCents ?? Math.max(amountCents - balanceCents, 0);
+  return Math.max(amountCents - wallet.balanceCents, 0);
 }
 
 function DebitForm({ debit, action, onAddFunds, onClose }) {
@@ -106,14 +105,19 @@ function DebitForm({ debit, action, onAddFunds, onClose }) {
             onPress={() => action.submit(debit.request)}
           />
         )}
-        <Button label="Not now" variant="plain" disabled={action.isPending} onPress={onClose} />
+        <Button
+          label={action.isUnconfirmed ? 'Check later' : 'Not now'}
+          variant="plain"
+          disabled={action.isPending}
+          onPress={onClose}
+        />
       </View>
     </>
   );
 }
 
 function describeShortfall(wallet) {
-  return wallet?.pendingCents > 0
+  return wallet.pendingCents > 0
     ? `Your top-up of ${formatMoney(wallet.pendingCents)} is on its way. You can pay when it arrives.`
     : 'Add the difference, and you will come back here to pay.';
 }

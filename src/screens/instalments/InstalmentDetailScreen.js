@@ -84,7 +84,7 @@ export function InstalmentDetailScreen({ navigation, route }) {
           <>
             <UnconfirmedActions scopePrefix={getPaymentScope(paymentId)} />
             <InstalmentSummary plan={plan} instalment={instalment} />
-            {plan.failure && <FailureNotice failure={plan.failure} />}
+            {plan.failure && <FailureNotice failure={plan.failure} retryVerb="pay it" />}
             <SectionHeader title="Plan" actionLabel="View payment" onAction={openPayment} />
             <PlanSchedule plan={plan} highlightedId={instalmentId} />
           </>

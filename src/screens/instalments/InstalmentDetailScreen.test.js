@@ -86,14 +86,33 @@ test('reopens the sheet on return from Add funds', async () => {
   expect(await screen.findByRole('button', { name: CONFIRM_LABEL })).toBeEnabled();
 });
 
-test('offers Add funds when the server finds the balance short', async () => {
-  const { user, server } = await renderInstalment();
-  const details = { shortfallCents: 2000 };
-  server.refuse(PAY_ROUTE, { code: 'insufficient_funds', message: 'Short.', details });
+describe('when the server finds the balance short', () => {
+  async function payWithShortBalance() {
+    const context = await renderInstalment();
+    const details = { shortfallCents: 2000 };
+    context.server.refuse(PAY_ROUTE, { code: 'insufficient_funds', message: 'Short.', details });
+    await pressButtons(context.user, 'Pay now');
+    await screen.findByText('Balance afterwards');
+    context.server.hang('GET /wallet');
+    await pressButtons(context.user, CONFIRM_LABEL);
+    return context;
+  }
 
-  await pressButtons(user, 'Pay now', CONFIRM_LABEL);
+  test('offers Add funds', async () => {
+    await payWithShortBalance();
 
-  expect(await screen.findByRole('button', { name: 'Add A$20.00' })).toBeEnabled();
+    expect(await screen.findByRole('button', { name: 'Add A$20.00' })).toBeEnabled();
+  });
+
+  test('offers to pay again once funds arrive', async () => {
+    const { server, queryClient } = await payWithShortBalance();
+    await screen.findByText('Short by');
+    server.restore('GET /wallet');
+
+    await act(() => queryClient.invalidateQueries());
+
+    expect(await screen.findByRole('button', { name: CONFIRM_LABEL })).toBeEnabled();
+  });
 });
 
 test('closes the sheet when the instalment was already paid', async () => {

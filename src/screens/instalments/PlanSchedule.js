@@ -1,10 +1,13 @@
 import { ListCard } from '../../components/ListCard';
+import { SummaryRow } from '../../components/SummaryRow';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { describeInstalment } from '../../utils/instalments';
+import { describeInstalment, listUnpaidInstalments, sumAmounts } from '../../utils/instalments';
+import { formatMoney } from '../../utils/money';
 import { ScheduleRow } from './ScheduleRow';
 
 export function PlanSchedule({ plan, highlightedId, onOpenInstalment }) {
   const currentDate = useCurrentDate();
+  const unpaidInstalments = listUnpaidInstalments(plan);
   return (
     <ListCard>
       {plan.instalments.map((instalment) => (
@@ -16,6 +19,9 @@ export function PlanSchedule({ plan, highlightedId, onOpenInstalment }) {
           onPress={onOpenInstalment && (() => onOpenInstalment(instalment))}
         />
       ))}
+      {unpaidInstalments.length > 1 && (
+        <SummaryRow label="Left to pay" value={formatMoney(sumAmounts(unpaidInstalments))} />
+      )}
     </ListCard>
   );
 }

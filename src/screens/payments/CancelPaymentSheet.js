@@ -46,7 +46,7 @@ export function CancelPaymentSheet({ payment, isVisible, onClose }) {
           onPress={handleConfirm}
         />
         <Button
-          label={action.isUnconfirmed ? 'Not now' : 'Keep payment'}
+          label={action.isUnconfirmed ? 'Check later' : 'Keep payment'}
           variant="plain"
           disabled={action.isPending}
           onPress={handleClose}

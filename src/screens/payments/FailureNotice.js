@@ -2,7 +2,7 @@ import { Notice } from '../../components/Notice';
 import { formatMoney } from '../../utils/money';
 
 /** Says why a payment failed and what to do next. `shortfallCents` follows the current balance. */
-export function FailureNotice({ failure }) {
+export function FailureNotice({ failure, retryVerb = 'retry' }) {
   if (failure.reason === 'bank_rejected') {
     return (
       <Notice tone="danger" message={`${failure.message} Check the bank details, then retry.`} />
@@ -13,7 +13,7 @@ export function FailureNotice({ failure }) {
       <Notice
         tone="danger"
         title={`Your wallet is ${formatMoney(failure.shortfallCents)} short.`}
-        message="Nothing was taken. Add funds, then retry."
+        message={`Nothing was taken. Add funds, then ${retryVerb}.`}
       />
     );
   }

@@ -126,7 +126,7 @@ function NoPayments({ state, search, onClear, onAdd }) {
       icon={search ? 'search-outline' : 'funnel-outline'}
       tone="neutral"
       title={`No ${kind} found`}
-      message={search ? `No supplier name contains “${search}”.` : 'Try another filter.'}
+      message={search ? `Nothing matches “${search}”.` : 'Try another filter.'}
       actionLabel="Show all payments"
       onAction={onClear}
     />

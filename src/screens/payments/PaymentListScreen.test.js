@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildPage } from '../../../dev/fakes/server/common';
+import { buildPage, createId } from '../../../dev/fakes/server/common';
 import { createFakeServer } from '../../../dev/fakes/server/createFakeServer';
 import { failedPayment, paidPayment } from '../../../dev/fakes/server/paymentExamples';
 import { pressButtons } from '../../../dev/testing/pressButtons';
@@ -63,6 +63,36 @@ test('loads the next page at the end of the list', async () => {
   );
 
   expect(await screen.findByText('Banksia Greens')).toBeOnTheScreen();
+});
+
+test('loads the next page after a refresh that was in flight', async () => {
+  const server = createFakeServer();
+  const firstPage = buildPage([failedPayment], { nextCursor: 'next' });
+  server.respond(ROUTE, ({ query }) =>
+    query.cursor ? new Response(null, { status: 500 }) : firstPage,
+  );
+  const { user, queryClient } = await renderScreen(PaymentListScreen, { server });
+  await screen.findByRole('button', { name: /Couldn't load more/ });
+  let finishRefresh;
+  const refresh = new Promise((resolve) => (finishRefresh = resolve));
+  server.respond(ROUTE, ({ query }) => (query.cursor ? buildPage([paidPayment]) : refresh));
+  await act(async () => void queryClient.invalidateQueries());
+
+  await pressButtons(user, /load more|Show more/);
+  await act(async () => finishRefresh(firstPage));
+
+  expect(await screen.findByText('Banksia Greens')).toBeOnTheScreen();
+});
+
+test('mounts only the rows near the viewport of 5,000 payments', async () => {
+  const payments = Array.from({ length: 5000 }, (_, index) => ({
+    ...paidPayment,
+    id: createId(10_000 + index),
+  }));
+
+  await renderPayments(buildPage(payments));
+
+  expect((await screen.findAllByText('Banksia Greens')).length).toBeLessThan(100);
 });
 
 test('offers to retry a page that failed to load', async () => {

@@ -56,7 +56,10 @@ export function PaymentRecords({ payment }) {
           { label: 'BSB', value: formatBsb(payment.bsb) },
           { label: 'Account number', value: formatAccountNumber(payment.accountNumber) },
           payment.supplierAbn && { label: 'ABN', value: formatAbn(payment.supplierAbn) },
-          { label: 'Payment date', value: formatCalendarDate(paymentDate, 'full') },
+          {
+            label: payment.state === 'cancelled' ? 'Planned date' : 'Payment date',
+            value: formatCalendarDate(paymentDate, 'full'),
+          },
           isPlan && { label: 'Invoice amount', value: formatMoney(payment.principalCents) },
           {
             label: isPlan ? `Fee for ${payment.termDays} days` : 'Fee',

@@ -55,10 +55,10 @@ function TimelineStep({ step, isLast }) {
         >
           {step.title}
         </AppText>
-        {Boolean(step.note) && <AppText variant="caption">{step.note}</AppText>}
         <AppText variant="caption" color="textSecondary">
           {step.detail}
         </AppText>
+        {Boolean(step.note) && <AppText variant="caption">{step.note}</AppText>}
       </View>
     </View>
   );
@@ -80,7 +80,7 @@ const createStyles = (palette) =>
       height: MARKER_SIZE,
       borderRadius: MARKER_SIZE / 2,
       borderWidth: 2,
-      borderColor: palette.border,
+      borderColor: palette.inputBorder,
     },
     text: { flex: 1 },
     spacedText: { paddingBottom: 14 },
