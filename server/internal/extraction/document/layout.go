@@ -6,8 +6,15 @@ import (
 	"strings"
 )
 
-// maxWordsPerPage bounds the quadratic neighbour searches. A page of small print has about 2,000 words.
-const maxWordsPerPage = 5000
+// These limits bound the searches, which are quadratic and cannot be cancelled.
+const (
+	// maxWordsPerPage is twice a page of small print.
+	maxWordsPerPage = 4000
+	// maxPhrasesPerPage is a table of 70 rows and 12 columns.
+	maxPhrasesPerPage = 840
+	// maxPhraseCount is about eight pages of dense tables.
+	maxPhraseCount = 3000
+)
 
 // Layout is the phrases of a document, with searches for their neighbours.
 type Layout struct {
@@ -16,19 +23,25 @@ type Layout struct {
 	Phrases []*Phrase
 	// Passages is Phrases with the lines of each wrapped sentence joined.
 	Passages []*Phrase
-	// BodyHeight is the median height of a word on the first page that has words.
+	// BodyHeight is the median height of a word on the first page, or on another when that is blank.
 	BodyHeight    float64
 	phrasesByPage [][]*Phrase
 }
 
 // NewLayout groups the words of pages.
 func NewLayout(pages []Page) *Layout {
-	layout := &Layout{Pages: pages}
-	for index, page := range pages {
-		page.Words = page.Words[:min(len(page.Words), maxWordsPerPage)]
-		layout.phrasesByPage = append(layout.phrasesByPage, GroupPhrases(page, index))
+	layout := &Layout{Pages: pages, phrasesByPage: make([][]*Phrase, len(pages))}
+	remainingCount := maxPhraseCount
+	for _, index := range rankPages(pages) {
+		if remainingCount == 0 {
+			break
+		}
+		words := pages[index].Words[:min(len(pages[index].Words), maxWordsPerPage)]
+		phrases := groupPhrases(words, index)
+		layout.phrasesByPage[index] = phrases[:min(len(phrases), maxPhrasesPerPage, remainingCount)]
+		remainingCount -= len(layout.phrasesByPage[index])
 		if layout.BodyHeight == 0 {
-			layout.BodyHeight = measureMedianHeight(page.Words)
+			layout.BodyHeight = measureMedianHeight(words)
 		}
 	}
 	layout.Phrases = slices.Concat(layout.phrasesByPage...)
@@ -44,6 +57,18 @@ func NewLayout(pages []Page) *Layout {
 		layout.Passages = append(layout.Passages, newPhrase(phrase.PageIndex, words))
 	}
 	return layout
+}
+
+// rankPages returns the page indexes from both ends inwards, since the middle of a long invoice is line items.
+func rankPages(pages []Page) []int {
+	indexes := make([]int, len(pages))
+	for rank := range indexes {
+		indexes[rank] = rank / 2
+		if rank%2 == 1 {
+			indexes[rank] = len(pages) - 1 - rank/2
+		}
+	}
+	return indexes
 }
 
 // findContinuation returns the line onto which the sentence in line wraps, or nil.
@@ -96,6 +121,17 @@ func (l *Layout) FindBelow(pageIndex int, box Box, maxGap float64) *Phrase {
 	return l.findNearest(pageIndex, maxGap, func(other Box) (float64, bool) {
 		return other.Top - box.Bottom, other.OverlapX(box) > 0 && other.CentreY() > box.Bottom
 	})
+}
+
+// CountPhrasesInRow returns the number of phrases in the row of phrase, itself included.
+func (l *Layout) CountPhrasesInRow(phrase *Phrase) int {
+	count := 0
+	for _, other := range l.phrasesByPage[phrase.PageIndex] {
+		if sharesRow(phrase.Box, other.Box) {
+			count++
+		}
+	}
+	return count
 }
 
 func (l *Layout) findNearest(pageIndex int, maxDistance float64, measure func(Box) (distance float64, isEligible bool)) *Phrase {

@@ -43,10 +43,10 @@ func (p *Phrase) SelectWords(start, end int) []Word {
 
 var leaderPattern = regexp.MustCompile(`[._]{3,}|…+|-{3,}|={3,}|\*{2,}`)
 
-// GroupPhrases returns the phrases of page in reading order.
-func GroupPhrases(page Page, pageIndex int) []*Phrase {
+// groupPhrases returns the phrases of one page in reading order.
+func groupPhrases(pageWords []Word, pageIndex int) []*Phrase {
 	var words []Word
-	for _, word := range page.Words {
+	for _, word := range pageWords {
 		words = append(words, splitAtLeaders(word)...)
 	}
 	slices.SortStableFunc(words, func(first, second Word) int { return cmp.Compare(first.Box.Left, second.Box.Left) })

@@ -71,7 +71,7 @@ var roleRules = []roleRule{
 	{roleDeduction, newRule(0, `\b(paid|received|deposit|credits?|credited|applied|retention|discount|prepaid|prepayment|rebate|refund|withheld|payments|part payment|payment made|thank you)\b|^payment( s| on .*| \d.*)?$`)},
 	{roleSubtotal, newRule(0.4, `\bsub ?total\b|^net( amount| total| value| charges)?$|^total net$`)},
 	{roleDue, newRule(0.8, `^(new |closing |current |invoice |total |final )?balance$|\b(payment|remittance) amount$|^(due|pay|payable) (by|on|before|date)\b`)},
-	{roleTotal, newRule(0.8, `\b(grand|invoice|bill|final|gross) total$|\btotal (amount|(for )?(this )?(invoice|bill|claim)( amount| value)?)$|\b(invoice|bill|claim|claimed) (amount|value)$|\bamount (claimed|this (invoice|claim|bill))$`)},
+	{roleTotal, newRule(0.8, `\b(grand|invoice|bill|final|gross|usd|nzd|gbp|eur) total$|\btotal (amount|(for )?(this )?(invoice|bill|claim)( amount| value)?)$|\b(invoice|bill|claim|claimed) (amount|value)$|\bamount (claimed|this (invoice|claim|bill))$`)},
 	{roleTotal, newRule(0.7, `^gross( amount| value)?$|^total( usd| nzd| gbp| eur| price| cost| charges?| sale| value| fees?| premium)?$|\b(comes? to|totalling|total (cost|price|fee|for .*)|in total|all up)$`)},
 	{roleDue, newRule(0.6, `\b(pay|remit|owe|(please|kindly|can|to) transfer|`+dueWord+`)( amount| sum)?$|^balance\b`)},
 	{roleTotal, newRule(0.5, `\btotal\b|\b(new|current) charges$|^this (invoice|bill|claim)$`)},
@@ -81,7 +81,7 @@ var roleRules = []roleRule{
 var (
 	// trailingRules match the words after an amount in a sentence: "$120.00 due 4 March".
 	trailingRules = []roleRule{
-		{roleDue, newRule(0.9, `^(usd |incl gst )?(now )?(due|payable|owing|outstanding|to pay|will be (direct )?(debited|charged|deducted))\b`)},
+		{roleDue, newRule(0.9, `^(usd |incl gst )?(now )?(still )?(due|payable|owing|outstanding|remain\w*|left|to pay|to be paid|will be (direct )?(debited|charged|deducted))\b`)},
 		{roleGST, newRule(0.8, `^(in )?gst( includes)?$`)},
 		{roleDeduction, newRule(0, `^(deposit|credit|discount|(already |was |has been )?(paid|received))\b`)},
 	}

@@ -18,7 +18,13 @@ const (
 type ledger []*amount
 
 func (l ledger) selectRoles(roles ...role) ledger {
-	return slices.DeleteFunc(slices.Clone(l), func(current *amount) bool { return !slices.Contains(roles, current.role) })
+	var selected ledger
+	for _, current := range l {
+		if slices.Contains(roles, current.role) {
+			selected = append(selected, current)
+		}
+	}
+	return selected
 }
 
 func (l ledger) countValue(cents int64) int {

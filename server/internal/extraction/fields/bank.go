@@ -3,7 +3,6 @@ package fields
 import (
 	"regexp"
 	"slices"
-	"strings"
 
 	"billwren/internal/extraction/document"
 )
@@ -151,7 +150,7 @@ func readBankDetails(layout *document.Layout, candidate *number, numbers []*numb
 // precedesAccountNumber recognises a BSB whose own label OCR lost.
 func precedesAccountNumber(candidate *number, numbers []*number) bool {
 	index := slices.Index(numbers, candidate)
-	return strings.Contains(candidate.getText(), "-") && slices.ContainsFunc(numbers[index+1:min(index+4, len(numbers))], func(next *number) bool {
+	return bsbShapePattern.MatchString(candidate.getText()) && slices.ContainsFunc(numbers[index+1:min(index+4, len(numbers))], func(next *number) bool {
 		weight, _, _ := matchLabels(next.labels, accountRules)
 		return weight == 1 && measureDistance(candidate.span, next.span) <= 4
 	})

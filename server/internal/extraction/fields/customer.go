@@ -25,7 +25,7 @@ func findCustomerBlock(layout *document.Layout, payerName string) customerBlock 
 	for _, phrase := range layout.Phrases {
 		isAddressee := addresseeLabelPattern.MatchString(phrase.Text) && phrase.Box.Top < layout.Pages[phrase.PageIndex].Height/2
 		isLabel := isAddressee || customerLabelPattern.MatchString(phrase.Text)
-		if !isLabel && !(len(phrase.Words) <= 8 && mentionsName(phrase.Text, payerName)) {
+		if !isLabel && (len(phrase.Words) > 8 || !mentionsName(phrase.Text, payerName)) {
 			continue
 		}
 		start := phrase

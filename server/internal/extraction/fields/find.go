@@ -25,7 +25,7 @@ func Find(pages []document.Page, hints Hints) Invoice {
 	amounts := ledger(findAmounts(layout))
 	var due *amount
 	invoice.Amount, due = findAmountDue(amounts)
-	invoice.GST = findGST(amounts, due)
+	invoice.GST = findGST(layout, amounts, due)
 	invoice.Notices = findNotices(layout, due, invoice.BSB.IsFound())
 	if invoice.Notices.IsCredit && invoice.Amount.IsFound() {
 		invoice.Amount.Value = 0

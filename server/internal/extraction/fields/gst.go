@@ -1,9 +1,13 @@
 package fields
 
-import "slices"
+import (
+	"slices"
 
-// findGST returns the GST that is printed. It is never computed, because some items may be GST-free.
-func findGST(amounts ledger, due *amount) Field[int64] {
+	"billwren/internal/extraction/document"
+)
+
+// findGST returns the GST that is printed. It is never derived from the total, because some items may be GST-free.
+func findGST(layout *document.Layout, amounts ledger, due *amount) Field[int64] {
 	totals := amounts.selectRoles(roleDue, roleTotal)
 	if due != nil {
 		totals = append(totals, due)
@@ -25,7 +29,7 @@ func findGST(amounts ledger, due *amount) Field[int64] {
 	slices.Reverse(candidates)
 	best := selectBest(candidates, computeScore)
 	if best == nil {
-		return guessGST(amounts, totals)
+		return guessGST(layout, amounts, totals)
 	}
 	confidence := best.rateCharacters(minAmountOCRConfidence)
 	hasRival := slices.ContainsFunc(candidates, func(other *amount) bool {
@@ -40,12 +44,19 @@ func findGST(amounts ledger, due *amount) Field[int64] {
 	return newField(best.cents, best.span, confidence)
 }
 
-// guessGST returns an amount whose label could not be read, when it is one eleventh of a total.
-func guessGST(amounts, totals ledger) Field[int64] {
-	for _, current := range slices.Backward(amounts.selectRoles(roleUnknown)) {
+// guessGST returns an unlabelled amount that is one eleventh of a total, or else the sum of a GST column.
+func guessGST(layout *document.Layout, amounts, totals ledger) Field[int64] {
+	unlabelled := amounts.selectRoles(roleUnknown)
+	for _, current := range slices.Backward(unlabelled) {
 		if slices.ContainsFunc(totals, func(total *amount) bool { return isGSTOf(current.cents, total.cents) }) {
 			return newField(current.cents, current.span, confidenceDoubtful)
 		}
 	}
-	return Field[int64]{}
+	var sum Field[int64]
+	for _, current := range unlabelled {
+		if isAmountCell(current.phrase) && current.classifyColumn(layout).role == roleGST {
+			sum = newField(sum.Value+current.cents, current.span, confidenceLow)
+		}
+	}
+	return sum
 }

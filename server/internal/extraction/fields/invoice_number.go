@@ -30,6 +30,8 @@ var (
 		newRule(0.4, `\bref$|\bquote$|\bno$`),
 	}
 	codePattern = regexp.MustCompile(`[A-Za-z\d]+(?:(?:[-/_.]|- | -)[A-Za-z\d]+)*`)
+	// decimalCodePattern matches a phrase that ends in a job and stage number, which looks like an amount.
+	decimalCodePattern = regexp.MustCompile(`(^|[ #:])\d{3,}\.\d\d$`)
 	// attachedLabelPattern matches a label printed without a space before its value.
 	attachedLabelPattern = regexp.MustCompile(`^(?i:(inv(oice)?\.?)?no\.|invoice ?-? ?|number ?- ?|no ?- ?)`)
 	spacedPrefixPattern  = regexp.MustCompile(`(^|[:#.] ?|(?i:invoice|number|no) )([A-Z]{1,4} )$`)
@@ -39,7 +41,7 @@ var (
 	quantityPattern      = regexp.MustCompile(`^(?i: ?(%|days?\b|of \d|pages?\b|(\w+ ){1,2}(st|street|rd|road|ave|avenue|lane|drive|way|parade)\b))`)
 
 	misreadPrefixPattern = regexp.MustCompile(`^[1l|]([A-Z][A-Z\d-])|^([A-Z]+)l(\d|-)`)
-	misreadZeroPattern   = regexp.MustCompile(`(^INV|^IV|\d|-)[Oo]+\d`)
+	misreadZeroPattern   = regexp.MustCompile(`^IN?V-?[Oo\d][OoS\d]*\d|(\d|-)[Oo]+\d`)
 )
 
 type invoiceNumberCandidate struct {
@@ -95,7 +97,9 @@ func findCodes(passage *document.Phrase) []span {
 		otherValues = append(otherValues, found.Range)
 	}
 	for _, found := range parse.FindAmounts(text) {
-		otherValues = append(otherValues, found.Range)
+		if !decimalCodePattern.MatchString(text) {
+			otherValues = append(otherValues, found.Range)
+		}
 	}
 	var codes []span
 	for _, match := range codePattern.FindAllStringIndex(text, -1) {
@@ -116,20 +120,23 @@ func findCodes(passage *document.Phrase) []span {
 	return codes
 }
 
-// readCode undoes the usual OCR confusions: 1 or l for I in a prefix, and O for 0 among digits.
+// readCode undoes the usual OCR confusions: 1 or l for I in a prefix, and O or S for 0 or 5 among digits.
 func readCode(value span) string {
 	code := strings.NewReplacer("- ", "-", " -", "-").Replace(value.getText())
 	if value.isExact() {
 		return code
 	}
 	code = misreadPrefixPattern.ReplaceAllString(code, "${2}I${1}${3}")
-	return misreadZeroPattern.ReplaceAllStringFunc(code, strings.NewReplacer("O", "0", "o", "0").Replace)
+	return misreadZeroPattern.ReplaceAllStringFunc(code, strings.NewReplacer("O", "0", "o", "0", "S", "5").Replace)
 }
 
 func weighInvoiceNumber(layout *document.Layout, candidate *invoiceNumberCandidate) float64 {
 	labels := findLabels(layout, candidate.span)
 	weight, matched, isLabelled := matchLabels(labels, invoiceNumberRules)
 	hasInvoicePrefix := invoicePrefixPattern.MatchString(candidate.code)
+	if decimalCodePattern.MatchString(candidate.code) {
+		return weighIf(weight == 1 || strings.HasSuffix(matched.text, "tax invoice"), 0.65)
+	}
 	if weight == 0 {
 		return max(weighIf(hasInvoicePrefix, 0.6-weighIf(isLabelled, 0.3)), weighIf(!isLabelled && standsBesideTitle(layout, candidate), 0.35))
 	}

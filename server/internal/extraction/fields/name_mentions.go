@@ -126,8 +126,21 @@ func readMention(layout *document.Layout, phrase *document.Phrase, bounds parse.
 		labelText := strings.TrimSpace(candidate.rawText)
 		payeeBounds := payeeLabelPattern.FindStringIndex(labelText)
 		found.isPayee = found.isPayee || payeeBounds != nil && payeeBounds[1] == len(labelText)
-		isNear := candidate.placement != placedLeft || found.box.Left-candidate.phrase.Box.Right < 10*found.getLineHeight()
-		found.isSupplier = found.isSupplier || isNear && labelText != "" && supplierLabelPattern.FindString(labelText) == labelText
+		isSupplierLabel := labelText != "" && supplierLabelPattern.FindString(labelText) == labelText
+		found.isSupplier = found.isSupplier || isSupplierLabel && introducesName(layout, candidate, found.span)
 	}
 	return found
+}
+
+// introducesName rejects a label that is far to the left, or that heads a column of a wide table.
+func introducesName(layout *document.Layout, candidate label, name span) bool {
+	const minTableColumnCount = 5
+	switch candidate.placement {
+	case placedInline:
+		return true
+	case placedLeft:
+		return name.box.Left-candidate.phrase.Box.Right < 10*name.getLineHeight()
+	default:
+		return layout.CountPhrasesInRow(candidate.phrase) < minTableColumnCount
+	}
 }

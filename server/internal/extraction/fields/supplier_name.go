@@ -61,9 +61,10 @@ func findSupplierName(layout *document.Layout, customer customerBlock, abnNumber
 		candidate.poolSigns(candidates)
 	}
 	best := selectBest(candidates, func(candidate *nameCandidate) float64 {
-		// The small terms choose among the spellings of one name.
+		// The small terms choose among the spellings of one name, and the penalty avoids a garbled logo.
 		_, ocrConfidence := candidate.getVerification()
-		return candidate.score + 0.02*float64(min(candidate.spellingCount, 3)) + candidate.signs.legalSuffix/20 + ocrConfidence/50 +
+		return candidate.score + 0.02*float64(min(candidate.spellingCount, 3)) + candidate.signs.legalSuffix/20 + ocrConfidence/50 -
+			weighIf(ocrConfidence < minNameOCRConfidence && candidate.spellingCount == 1, 0.2) +
 			weighIf(candidate.name != strings.ToUpper(candidate.name), 0.005)
 	})
 	if best == nil {
@@ -78,7 +79,7 @@ func (c *nameCandidate) poolSigns(candidates []*nameCandidate) {
 	isFullName := c.signs.legalSuffix+c.signs.payee+c.signs.nearABN+c.signs.label > 0
 	for _, other := range candidates {
 		switch {
-		case other.key == c.key || !(c.isExact() && other.isExact()) && isSameName(other.key, c.key):
+		case other.key == c.key || (!c.isExact() || !other.isExact()) && isSameName(other.key, c.key):
 			signs = signs.merge(other.signs)
 			mentionCount++
 			if other.key == c.key {

@@ -13,7 +13,9 @@ const (
 	maxLetterHeight = 220
 	// maxLetterCount bounds the work on an image that is all texture.
 	maxLetterCount = 20_000
-	maxSkewDegrees = 20
+	// negligibleSkewDegrees moves a line less than the blur of resampling would cost.
+	negligibleSkewDegrees = 0.13
+	maxSkewDegrees        = 20
 )
 
 // selectLetters returns the components that are shaped and inked like printed letters.
@@ -53,7 +55,7 @@ func estimateSkew(letters []raster.Component, width, height int) skew {
 		for angleIndex := -angleStepCount; angleIndex <= angleStepCount; angleIndex++ {
 			for convergenceIndex := -convergenceStepCount; convergenceIndex <= convergenceStepCount; convergenceIndex++ {
 				trial := skew{start.angle + float64(angleIndex)*angleStep, start.convergence + float64(convergenceIndex)*convergenceStep}
-				// The margin keeps a straight page exactly straight, which saves resampling it.
+				// The margin keeps noise from bending a page that has few lines.
 				if score := measureAlignment(letters, trial, width, height); score > bestScore*1.005 {
 					best, bestScore = trial, score
 				}
@@ -63,6 +65,9 @@ func estimateSkew(letters []raster.Component, width, height int) skew {
 	search(0.25*degree, 4*maxSkewDegrees, 0, 0)
 	search(0.25*degree, 10, 3*convergenceStep, 12)
 	search(0.05*degree, 5, convergenceStep/2, 5)
+	if math.Abs(best.angle)+math.Abs(best.convergence)*float64(height)/2 < negligibleSkewDegrees*degree {
+		return skew{}
+	}
 	return best
 }
 

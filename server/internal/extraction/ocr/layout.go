@@ -32,8 +32,10 @@ type layout struct {
 // ScaleToWorkingSize returns grey at the resolution that Read expects.
 func ScaleToWorkingSize(grey *raster.Image) *raster.Image {
 	pixelCount := float64(grey.Width * grey.Height)
-	targetPixelCount := min(max(pixelCount, minWorkingPixelCount), maxWorkingPixelCount)
-	return grey.Scale(min(math.Sqrt(targetPixelCount/pixelCount), maxEnlargement))
+	if pixelCount >= minWorkingPixelCount && pixelCount <= maxWorkingPixelCount {
+		return grey
+	}
+	return grey.Scale(min(math.Sqrt(maxWorkingPixelCount/pixelCount), maxEnlargement))
 }
 
 func findLetters(grey *raster.Image) []raster.Component {

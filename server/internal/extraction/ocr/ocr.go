@@ -64,7 +64,7 @@ func Read(ctx context.Context, grey *raster.Image) (*Scan, error) {
 func recogniseLayout(ctx context.Context, page *layout) (*Scan, error) {
 	tiles := make([]*tile, len(page.regions))
 	for index, current := range page.regions {
-		tiles[index] = page.drawTile(current, standardRendering)
+		tiles[index] = drawTile(current, standardRendering)
 	}
 	if err := recogniseTiles(ctx, tiles); err != nil {
 		return nil, err
@@ -116,7 +116,7 @@ func isNoise(reading []document.Word) bool {
 	}
 	confidence := averageConfidence(reading)
 	isCellBorder := characterCount == 1 && strings.ContainsAny(reading[0].Text, "|Il![]")
-	return isCellBorder || confidence < 0.6 && characterCount <= 2 || confidence < 0.3 && countDigits(reading) < 4 && characterCount < 8
+	return isCellBorder || characterCount <= 2 && (confidence < 0.6 || confidence < 0.75 && countDigits(reading) == 0) || confidence < 0.3 && countDigits(reading) < 4 && characterCount < 8
 }
 
 // MapToUpright converts a box of Page to fractions of the upright image, which is rotated but not straightened.

@@ -12,8 +12,10 @@ import (
 type region struct {
 	bounds   image.Rectangle
 	polarity raster.Polarity
-	letters  []raster.Component
-	marks    []raster.Component
+	// ink is the whole page in that polarity.
+	ink     *raster.Image
+	letters []raster.Component
+	marks   []raster.Component
 }
 
 // maxLetterGap, in letter heights, spans a space or a comma in a monospaced font.
@@ -36,8 +38,8 @@ func detectRegions(grey *raster.Image, polarity raster.Polarity, letterHeight in
 		case component.PeakInk < 55 || component.PixelCount < 3 || height > maxLetterHeight:
 		case height > 3*letterHeight && (component.PixelCount*7 < width*height || component.PeakInk < 75):
 			// Headlines are dense and strongly inked. This is grain, or the outline of a box.
-		case 2*min(width, height) > letterHeight && component.PixelCount*7 > width*height*6 && 2*width > height:
-			// This is a bullet, or a piece of a filled band.
+		case height > letterHeight && width > 2*height && component.PixelCount*7 > width*height*6:
+			// This is a piece of a filled band.
 		case height < max(minLetterHeight, letterHeight*2/5):
 			if width <= 2*letterHeight {
 				marks = append(marks, component)
@@ -52,6 +54,7 @@ func detectRegions(grey *raster.Image, polarity raster.Polarity, letterHeight in
 	})
 	regions = slices.DeleteFunc(absorbFragments(regions), func(candidate *region) bool { return !candidate.looksLikeText(grey, letterHeight) })
 	for _, current := range regions {
+		current.ink = ink
 		current.attachMarks(marks)
 	}
 	return regions, ink
@@ -167,7 +170,8 @@ func hasPlainBorder(grey *raster.Image, bounds image.Rectangle, polarity raster.
 	if polarity == raster.LightOnDark {
 		return lightLevel-darkLevel >= 40 && findQuantile(border, 0.93) < darkLevel+(lightLevel-darkLevel)*2/5
 	}
-	return findQuantile(border, 0.65) > darkLevel+max(22, (lightLevel-darkLevel)/2)
+	isSolid := findQuantile(interior, 0.85)-darkLevel < 22 && bounds.Dx() > bounds.Dy()
+	return !isSolid && findQuantile(border, 0.65) > darkLevel+max(22, (lightLevel-darkLevel)/2)
 }
 
 // attachMarks extends the region over adjacent punctuation, but not over the start of a row of dot leaders.

@@ -73,14 +73,25 @@ func (r *region) repairCodePrefix(word document.Word) string {
 		return findCentre(letter.Rectangle).X < word.Box.Left
 	})
 	slices.SortFunc(letters, func(first, second raster.Component) int { return cmp.Compare(first.Min.X, second.Min.X) })
-	if len(letters) <= len(match[1]) || !isPlainBar(letters[len(match[1])]) {
+	if len(letters) <= len(match[1]) || !r.isPlainBar(letters[len(match[1])]) {
 		return word.Text
 	}
 	return strings.ReplaceAll(match[1], "$", "S") + "I" + match[2]
 }
 
-func isPlainBar(letter raster.Component) bool {
-	return letter.Dx()*7 <= letter.Dy()*2 && letter.PixelCount*5 >= letter.Dx()*letter.Dy()*4
+// isPlainBar compares the ink left of a narrow letter's upper and lower halves. The flag of a small 1 can be
+// too faint to be part of the letter's component.
+func (r *region) isPlainBar(letter raster.Component) bool {
+	if letter.Dx()*3 > letter.Dy() || letter.PixelCount*4 < letter.Dx()*letter.Dy()*3 {
+		return false
+	}
+	flagWidth, flagInk := max(2, letter.Dy()/8), 0
+	for x := letter.Min.X - flagWidth; x <= letter.Min.X; x++ {
+		for offset := range letter.Dy() / 2 {
+			flagInk += int(r.ink.At(x, letter.Min.Y+offset)) - int(r.ink.At(x, letter.Max.Y-1-offset))
+		}
+	}
+	return flagInk*15 < int(letter.PeakInk)*(flagWidth+1)*letter.Dy()/2
 }
 
 // disputeShortenedWords marks each word that has fewer characters than the page has letters in its place.

@@ -32,7 +32,7 @@ func (s *Scan) Reread(ctx context.Context, boxes []document.Box, includesDoubtfu
 	var tiles []*tile
 	for _, style := range alternativeRenderings {
 		for _, index := range indexes {
-			tiles = append(tiles, s.layout.drawTile(s.layout.regions[index], style))
+			tiles = append(tiles, drawTile(s.layout.regions[index], style))
 		}
 	}
 	if err := recogniseTiles(ctx, tiles); err != nil {

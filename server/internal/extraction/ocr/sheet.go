@@ -53,13 +53,13 @@ type tile struct {
 }
 
 // drawTile draws a region as black text on white, with capitals sheetCapHeight high.
-func (l *layout) drawTile(source *region, style rendering) *tile {
+func drawTile(source *region, style rendering) *tile {
 	capTop, baseline := source.measureLine()
 	stepY := float64(baseline-capTop) / sheetCapHeight
-	bounds := source.bounds.Inset(-2)
+	bounds := source.bounds.Inset(-max(2, (baseline-capTop)/6)) // The margin holds the faint edges of the strokes.
 	step := raster.Point{X: max(stepY/style.stretch, float64(bounds.Dx())/maxTileWidth), Y: stepY}
 	origin := raster.Point{X: float64(bounds.Min.X), Y: float64(baseline) - sheetBaseline*stepY}
-	drawn := l.inks[source.polarity].ResampleCubic(origin, step, int(float64(bounds.Dx())/step.X)+1, sheetRowHeight)
+	drawn := source.ink.ResampleCubic(origin, step, int(float64(bounds.Dx())/step.X)+1, sheetRowHeight)
 
 	peak := float64(findQuantile(measureEach(source.letters, func(letter raster.Component) int { return int(letter.PeakInk) }), 0.5))
 	var levels [raster.White + 1]uint8

@@ -19,6 +19,7 @@ var (
 	digitGroupPattern = regexp.MustCompile(`\d+`)
 	// misreadNumberPattern matches a word of digits and the letters that OCR mistakes for them.
 	misreadNumberPattern = regexp.MustCompile(`\b[\dOolI]*\d[\dOolI]*\d[\dOolI]*\b`)
+	speckPattern         = regexp.MustCompile(`(\d)[:'"](\d)`)
 	lookalikeReplacer    = strings.NewReplacer("O", "0", "o", "0", "l", "1", "I", "1")
 )
 
@@ -36,8 +37,10 @@ func FindDigitRuns(text string) []DigitRun {
 	return runs
 }
 
-// RepairDigits replaces O and l by 0 and 1 in words that are otherwise digits. Byte offsets are preserved.
+// RepairDigits replaces O and l by 0 and 1 in words that are otherwise digits, and a speck between digits by a
+// space. Byte offsets are preserved.
 func RepairDigits(text string) string {
+	text = speckPattern.ReplaceAllString(text, "$1 $2")
 	return misreadNumberPattern.ReplaceAllStringFunc(text, lookalikeReplacer.Replace)
 }
 
