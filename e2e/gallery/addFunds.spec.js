@@ -25,7 +25,7 @@ captureScreen('add-funds/card-invalid', {
   route,
   act: async (page) => {
     await page.getByLabel('Amount', { exact: true }).pressSequentially('45,50');
-    await page.keyboard.press('Tab');
+    await page.getByLabel('Amount', { exact: true }).blur();
   },
   expectedText: /Use a full stop/,
 });
