@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { createId } from '../../dev/fakes/server/common';
 import {
   buildFieldConfidence,
@@ -214,6 +215,8 @@ captureScreen('invoices/review-discard', {
   ...review,
   act: async (page) => {
     await getButton(page, 'Invoice options').click();
+    // A click during the opening animation would scroll the sheet's container.
+    await expect(getButton(page, 'Cancel')).toBeInViewport({ ratio: 1 });
     await getButton(page, /^Discard invoice/).click();
   },
   expectedText: 'Discard this invoice?',
