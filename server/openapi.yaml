@@ -668,7 +668,7 @@ paths:
       operationId: payRemainingInstalments
       description: |
         Debits every unpaid instalment, or none. `amountCents` is the sum that the user saw.
-        Errors (409): `insufficient_funds` (`details.shortfallCents`), `amount_changed`.
+        Errors (409): `insufficient_funds` (`details.shortfallCents`), `amount_changed`, `debit_reversed`.
       x-requires-approver: true
       parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
       requestBody:
@@ -727,7 +727,7 @@ paths:
     parameters: [{ $ref: '#/components/parameters/BusinessId' }, { $ref: '#/components/parameters/Id' }]
     post:
       operationId: payInstalment
-      description: 'Errors (409): `insufficient_funds` (`details.shortfallCents`), `instalment_already_paid`.'
+      description: 'Errors (409): `insufficient_funds` (`details.shortfallCents`), `instalment_already_paid`, `debit_reversed` (a repeat after a bank return).'
       x-requires-approver: true
       parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
       responses:

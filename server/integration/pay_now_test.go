@@ -76,6 +76,20 @@ func TestRepeatedPayNowReplaysItsResult(t *testing.T) {
 	assert.Equal(t, []string{"instalment -33333"}, listLedgerChanges(owner))
 }
 
+func TestPayNowRepeatedAfterABankReturnReportsTheReversal(t *testing.T) {
+	t.Parallel()
+	h := harness.Start(t)
+	owner, bank := h.CreateBusiness(1000_00), h.NewBank()
+	instalment, repeater := scheduleReferencePlan(owner).Instalments[0], owner.WithIdempotencyKey("pay")
+	repeater.PayInstalment(instalment).RequireStatus(http.StatusOK)
+	bank.AnswerPayouts()
+	require.NoError(t, bank.ReturnPayout(t.Context(), bank.ListTransfers()[0].PayoutID, "Account closed"))
+
+	repeater.PayInstalment(instalment).RequireError(http.StatusConflict, "debit_reversed")
+
+	assert.EqualValues(t, 1000_00, owner.GetWallet().BalanceCents)
+}
+
 func TestPayNowKeyCannotBeReusedForAnotherInstalment(t *testing.T) {
 	t.Parallel()
 	owner := harness.Start(t).CreateBusiness(1000_00)

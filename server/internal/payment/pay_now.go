@@ -95,6 +95,10 @@ func (s *Service) debitNow(ctx context.Context, actor account.Actor, request deb
 		debited := payment.filterInstalments(func(instalment *Instalment) bool {
 			return instalment.RequestID != nil && *instalment.RequestID == claim.ResourceID
 		})
+		// Only a bank reject between a request and its repeat resets the request's instalments.
+		if len(debited) == 0 {
+			return apperror.NewConflict("debit_reversed", "This went through, but the bank returned the payment. The money is back in your wallet.")
+		}
 		result = DebitResult{Payment: payment, Instalments: debited, AmountCents: sumInstalments(debited), BalanceCents: t.wallet.BalanceCents}
 		return nil
 	})
