@@ -6,7 +6,7 @@ import { createFakeServer } from '../../dev/fakes/server/createFakeServer';
 import { navigateTo, seedSession } from '../support/app';
 import { connectFakeServer } from './connectFakeServer';
 import { listAccessibilityProblems, watchConsole } from './pageChecks';
-import { stabilisePage } from './stabilisePage';
+import { resetClippedScrolling, stabilisePage } from './stabilisePage';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const COLOR_SCHEMES = ['light', 'dark'];
@@ -97,6 +97,7 @@ async function openScreen(page, server, state) {
   }
   await act?.(page, server);
   await waitForText(page, expectedText);
+  await resetClippedScrolling(page);
   await page.mouse.move(0, 0);
 }
 

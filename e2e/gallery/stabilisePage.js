@@ -6,6 +6,17 @@ export async function stabilisePage(page) {
   await page.addInitScript(disableTimeout, REQUEST_TIMEOUT_MS);
 }
 
+/** Playwright scrolls to a button in a sheet that is still opening, which no user can do. */
+export async function resetClippedScrolling(page) {
+  await page.evaluate(() => {
+    for (const element of document.querySelectorAll('*')) {
+      if (element.scrollTop > 0 && getComputedStyle(element).overflowY === 'hidden') {
+        element.scrollTop = 0;
+      }
+    }
+  });
+}
+
 // Chromium skips a MediaQueryList's change event if `matches` is read before the next frame, and
 // react-native-web reads it on every render. Reading from a second list keeps the event.
 function isolateMediaQueryReads() {

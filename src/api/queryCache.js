@@ -5,6 +5,7 @@ import { QueryClient } from '@tanstack/react-query';
 const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 // The cache is one AsyncStorage value, and Android cannot read a value above 2 MB.
 const MAX_PERSISTED_QUERY_COUNT = 60;
+const FAILED_REFETCH_INTERVAL_MS = 10_000;
 
 /** `businessId` is null for data that belongs to the user rather than to a business. */
 export function buildQueryKey({ userId, businessId }, path, params = {}) {
@@ -20,7 +21,7 @@ export function isQueryInScope(query, scope) {
 export function createQueryClient({ retry = shouldRetryQuery } = {}) {
   return new QueryClient({
     defaultOptions: {
-      queries: { gcTime: Infinity, retry },
+      queries: { gcTime: Infinity, retry, refetchInterval: getRefetchInterval },
       // The default mode pauses an offline mutation and sends it on reconnect, without a tap.
       mutations: { gcTime: Infinity, networkMode: 'always', retry: false },
     },
@@ -29,6 +30,12 @@ export function createQueryClient({ retry = shouldRetryQuery } = {}) {
 
 function shouldRetryQuery(failureCount, error) {
   return failureCount < 1 && error.kind !== 'refused' && error.kind !== 'timeout';
+}
+
+// Cached data stays on screen after a failed refetch, and no later event may come to replace it.
+function getRefetchInterval({ state: { data, error } }) {
+  const isOutdated = data !== undefined && error?.isOutcomeUnknown;
+  return isOutdated ? FAILED_REFETCH_INTERVAL_MS : false;
 }
 
 /** Options for PersistQueryClientProvider. A different `appVersion` discards the stored cache. */

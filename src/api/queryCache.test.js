@@ -1,8 +1,10 @@
+import { QueryObserver } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
+import { ApiError } from './ApiError';
 import { createPersistOptions, createQueryClient } from './queryCache';
 
 async function restartWithCache(queryClient, appVersion = '1.0.0') {
@@ -71,4 +73,21 @@ test("discards another app version's cache", async () => {
   const restoredClient = await restartWithCache(queryClient, '1.1.0');
 
   expect(restoredClient.getQueryData(['wallet'])).toBeUndefined();
+});
+
+test('repeats a failed refetch by itself', async () => {
+  jest.useFakeTimers();
+  const queryFn = jest.fn().mockRejectedValueOnce(new ApiError('timeout')).mockResolvedValue('new');
+  const observer = new QueryObserver(createQueryClient(), {
+    queryKey: ['wallet'],
+    queryFn,
+    initialData: 'old',
+  });
+  const unsubscribe = observer.subscribe(() => {});
+
+  await jest.advanceTimersByTimeAsync(11_000);
+
+  unsubscribe();
+  jest.useRealTimers();
+  expect(observer.getCurrentResult().data).toBe('new');
 });

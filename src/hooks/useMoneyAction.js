@@ -9,7 +9,7 @@ import { useBusinessCache } from './useBusinessQuery';
 import { useIsOnline } from './useIsOnline';
 import { useSession } from './useSession';
 
-const BUSINESS_RULE_STATUSES = [404, 409, 422];
+const BUSINESS_RULE_STATUSES = [409, 422];
 
 const STORAGE_FAILURE_MESSAGE =
   "Your phone couldn't save this request, so nothing was sent. Free up some storage and try again.";
@@ -103,14 +103,21 @@ async function sendRequest(api, record) {
 }
 
 function repeatRequest(api, record) {
-  return postRecord(api, record, isRefusalAfterKeyLookup);
+  return postRecord(api, record, (error) => isRefusalAfterKeyLookup(error, api, record));
 }
 
 /**
  * A repeat that the server refuses after looking up its key was never applied, or it would have been
  * replayed. Any other 4xx (session, role, rate limit, a proxy's own) says nothing about the first attempt.
  */
-function isRefusalAfterKeyLookup({ status, code }) {
+async function isRefusalAfterKeyLookup({ status, code }, api, { businessId }) {
+  if (code === 'not_found') {
+    // An ended membership gives the same 404, before the lookup.
+    return api.GET('/wallet', { businessId }).then(
+      () => true,
+      () => false,
+    );
+  }
   return (
     BUSINESS_RULE_STATUSES.includes(status) && Boolean(code) && code !== 'idempotency_key_reused'
   );
@@ -124,7 +131,7 @@ async function postRecord(api, record, isConclusive) {
     removeRecord(idempotencyKey);
     return result;
   } catch (error) {
-    if (isConclusive(error)) {
+    if (await isConclusive(error)) {
       removeRecord(idempotencyKey);
     }
     throw error;

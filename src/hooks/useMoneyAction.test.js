@@ -143,6 +143,17 @@ test.each([
   expect(listStoredKeys()).toEqual([listKeys(server)[0]]);
 });
 
+test('keeps the key when the check finds that the membership has ended', async () => {
+  const { user, server } = await renderUnconfirmed();
+  const refusal = { status: 404, code: 'not_found', message: 'No access.' };
+  [ROUTE, 'GET /wallet'].forEach((route) => server.refuse(route, refusal));
+
+  await pressButtons(user, 'Check again');
+
+  await screen.findByText(/No access/);
+  expect(listStoredKeys()).toEqual([listKeys(server)[0]]);
+});
+
 test('releases the key when a business rule refuses the check', async () => {
   const { user, server } = await renderUnconfirmed();
   server.refuse(ROUTE, {

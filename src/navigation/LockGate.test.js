@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { BackHandler, TextInput } from 'react-native';
 
 import { createFakeBiometrics } from '../../dev/fakes/biometrics';
 import { buildUser } from '../../dev/fakes/server/account';
+import { leaveApp } from '../../dev/testing/leaveApp';
 import { renderScreen } from '../../dev/testing/renderScreen';
 import { useSessionStore } from '../stores/sessionStore';
 import { LockGate } from './LockGate';
@@ -26,13 +27,6 @@ async function renderGate(results, { biometricEnabled = true } = {}) {
     services: { biometrics: createFakeBiometrics(authenticate) },
   });
   return { ...context, authenticate };
-}
-
-async function leaveApp(services, durationMs, status = 'background') {
-  await act(async () => services.appState.emit(status));
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + durationMs);
-  await act(async () => services.appState.emit('active'));
-  Date.now.mockRestore();
 }
 
 async function retryUnlock(user) {
@@ -89,6 +83,19 @@ test('keeps typed text across a lock', async () => {
   await leaveApp(services, 6 * MINUTE_MS);
 
   expect(await screen.findByLabelText('Content')).toHaveDisplayValue('INV-42');
+});
+
+test("keeps Android's back button from the hidden screens", async () => {
+  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const { services } = await renderGate(['success']);
+  await screen.findByLabelText('Content');
+  await leaveApp(services, 6 * MINUTE_MS);
+
+  const [, handleBack] = addListener.mock.lastCall;
+
+  expect(handleBack()).toBe(true);
+  expect(exitApp).toHaveBeenCalledTimes(1);
 });
 
 test('covers the content while the app switcher is open', async () => {

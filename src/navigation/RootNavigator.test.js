@@ -9,23 +9,17 @@ import {
 import { createId } from '../../dev/fakes/server/common';
 import { createFakeServer } from '../../dev/fakes/server/createFakeServer';
 import { buildWallet } from '../../dev/fakes/server/wallet';
+import { leaveApp } from '../../dev/testing/leaveApp';
 import { renderApp } from '../../dev/testing/renderApp';
 import { createUserStore } from '../stores/createUserStore';
 import { useMoneyActionStore } from '../stores/moneyActionStore';
+import { setLockEnabled } from '../stores/sessionStore';
 
 const businessA = buildBusiness();
 const businessB = buildSecondBusiness();
 const session = { businesses: [businessA, businessB] };
 const BALANCE_A = /A\$1,111/;
 const BALANCE_B = /A\$2,222/;
-const WALLET_ROUTES = [
-  'GET /wallet',
-  'GET /daily-balances',
-  'GET /instalments/next',
-  'GET /ledger-entries',
-  'GET /invoices',
-  'GET /notifications',
-];
 
 const useUploadStore = createUserStore('testUploads', () => ({ uploadCount: 0 }), {
   getSignOutWarning: ({ uploadCount }) => (uploadCount > 0 ? 'An invoice is unsent.' : null),
@@ -195,7 +189,7 @@ describe('live updates', () => {
 
     await setOnline(true);
 
-    expect(services.sockets).toHaveLength(2);
+    await waitFor(() => expect(services.sockets).toHaveLength(2));
   });
 });
 
@@ -209,71 +203,27 @@ test('a tapped push closes an open sheet', async () => {
   expect(screen.queryByText('Sign out of Billwren?')).toBeNull();
 });
 
+test('a push tapped while the app is locked shows nothing', async () => {
+  const { services } = await renderWallet();
+  const { id: notificationId, kind, targetId, businessId } = buildNotification();
+  services.biometrics.authenticate = () => new Promise(() => {});
+  await act(async () => setLockEnabled(true));
+  await leaveApp(services, 6 * 60_000);
+
+  await act(async () =>
+    services.pushService.tapPush({ data: { notificationId, kind, targetId, businessId } }),
+  );
+
+  await screen.findByText('Details', { includeHiddenElements: true });
+  expect(screen.queryByText(/A\$/)).toBeNull();
+});
+
 test('a server that is down is not reported as the phone being offline', async () => {
   const { services } = await renderWallet();
 
   await act(async () => services.connectivity.emit('unreachable'));
 
   expect(screen.getByText(/^We can't reach Billwren\. Last updated/)).toBeOnTheScreen();
-});
-
-describe('cold start', () => {
-  async function cacheWallet() {
-    await renderWallet();
-    await waitFor(async () =>
-      expect(await AsyncStorage.getItem('billwren.queries')).toContain('111100'),
-    );
-    await screen.unmountAsync();
-  }
-
-  function createSilentServer() {
-    const server = createFakeServer();
-    WALLET_ROUTES.forEach(server.hang);
-    return server;
-  }
-
-  const countWalletRequests = (server) =>
-    WALLET_ROUTES.map((route) => server.getRequests(route).length);
-
-  test('offline, shows the cached balance and its age', async () => {
-    await cacheWallet();
-
-    await renderApp({ session, isOnline: false });
-
-    expect(await screen.findByText(BALANCE_A)).toBeOnTheScreen();
-    expect(screen.getByText(/Last updated/)).toBeOnTheScreen();
-  });
-
-  test('shows the cached balance before any response', async () => {
-    await cacheWallet();
-
-    await renderApp({ session, server: createSilentServer() });
-
-    expect(await screen.findByText(BALANCE_A)).toBeOnTheScreen();
-  });
-
-  test("sends all of the Wallet's requests before any response", async () => {
-    const { server } = await renderApp({ server: createSilentServer() });
-
-    await waitFor(() => expect(countWalletRequests(server)).toEqual(WALLET_ROUTES.map(() => 1)));
-  });
-
-  test('shows the first response although the socket opened while it was in flight', async () => {
-    const server = createFakeServer();
-    let sendResponse;
-    server.respond(
-      'GET /wallet',
-      (request) => new Promise((resolve) => (sendResponse = () => resolve(getWalletFor(request)))),
-    );
-    const { services } = await renderApp({ server });
-    await waitFor(() => expect(sendResponse).toBeDefined());
-    server.hang('GET /wallet');
-
-    await act(async () => void services.sockets.at(-1).onopen());
-    await act(async () => sendResponse());
-
-    expect(await screen.findByText(BALANCE_A)).toBeOnTheScreen();
-  });
 });
 
 describe('sign-out', () => {

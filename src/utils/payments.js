@@ -31,8 +31,6 @@ export function hasActivePayout(payment) {
 /** The caption of a payment in a list. */
 export function describePayment(payment, currentDate) {
   const isPlan = payment.instalmentCount > 1;
-  // The section title of a closed payment already gives the year.
-  const day = formatDayLabel(payment.firstDate, currentDate).replace(/ \d{4}$/, '');
   if (payment.state === 'failed') {
     return FAILURE_LABELS[payment.failure.reason];
   }
@@ -45,9 +43,12 @@ export function describePayment(payment, currentDate) {
   if (isPlan && payment.paidInstalmentCount > 0 && payment.state === 'scheduled') {
     return describeProgress(payment);
   }
-  return isPlan
-    ? `${formatCalendarDate(payment.firstDate, 'short')} · ${formatCount(payment.instalmentCount, 'instalment')}`
-    : formatDayLabel(payment.firstDate, currentDate);
+  if (isPlan) {
+    const date = formatCalendarDate(payment.firstDate, 'short');
+    return `${date} · ${formatCount(payment.instalmentCount, 'instalment')}`;
+  }
+  // The section title of a closed payment already gives the year.
+  return formatDayLabel(payment.firstDate, currentDate).replace(/ \d{4}$/, '');
 }
 
 /** Flattens payments, in the server's order, into section titles and rows for one list. */

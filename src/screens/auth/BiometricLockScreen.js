@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { BackHandler } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -29,6 +30,15 @@ export function BiometricLockScreen({ onUnlock }) {
 
   useAnnouncement(attempt.result && attempt.result !== 'success' && message);
   useEffect(() => promptForUnlock(), [promptForUnlock]);
+
+  // Android's back button would otherwise reach the hidden screens, and close them.
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
 
   return (
     <BrandCover

@@ -1,6 +1,7 @@
 import { QueryStates } from '../../components/QueryStates';
 import { SkeletonList } from '../../components/SkeletonList';
 import { SummaryRows } from '../../components/SummaryRows';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useWallet } from '../../hooks/useWallet';
 import { formatMoney } from '../../utils/money';
 import { QuotedDateRow } from './QuotedDateRow';
@@ -10,6 +11,7 @@ import { ShortfallNotice } from './ShortfallNotice';
 /** The date choice of a reschedule or retry, with what the server would then debit. */
 export function DateQuoteDetails({ query, payment, dateLabel, disabled, onChangeDate, children }) {
   const wallet = useWallet().data;
+  const isOnline = useIsOnline();
 
   return (
     <QueryStates query={query} skeleton={<SkeletonList rowCount={3} />}>
@@ -19,7 +21,7 @@ export function DateQuoteDetails({ query, payment, dateLabel, disabled, onChange
             label={dateLabel}
             quote={quote}
             debitDate={quote.date}
-            disabled={disabled}
+            disabled={disabled || !isOnline}
             onChange={onChangeDate}
           />
           <SummaryRows

@@ -8,7 +8,7 @@ import { PaymentDetailScreen } from './PaymentDetailScreen';
 
 const { draftPayment, scheduledPlan, processingPlan, paidPayment, failedPayment } = examples;
 const CANCEL_ROUTE = 'POST /payments/{id}/cancel';
-const ACTION_NAMES = /^(Cancel|Edit|Retry|Add funds|Review and pay|Pay now|Pay the rest)/;
+const ACTION_NAMES = /^(Cancel|Edit|Retry|Add funds|Review & pay|Pay now|Pay the rest)/;
 
 async function renderPayment(payment, options) {
   const server = createFakeServer();
@@ -25,7 +25,7 @@ function listActions(filter) {
 }
 
 test.each([
-  ['draft', draftPayment, ['Cancel draft', 'Review and pay']],
+  ['draft', draftPayment, ['Cancel draft', 'Review & pay']],
   ['scheduled', scheduledPlan, ['Pay the rest', 'Cancel payment', 'Edit date']],
   ['processing', processingPlan, ['Pay the rest']],
   ['failed', failedPayment, ['Retry', 'Add funds']],
@@ -51,7 +51,7 @@ test.each([scheduledPlan, processingPlan, failedPayment])(
 test('opens the options of a draft', async () => {
   const { user, getCurrentRoute } = await renderPayment(draftPayment);
 
-  await pressButtons(user, 'Review and pay');
+  await pressButtons(user, 'Review & pay');
 
   expect(getCurrentRoute()).toEqual({
     name: 'PaymentOptions',

@@ -40,7 +40,7 @@ export function PaymentFooter({ payment, onCancel, onPay }) {
     confirm: [
       { ...cancelButton, label: 'Cancel draft' },
       {
-        label: canMoveMoney ? 'Review and pay' : 'Edit draft',
+        label: canMoveMoney ? 'Review & pay' : 'Edit draft',
         disabled: false,
         onPress: () =>
           navigation.navigate('PaymentOptions', { paymentId, invoiceId: payment.invoiceId }),

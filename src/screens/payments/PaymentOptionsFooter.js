@@ -30,7 +30,7 @@ function getConfirmLabel(quote) {
   }
   const [{ amountCents }, ...laterInstalments] = quote.instalments;
   if (quote.isDebitImmediate) {
-    return `Confirm and pay ${formatMoney(amountCents)} now`;
+    return `Confirm, pay ${formatMoney(amountCents)} now`;
   }
   return laterInstalments.length > 0
     ? `Confirm ${quote.instalments.length} instalments`

@@ -137,7 +137,7 @@ describe('Confirm', () => {
   test('says when the debit is immediate', async () => {
     await renderOptions({ quote: buildFullQuote({ isDebitImmediate: true }) });
 
-    expect(getConfirmButton()).toHaveTextContent('Confirm and pay A$4,620.00 now');
+    expect(getConfirmButton()).toHaveTextContent('Confirm, pay A$4,620.00 now');
   });
 
   test('is disabled while the quote on screen is for other choices', async () => {

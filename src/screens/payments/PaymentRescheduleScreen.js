@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useInvoice } from '../../hooks/useInvoices';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePaymentAction, usePaymentDateQuote } from '../../hooks/usePayments';
 import { showToast } from '../../stores/toastStore';
 import { formatCalendarDate } from '../../utils/calendarDate';
@@ -29,6 +30,7 @@ export function PaymentRescheduleScreen({ navigation, route }) {
 function RescheduleForm({ header, payment, onDone }) {
   const { id, supplierName, firstDate } = payment;
   const currentDate = useCurrentDate();
+  const isOnline = useIsOnline();
   const dueDate = useInvoice(payment.invoiceId).data?.dueDate;
   const [requestedDate, setRequestedDate] = useState();
   const action = usePaymentAction(id, 'reschedule', { onSuccess: handleSuccess });
@@ -37,6 +39,9 @@ function RescheduleForm({ header, payment, onDone }) {
 
   const quote = query.isPlaceholderData ? undefined : query.data;
   const isUnchanged = quote?.date === firstDate;
+  const unchangedNote = isOnline
+    ? 'Choose a new date to continue'
+    : 'Changing the date needs a connection';
 
   function handleSuccess(updatedPayment) {
     playSuccessHaptic();
@@ -67,7 +72,7 @@ function RescheduleForm({ header, payment, onDone }) {
     <Screen
       header={header}
       footer={footer}
-      footerNote={isUnchanged && !action.isUnconfirmed && 'Choose a new date to continue'}
+      footerNote={isUnchanged && !action.isUnconfirmed && unchangedNote}
       updatedAt={query.dataUpdatedAt}
     >
       <SupplierRow {...payment} dueDate={dueDate} amountCents={payment.principalCents} />
