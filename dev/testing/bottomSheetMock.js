@@ -1,6 +1,8 @@
-import { useEffect, useImperativeHandle, useState } from 'react';
+import { Portal, PortalProvider } from '@gorhom/portal';
+import { createContext, use, useEffect, useImperativeHandle, useState } from 'react';
 import { ScrollView } from 'react-native';
 
+const HasProviderContext = createContext(false);
 const modalRefs = new Set();
 const modalControls = { dismissAll: () => modalRefs.forEach((ref) => ref.current.dismiss()) };
 
@@ -18,11 +20,18 @@ export function BottomSheetModal({ ref, onDismiss, children }) {
     modalRefs.add(ref);
     return () => modalRefs.delete(ref);
   }, [ref]);
-  return isPresented ? children : null;
+  if (!isPresented) {
+    return null;
+  }
+  return use(HasProviderContext) ? <Portal>{children}</Portal> : children;
 }
 
 export function BottomSheetModalProvider({ children }) {
-  return children;
+  return (
+    <HasProviderContext value>
+      <PortalProvider>{children}</PortalProvider>
+    </HasProviderContext>
+  );
 }
 
 export function useBottomSheetModal() {

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { registerOpenSheet } from '../stores/sheetStore';
 import { columnStyle, layoutTokens } from '../styles/layoutTokens';
 import { useThemedStyles } from '../styles/useThemedStyles';
 import { AppText } from './AppText';
@@ -14,12 +15,13 @@ function PresentedSheet({ isVisible, isDismissible, title, onClose, onDismiss, c
   const modalRef = useRef(null);
 
   useEffect(() => {
-    if (isVisible) {
-      Keyboard.dismiss();
-      modalRef.current.present();
-    } else {
+    if (!isVisible) {
       modalRef.current.dismiss();
+      return undefined;
     }
+    Keyboard.dismiss();
+    modalRef.current.present();
+    return registerOpenSheet();
   }, [isVisible]);
 
   function requestClose() {

@@ -8,10 +8,11 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { clearPendingRoute, usePendingRouteStore } from '../stores/pendingRouteStore';
+import { useSheetStore } from '../stores/sheetStore';
 import { usePalette } from '../styles/palette';
 
 const Stack = createStackNavigator();
@@ -43,6 +44,16 @@ function PendingRouteOpener({ navigationRef, rootName }) {
   return null;
 }
 
+/** Hides the screens from TalkBack while a sheet is open, since Android has no modal view. */
+function ScreenLayer({ children }) {
+  const isCovered = useSheetStore((state) => state.openCount > 0);
+  return (
+    <View aria-hidden={isCovered} collapsable={false} style={styles.screens}>
+      {children}
+    </View>
+  );
+}
+
 /** A navigation root for `routes`, which starts at the first one and opens any pending route. */
 export function StackNavigator({ routes }) {
   const palette = usePalette();
@@ -53,27 +64,33 @@ export function StackNavigator({ routes }) {
 
   return (
     <BottomSheetModalProvider>
-      <NavigationContainer
-        ref={navigationRef}
-        theme={theme}
-        documentTitle={documentTitle}
-        onReady={() => setIsReady(true)}
-      >
-        <Stack.Navigator
-          screenOptions={{
-            headerShown: false,
-            cardStyle: { flex: 1 },
-            animation: isMotionReduced ? 'none' : 'slide_from_right',
-            // By default, turning the animation off also turns off iOS's swipe back.
-            gestureEnabled: Platform.OS === 'ios',
-          }}
+      <ScreenLayer>
+        <NavigationContainer
+          ref={navigationRef}
+          theme={theme}
+          documentTitle={documentTitle}
+          onReady={() => setIsReady(true)}
         >
-          {routes.map((route) => (
-            <Stack.Screen key={route.name} {...route} />
-          ))}
-        </Stack.Navigator>
-      </NavigationContainer>
+          <Stack.Navigator
+            screenOptions={{
+              headerShown: false,
+              cardStyle: { flex: 1 },
+              animation: isMotionReduced ? 'none' : 'slide_from_right',
+              // By default, turning the animation off also turns off iOS's swipe back.
+              gestureEnabled: Platform.OS === 'ios',
+            }}
+          >
+            {routes.map((route) => (
+              <Stack.Screen key={route.name} {...route} />
+            ))}
+          </Stack.Navigator>
+        </NavigationContainer>
+      </ScreenLayer>
       {isReady && <PendingRouteOpener navigationRef={navigationRef} rootName={routes[0].name} />}
     </BottomSheetModalProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});
