@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 
 import { createBiometrics } from '../src/services/biometrics';
+import { createFileCache } from '../src/services/fileCache';
 import { createPlatformServices } from '../src/services/platformServices';
 import { createScreenPrivacy } from '../src/services/screenPrivacy';
 import { createShareService } from '../src/services/shareService';
@@ -38,6 +39,7 @@ export function createDevServices() {
     ...createPlatformServices(apiUrl),
     crashReporter: { reportError: (error) => console.info('Crash report:', error) },
     biometrics: isBrowser ? createFakeBiometrics(showSimulatedPrompt) : createBiometrics(),
+    fileCache: isBrowser ? { deleteFiles: async () => {} } : createFileCache(),
     pushService,
     screenPrivacy: createScreenPrivacy(),
     share: isBrowser ? createBrowserShareService() : createShareService(),

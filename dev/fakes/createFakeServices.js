@@ -49,6 +49,7 @@ export function createFakeServices(server) {
     systemSettings: { openSettings: async () => {} },
     crashReporter: { reportError: () => {} },
     biometrics: createFakeBiometrics(),
+    fileCache: { deleteFiles: async () => void sharedFiles.splice(0) },
     pushService: createFakePushService(),
     screenPrivacy: { setIsProtected: async () => {} },
     share: { sharedFiles, shareFile: async (file) => void sharedFiles.push(file) },

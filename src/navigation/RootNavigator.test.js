@@ -226,7 +226,27 @@ test('a server that is down is not reported as the phone being offline', async (
   expect(screen.getByText(/^We can't reach Billwren\. Last updated/)).toBeOnTheScreen();
 });
 
+test('an open sheet hides the screen behind it from screen readers', async () => {
+  const { user } = await renderWallet();
+
+  await openSignOutDialog(user);
+
+  expect(screen.getByText('Sign out of Billwren?')).toBeOnTheScreen();
+  expect(screen.queryByRole('tab', { name: 'Settings' })).toBeNull();
+});
+
 describe('sign-out', () => {
+  test('deletes the files that were shared', async () => {
+    const { user, services } = await renderWallet();
+    await services.share.shareFile({ fileName: 'statement.csv' });
+    await openSignOutDialog(user);
+
+    await user.press(screen.getByRole('button', { name: 'Sign out' }));
+
+    await screen.findByLabelText('Email');
+    expect(services.share.sharedFiles).toEqual([]);
+  });
+
   test('warns about unsent work first', async () => {
     const { user } = await renderWallet();
     useUploadStore.setState({ uploadCount: 1 });

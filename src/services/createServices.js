@@ -1,5 +1,6 @@
 import { createBiometrics } from './biometrics';
 import { createCrashReporter } from './crashReporter';
+import { createFileCache } from './fileCache';
 import { createInvoiceServices } from './invoiceServices';
 import { createPaymentServices } from './paymentServices';
 import { createPlatformServices } from './platformServices';
@@ -20,6 +21,7 @@ export function createServices({ apiUrl, bugsnagApiKey }) {
     ...createPlatformServices(apiUrl),
     crashReporter: createCrashReporter(bugsnagApiKey),
     biometrics: createBiometrics(),
+    fileCache: createFileCache(),
     pushService: createPushService(),
     screenPrivacy: createScreenPrivacy(),
     share: createShareService(),

@@ -23,5 +23,5 @@ test('shares the latest content when a name is reused', async () => {
 test('keeps a name that holds path separators inside the cache directory', async () => {
   await shareStatement({ fileName: 'INV/42#1.csv' });
 
-  expect(shareAsync.mock.lastCall[0]).toBe(new File(Paths.cache, 'INV-42-1.csv').uri);
+  expect(shareAsync.mock.lastCall[0]).toBe(new File(Paths.cache, 'Shared', 'INV-42-1.csv').uri);
 });

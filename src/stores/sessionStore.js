@@ -16,8 +16,11 @@ export const useSessionStore = createUserStore(
     isLockEnabled: false,
     endReason: null,
   }),
-  // The token is kept only in the keychain.
-  { partialize: ({ token, ...persistedState }) => persistedState },
+  {
+    // The token is kept only in the keychain.
+    partialize: ({ token, ...persistedState }) => persistedState,
+    onClear: (state, { fileCache }) => fileCache.deleteFiles(),
+  },
 );
 
 export function selectQueryScope({ token, user, businessId }) {
