@@ -6,10 +6,9 @@ const { defineConfig } = require('@playwright/test');
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidates = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
-    : PATH.split(path.delimiter).flatMap((directory) =>
+  const candidates = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : process.env.PATH.split(path.delimiter).flatMap((directory) =>
         CHROMIUM_COMMANDS.map((command) => path.join(directory, command)),
       );
   const executablePath = candidates.find((candidate) => existsSync(candidate));
