@@ -15,13 +15,13 @@ export async function renderInvoiceReview(
   invoice,
   { server = createFakeServer(), ...options } = {},
 ) {
-  server.respond('GET /invoices/{id}', invoice);
+  server.setResponse('GET /invoices/{id}', invoice);
   const params = { invoiceId: invoice.id };
   const context = await renderScreen(SyncedReviewScreen, { server, params, ...options });
   await screen.findByText('Supplier');
 
   async function updateInvoice(nextInvoice) {
-    server.respond('GET /invoices/{id}', nextInvoice);
+    server.setResponse('GET /invoices/{id}', nextInvoice);
     await act(() => context.queryClient.invalidateQueries());
   }
 

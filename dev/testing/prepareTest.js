@@ -24,7 +24,7 @@ export async function prepareTest({
     ...sessionOverrides,
   });
   if (role || sessionOverrides?.businesses) {
-    server.respond('GET /businesses', { items: session.businesses });
+    server.setResponse('GET /businesses', { items: session.businesses });
   }
   if (isSignedIn) {
     // As a returning user, so that stores which the test has filled are kept.

@@ -22,7 +22,7 @@ const businesses = [
 ];
 
 function listBusinesses(server) {
-  server.respond('GET /businesses', { items: businesses });
+  server.setResponse('GET /businesses', { items: businesses });
 }
 
 const picker = { route: 'BusinessPicker', arrange: listBusinesses, expectedText: 'Ridgeline' };
@@ -32,13 +32,13 @@ captureScreen('account/picker-loading', {
   ...picker,
   isSignedIn: false,
   arrange: (server, page) => {
-    server.hang('GET /businesses');
+    server.hangRoute('GET /businesses');
     return seedSession(page, { token: 'gallery', user: buildUser(), businesses });
   },
 });
 captureScreen('account/picker-error', {
   ...picker,
-  arrange: (server) => server.fail('GET /businesses'),
+  arrange: (server) => server.failRoute('GET /businesses'),
   expectedText: 'Try again',
 });
 captureScreen('account/picker-first', {
@@ -50,7 +50,7 @@ captureScreen('account/picker-first', {
   expectedText: 'Choose a business',
 });
 captureScreen('account/picker-empty', {
-  arrange: (server) => server.respond('GET /businesses', { items: [] }),
+  arrange: (server) => server.setResponse('GET /businesses', { items: [] }),
   expectedText: 'No businesses',
 });
 
@@ -61,7 +61,7 @@ captureQueryStates('account/inbox', {
 });
 captureScreen('account/inbox-empty', {
   route: 'Inbox',
-  arrange: (server) => server.respond('GET /notifications', buildInbox([])),
+  arrange: (server) => server.setResponse('GET /notifications', buildInbox([])),
   expectedText: 'all caught up',
 });
 
@@ -82,13 +82,13 @@ captureScreen('account/settings', settings);
 captureScreen('account/settings-offline', { ...settings, isOffline: true });
 captureScreen('account/settings-unreachable', {
   ...settings,
-  arrange: (server) => server.fail('HEAD /health'),
+  arrange: (server) => server.failRoute('HEAD /health'),
   expectedText: "We can't reach Billwren",
 });
 captureScreen('account/settings-viewer-error', {
   ...settings,
   role: 'viewer',
-  arrange: (server) => ['GET /wallet', 'GET /cards'].forEach(server.fail),
+  arrange: (server) => ['GET /wallet', 'GET /cards'].forEach(server.failRoute),
 });
 captureScreen('account/sign-out', {
   ...settings,
@@ -111,14 +111,15 @@ captureScreen('account/deletion-blocked', {
   arrange: (server) => {
     const blockedReason = "You're the only owner of Harbour Lane Cafe, which still has a balance.";
     const request = buildDeletionRequest({ status: 'processing', blockedReason });
-    server.respond('GET /deletion-requests', { items: [request] });
+    server.setResponse('GET /deletion-requests', { items: [request] });
   },
   expectedText: "We can't finish yet",
 });
 
 captureScreen('account/recovery', {
   route: 'Inbox',
-  arrange: (server) => server.respond('GET /notifications', buildPage([{ createdAt: 'invalid' }])),
+  arrange: (server) =>
+    server.setResponse('GET /notifications', buildPage([{ createdAt: 'invalid' }])),
   expectedText: 'Something went wrong',
   expectedError: /Invalid time value/,
 });

@@ -34,7 +34,7 @@ captureScreen('add-funds/card-viewer', { route, role: 'viewer', expectedText: /O
 
 captureScreen('add-funds/card-unavailable', {
   route,
-  arrange: (server) => server.respond('GET /wallet', buildWallet({ areCardsAvailable: false })),
+  arrange: (server) => server.setResponse('GET /wallet', buildWallet({ areCardsAvailable: false })),
   expectedText: 'Use bank transfer',
 });
 
@@ -63,7 +63,7 @@ captureScreen('add-funds/pending', {
 captureScreen('add-funds/success', {
   route,
   params,
-  arrange: (server) => server.respond('GET /topups/{id}', buildLedgerEntry()),
+  arrange: (server) => server.setResponse('GET /topups/{id}', buildLedgerEntry()),
   act: chargeSavedCard,
   expectedText: 'Funds added',
 });
@@ -71,7 +71,7 @@ captureScreen('add-funds/success', {
 captureScreen('add-funds/declined', {
   route,
   params,
-  arrange: (server) => server.respond('GET /topups/{id}', buildFailedTopup()),
+  arrange: (server) => server.setResponse('GET /topups/{id}', buildFailedTopup()),
   act: chargeSavedCard,
   expectedText: /Nothing was charged/,
 });
@@ -79,7 +79,7 @@ captureScreen('add-funds/declined', {
 captureScreen('add-funds/unconfirmed', {
   route,
   params,
-  arrange: (server) => server.fail('POST /topups'),
+  arrange: (server) => server.failRoute('POST /topups'),
   act: chargeSavedCard,
   expectedText: 'Check again',
 });

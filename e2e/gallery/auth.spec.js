@@ -17,7 +17,7 @@ function enterCode(code, email) {
 }
 
 function refuseCode(refusal) {
-  return (server) => server.refuse('POST /auth/verify', refusal);
+  return (server) => server.refuseRoute('POST /auth/verify', refusal);
 }
 
 function captureSignedOut(name, state) {
@@ -47,7 +47,7 @@ captureSignedOut('sign-in-invalid', {
   expectedText: 'Enter an email address like',
 });
 captureSignedOut('sign-in-loading', {
-  arrange: (server) => server.hang('POST /auth/code'),
+  arrange: (server) => server.hangRoute('POST /auth/code'),
   act: (page) => requestCode(page),
 });
 captureSignedOut('sign-in-offline', {
@@ -57,13 +57,17 @@ captureSignedOut('sign-in-offline', {
 });
 captureScreen('auth/sign-in-expired', {
   arrange: (server) =>
-    server.refuse('GET /businesses', { status: 401, code: 'unauthenticated', message: 'Sign in.' }),
+    server.refuseRoute('GET /businesses', {
+      status: 401,
+      code: 'unauthenticated',
+      message: 'Sign in.',
+    }),
   expectedText: 'Your session has ended',
 });
 
 captureSignedOut('code', { act: enterCode('481'), expectedText: 'Check your email' });
 captureSignedOut('code-loading', {
-  arrange: (server) => server.hang('POST /auth/verify'),
+  arrange: (server) => server.hangRoute('POST /auth/verify'),
   act: enterCode('481207', LONG_EMAIL),
 });
 captureSignedOut('code-incorrect', {
@@ -76,7 +80,7 @@ captureSignedOut('code-incorrect', {
   expectedText: "That code isn't right",
 });
 captureSignedOut('code-unreachable', {
-  arrange: (server) => server.drop('POST /auth/verify'),
+  arrange: (server) => server.dropRoute('POST /auth/verify'),
   act: enterCode('481207'),
   expectedText: "We can't reach Billwren",
 });

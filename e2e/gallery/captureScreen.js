@@ -61,12 +61,12 @@ export function captureQueryStates(name, { request, expectedText, ...state }) {
   captureScreen(`${name}-offline`, { ...state, expectedText, isOffline: true });
   captureScreen(`${name}-loading`, {
     ...state,
-    arrange: arrangeThen((server) => server.hang(request)),
+    arrange: arrangeThen((server) => server.hangRoute(request)),
     act: (page) => page.getByLabel('Loading').filter({ visible: true }).last().waitFor(),
   });
   captureScreen(`${name}-error`, {
     ...state,
-    arrange: arrangeThen((server) => server.fail(request)),
+    arrange: arrangeThen((server) => server.failRoute(request)),
     expectedText: 'Try again',
   });
 }
@@ -76,7 +76,7 @@ async function openScreen(page, server, state) {
   await page.clock.setSystemTime(NOW);
   await stabilisePage(page);
   if (role) {
-    server.respond('GET /businesses', { items: [buildBusiness({ role })] });
+    server.setResponse('GET /businesses', { items: [buildBusiness({ role })] });
   }
   if (isSignedIn) {
     const businesses = [buildBusiness(role && { role })];

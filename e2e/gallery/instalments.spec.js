@@ -14,9 +14,9 @@ function buildDetailState(plan, seq) {
 
 const showCompleted = (page) => page.getByRole('tab', { name: 'Completed' }).click();
 const listPlans = (plans, dueCents) => (server) =>
-  server.respond('GET /instalments', buildPlanPage(plans, dueCents));
+  server.setResponse('GET /instalments', buildPlanPage(plans, dueCents));
 const setBalance = (balanceCents) => (server) =>
-  server.respond('GET /wallet', buildWallet({ balanceCents }));
+  server.setResponse('GET /wallet', buildWallet({ balanceCents }));
 
 const list = { route: 'Instalments' };
 captureQueryStates('instalments/list', {
@@ -111,7 +111,7 @@ captureScreen('instalments/sheet-offline', {
 });
 captureScreen('instalments/sheet-unconfirmed', {
   ...detail,
-  arrange: (server) => server.fail(PAY_ROUTE),
+  arrange: (server) => server.failRoute(PAY_ROUTE),
   act: confirmDebit,
   expectedText: 'This is unconfirmed',
 });
@@ -123,7 +123,7 @@ captureScreen('instalments/sheet-extreme', {
 });
 captureScreen('instalments/unconfirmed-after-restart', {
   ...detail,
-  arrange: (server) => server.drop(PAY_ROUTE),
+  arrange: (server) => server.dropRoute(PAY_ROUTE),
   act: async (page) => {
     await confirmDebit(page);
     await page.getByText('This is unconfirmed').waitFor();

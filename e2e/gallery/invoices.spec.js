@@ -21,7 +21,7 @@ const capture = { route: 'InvoiceCapture' };
 const review = { route: 'InvoiceReview', params: { invoiceId: createId(200) } };
 const viewer = { route: 'InvoiceDocument', params: { invoiceId: createId(200) } };
 
-const serveInvoice = (invoice) => (server) => server.respond('GET /invoices/{id}', invoice);
+const serveInvoice = (invoice) => (server) => server.setResponse('GET /invoices/{id}', invoice);
 const getButton = (page, name) => page.getByRole('button', { name });
 const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
 
@@ -39,14 +39,14 @@ captureQueryStates('invoices/capture', {
 
 captureScreen('invoices/capture-empty', {
   ...capture,
-  arrange: (server) => server.respond('GET /invoices', buildWaitingInvoices([])),
+  arrange: (server) => server.setResponse('GET /invoices', buildWaitingInvoices([])),
   expectedText: "You're all caught up",
 });
 
 captureScreen('invoices/waiting-list', {
   route: 'WaitingInvoices',
   arrange: (server) =>
-    server.respond(
+    server.setResponse(
       'GET /invoices',
       buildWaitingInvoices([
         buildInvoiceSummary({
@@ -155,11 +155,11 @@ captureScreen('invoices/review-failed', {
 captureScreen('invoices/review-bank-change', {
   ...review,
   arrange: (server) => {
-    server.respond(
+    server.setResponse(
       'GET /invoices/{id}',
       buildInvoice({ source: 'email', senderEmail: 'accounts@coolabah.example' }),
     );
-    server.respond('POST /invoice-checks', {
+    server.setResponse('POST /invoice-checks', {
       payeeCheck: { status: 'changed', previousBsb: '083004', previousAccountNumber: '551209871' },
     });
   },
@@ -169,8 +169,8 @@ captureScreen('invoices/review-bank-change', {
 captureScreen('invoices/review-warnings', {
   ...review,
   arrange: (server) => {
-    server.respond('GET /invoices/{id}', buildInvoice({ warnings: ['direct_debit'] }));
-    server.respond('POST /invoice-checks', {
+    server.setResponse('GET /invoices/{id}', buildInvoice({ warnings: ['direct_debit'] }));
+    server.setResponse('POST /invoice-checks', {
       payeeCheck: { status: 'same' },
       duplicateOf: buildInvoiceSummary({ id: createId(201), paymentId: createId(1000) }),
     });
@@ -196,7 +196,7 @@ captureScreen('invoices/review-extreme', {
 captureScreen('invoices/review-upload-refused', {
   ...capture,
   arrange: (server) =>
-    server.refuse('POST /invoices', {
+    server.refuseRoute('POST /invoices', {
       status: 415,
       code: 'file_type_unsupported',
       message: 'Choose a PDF, JPG or PNG.',

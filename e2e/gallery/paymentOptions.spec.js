@@ -8,7 +8,7 @@ import { pressButtons } from './pressButtons';
 const QUOTE_ROUTE = 'POST /payment-quotes';
 const options = { route: 'PaymentOptions', params: { invoiceId: buildInvoice().id } };
 
-const respondWithQuote = (quote) => (server) => server.respond(QUOTE_ROUTE, quote);
+const respondWithQuote = (quote) => (server) => server.setResponse(QUOTE_ROUTE, quote);
 const chooseTerm = (termDays) => async (page) => {
   await page.getByRole('tablist', { name: 'How to pay' }).getByText('Instalments').click();
   await page.getByRole('radio', { name: `${termDays} days` }).click();
@@ -82,7 +82,7 @@ captureScreen('payments/options-blocked-offline', {
 });
 captureScreen('payments/options-unconfirmed', {
   ...options,
-  arrange: (server) => server.fail('POST /payments'),
+  arrange: (server) => server.failRoute('POST /payments'),
   act: pressButtons('Confirm A$4,620.00 payment'),
   expectedText: 'This is unconfirmed',
 });
@@ -100,8 +100,8 @@ captureScreen('payments/options-extreme', {
       feeCents: feeCents * index,
     }));
     const instalments = extremePlan.instalments.map(({ state: _state, ...quoted }) => quoted);
-    server.respond('GET /invoices/{id}', buildInvoice({ supplierName, invoiceNumber }));
-    server.respond(
+    server.setResponse('GET /invoices/{id}', buildInvoice({ supplierName, invoiceNumber }));
+    server.setResponse(
       QUOTE_ROUTE,
       buildPlanQuote({ principalCents, feeCents, totalCents, termFees, instalments }),
     );

@@ -9,9 +9,10 @@ const { failedPayment, rejectedPayment, scheduledPlan, processingPlan, extremePl
 const DATE_QUOTE_ROUTE = 'GET /payments/{id}/date-quote';
 
 const buildState = (route, payment) => ({ route, params: { paymentId: payment.id } });
-const listPayments = (payments) => (server) => server.respond('GET /payments', buildPage(payments));
+const listPayments = (payments) => (server) =>
+  server.setResponse('GET /payments', buildPage(payments));
 const lowerBalance = (server) =>
-  server.respond('GET /wallet', buildWallet({ balanceCents: 314000 }));
+  server.setResponse('GET /wallet', buildWallet({ balanceCents: 314000 }));
 
 const list = { route: 'Payments' };
 captureQueryStates('payments/list', {
@@ -63,7 +64,11 @@ captureScreen('payments/detail-records', {
 captureScreen('payments/detail-empty', {
   ...buildState('PaymentDetail', scheduledPlan),
   arrange: (server) =>
-    server.refuse('GET /payments/{id}', { status: 404, code: 'not_found', message: 'Not found.' }),
+    server.refuseRoute('GET /payments/{id}', {
+      status: 404,
+      code: 'not_found',
+      message: 'Not found.',
+    }),
   expectedText: 'Payment not found',
 });
 captureScreen('payments/detail-viewer', {
@@ -81,7 +86,7 @@ const { firstDate, instalments } = buildPlanQuote();
 const reschedule = {
   ...buildState('PaymentReschedule', scheduledPlan),
   arrange: (server) =>
-    server.respond(
+    server.setResponse(
       DATE_QUOTE_ROUTE,
       buildDateQuote({
         requestedDate: firstDate,
@@ -115,7 +120,7 @@ captureScreen('payments/retry-short', {
 });
 captureScreen('payments/retry-corrected', {
   ...buildState('PaymentRetry', rejectedPayment),
-  arrange: (server) => server.respond(DATE_QUOTE_ROUTE, buildDateQuote({ debitCents: 86350 })),
+  arrange: (server) => server.setResponse(DATE_QUOTE_ROUTE, buildDateQuote({ debitCents: 86350 })),
   act: (page) => page.getByRole('textbox', { name: 'Account number' }).fill('55120978'),
   expectedText: 'I phoned the supplier',
 });

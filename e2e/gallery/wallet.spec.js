@@ -1,5 +1,6 @@
 import { buildBusiness } from '../../dev/fakes/server/account';
 import { buildPage, createId } from '../../dev/fakes/server/common';
+import { failedPayment } from '../../dev/fakes/server/paymentExamples';
 import {
   buildDailyBalances,
   buildFailedTopup,
@@ -26,8 +27,11 @@ const showThirtyDays = (page) => page.getByRole('tab', { name: '30 days' }).clic
 /** Serves `getClosingCents(dayIndex)` for 30 days, and a wallet whose balance is the last of them. */
 function arrangeHistory(server, getClosingCents, walletOverrides) {
   const values = Array.from({ length: 30 }, (_, dayIndex) => getClosingCents(dayIndex));
-  server.respond('GET /daily-balances', buildDailyBalances(values));
-  server.respond('GET /wallet', buildWallet({ balanceCents: values.at(-1), ...walletOverrides }));
+  server.setResponse('GET /daily-balances', buildDailyBalances(values));
+  server.setResponse(
+    'GET /wallet',
+    buildWallet({ balanceCents: values.at(-1), ...walletOverrides }),
+  );
 }
 
 captureQueryStates('wallet/home', { request: 'GET /wallet', expectedText: 'Recent activity' });
@@ -39,9 +43,9 @@ captureScreen('wallet/home-scrolled', {
 captureScreen('wallet/home-empty', {
   arrange: (server) => {
     arrangeHistory(server, () => 0, { ...FLAT_WALLET, lowThresholdCents: 0 });
-    server.respond('GET /instalments/next', { items: [] });
-    server.respond('GET /ledger-entries', buildPage([]));
-    server.respond('GET /invoices', buildPage([], { waitingCount: 0, overdueCount: 0 }));
+    server.setResponse('GET /instalments/next', { items: [] });
+    server.setResponse('GET /ledger-entries', buildPage([]));
+    server.setResponse('GET /invoices', buildPage([], { waitingCount: 0, overdueCount: 0 }));
   },
   expectedText: 'No instalments due',
 });
@@ -71,6 +75,11 @@ captureScreen('wallet/home-shortfall', {
   act: showThirtyDays,
 });
 
+captureScreen('wallet/home-failed-payment', {
+  arrange: (server) => server.setResponse('GET /payments', buildPage([failedPayment])),
+  expectedText: 'Payment to Ironbark Electrical failed',
+});
+
 captureScreen('wallet/home-extreme', {
   arrange: (server) => {
     arrangeHistory(server, (dayIndex) => 100000000 - (29 - dayIndex) ** 2 * 100000, {
@@ -81,14 +90,14 @@ captureScreen('wallet/home-extreme', {
         shortfall: buildShortfall({ supplierName: LONG_NAME, shortfallCents: 100000000 }),
       },
     });
-    server.respond('GET /businesses', { items: [buildBusiness({ name: LONG_NAME })] });
+    server.setResponse('GET /businesses', { items: [buildBusiness({ name: LONG_NAME })] });
   },
   expectedText: 'Recent activity',
 });
 
 captureScreen('wallet/home-partial-error', {
   arrange: (server) =>
-    ['GET /daily-balances', 'GET /instalments/next'].forEach((route) => server.fail(route)),
+    ['GET /daily-balances', 'GET /instalments/next'].forEach((route) => server.failRoute(route)),
   expectedText: "We couldn't load the chart.",
 });
 
@@ -111,7 +120,7 @@ captureQueryStates('wallet/activity', {
   route: 'Activity',
   request: 'GET /ledger-entries',
   arrange: (server) =>
-    server.respond(
+    server.setResponse(
       'GET /ledger-entries',
       buildPage([
         buildPendingTopup(),
@@ -124,7 +133,7 @@ captureQueryStates('wallet/activity', {
 
 captureScreen('wallet/activity-empty', {
   route: 'Activity',
-  arrange: (server) => server.respond('GET /ledger-entries', buildPage([])),
+  arrange: (server) => server.setResponse('GET /ledger-entries', buildPage([])),
   expectedText: 'No activity yet',
 });
 
@@ -142,7 +151,7 @@ captureScreen('wallet/activity-extreme', {
       }),
       buildLedgerEntry({ ...amounts, id: createId(121), amountCents: 100000000 }),
     ];
-    server.respond('GET /ledger-entries', buildPage(entries));
+    server.setResponse('GET /ledger-entries', buildPage(entries));
   },
   expectedText: /^Bal\./,
 });

@@ -17,8 +17,8 @@ const REFILL_OFF = {
 };
 
 function arrangeNoCards(server) {
-  server.respond(request, buildWallet(REFILL_OFF));
-  server.respond('GET /cards', { items: [] });
+  server.setResponse(request, buildWallet(REFILL_OFF));
+  server.setResponse('GET /cards', { items: [] });
 }
 
 captureQueryStates('wallet-settings/refill', {
@@ -57,7 +57,7 @@ captureQueryStates('wallet-settings/alert', {
 
 captureScreen('wallet-settings/alert-empty', {
   route: 'LowBalanceAlert',
-  arrange: (server) => server.respond(request, buildWallet({ lowThresholdCents: 0 })),
+  arrange: (server) => server.setResponse(request, buildWallet({ lowThresholdCents: 0 })),
   expectedText: /The alert is off/,
 });
 
@@ -80,7 +80,7 @@ captureQueryStates('wallet-settings/cards', {
       last4: '4444',
       expiry: '11/26',
     });
-    server.respond('GET /cards', { items: [buildCard(), expiredCard] });
+    server.setResponse('GET /cards', { items: [buildCard(), expiredCard] });
   },
   expectedText: 'Visa ending 4242',
 });
@@ -106,7 +106,7 @@ captureQueryStates('wallet-settings/export', {
 captureScreen('wallet-settings/export-empty', {
   route: 'StatementExport',
   arrange: (server) =>
-    server.respond('GET /statement', () => buildStatementResponse(STATEMENT_HEADER)),
+    server.setResponse('GET /statement', () => buildStatementResponse(STATEMENT_HEADER)),
   act: async (page) => {
     await page.getByRole('radio', { name: 'Choose dates' }).click();
     await pressButtons('Export CSV')(page);

@@ -45,7 +45,7 @@ test("reports a 4xx as a refusal with the server's message and details", async (
     message: 'No funds.',
     details: { shortfallCents: 5 },
   };
-  server.refuse('POST /topups', refusal);
+  server.refuseRoute('POST /topups', refusal);
 
   await expect(api.POST('/topups')).rejects.toMatchObject({
     ...refusal,
@@ -55,8 +55,8 @@ test("reports a 4xx as a refusal with the server's message and details", async (
 });
 
 test.each([
-  ['fail', 'server'],
-  ['drop', 'unreachable'],
+  ['failRoute', 'server'],
+  ['dropRoute', 'unreachable'],
 ])('leaves the outcome unknown after server.%s', async (fault, expectedKind) => {
   const { server, api } = createTestClient();
   server[fault]('POST /topups');
@@ -69,7 +69,7 @@ test.each([
 
 test("does not show a proxy's error page", async () => {
   const { server, api } = createTestClient();
-  server.respond('GET /wallet', () => new Response('<h1>Bad Gateway</h1>', { status: 502 }));
+  server.setResponse('GET /wallet', () => new Response('<h1>Bad Gateway</h1>', { status: 502 }));
 
   await expect(api.GET('/wallet')).rejects.toThrow('Something went wrong on our side');
 });
@@ -89,7 +89,7 @@ test('times out after 15 seconds, and not before', async () => {
   jest.useFakeTimers();
   const { server, api } = createTestClient();
   const onError = jest.fn();
-  server.hang('GET /wallet');
+  server.hangRoute('GET /wallet');
   api.GET('/wallet').catch(onError);
 
   await jest.advanceTimersByTimeAsync(14_999);
@@ -102,7 +102,7 @@ test('times out after 15 seconds, and not before', async () => {
 test("does not report the caller's cancellation as a timeout", async () => {
   const { server, api } = createTestClient();
   const controller = new AbortController();
-  server.hang('GET /wallet');
+  server.hangRoute('GET /wallet');
 
   const request = api.GET('/wallet', { signal: controller.signal });
   controller.abort();
@@ -112,7 +112,7 @@ test("does not report the caller's cancellation as a timeout", async () => {
 
 test('calls onUnauthorized for a 401', async () => {
   const { server, api, onUnauthorized } = createTestClient();
-  server.refuse('GET /wallet', { status: 401, code: 'unauthenticated', message: 'Sign in.' });
+  server.refuseRoute('GET /wallet', { status: 401, code: 'unauthenticated', message: 'Sign in.' });
 
   await expect(api.GET('/wallet')).rejects.toMatchObject({ status: 401 });
   expect(onUnauthorized).toHaveBeenCalledTimes(1);

@@ -30,17 +30,17 @@ export function useDebitSheet() {
       // The sheet derives the shortfall from the wallet, so that it clears when funds arrive.
       const balanceCents = debit.amountCents - error.details.shortfallCents;
       cache.setData('/wallet', undefined, { ...wallet, balanceCents });
-      action.reset();
+      action.resetStatus();
     }
   }
 
-  function open(payment, instalments) {
-    action.reset();
+  function openSheet(payment, instalments) {
+    action.resetStatus();
     setDebit(buildDebit(payment, instalments));
     setIsOpen(true);
   }
 
-  return { debit, action, isOpen, open, close: () => setIsOpen(false) };
+  return { debit, action, isOpen, openSheet, closeSheet: () => setIsOpen(false) };
 }
 
 function buildDebit(payment, instalments) {

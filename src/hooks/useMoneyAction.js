@@ -17,7 +17,7 @@ const STORAGE_FAILURE_MESSAGE =
 /**
  * Sends a POST that moves money. The request and its idempotency key are on disk before the first
  * attempt, and every later attempt in the same `scope` repeats them until the outcome is known.
- * Only `submit` and `checkAgain` send anything.
+ * Only `submitRequest` and `checkAgain` send anything.
  */
 export function useMoneyAction(scope, { onSuccess, onError } = {}) {
   const api = useApi();
@@ -64,7 +64,7 @@ export function useMoneyAction(scope, { onSuccess, onError } = {}) {
     }
   }
 
-  function submit(request) {
+  function submitRequest(request) {
     const storedRecord = findRecord(useMoneyActionStore.getState(), businessId, scope);
     return startAttempt({
       record: storedRecord ?? { ...request, businessId, scope, idempotencyKey: uuid.v4() },
@@ -72,16 +72,16 @@ export function useMoneyAction(scope, { onSuccess, onError } = {}) {
     });
   }
 
-  function reset() {
+  function resetStatus() {
     setWasBlocked(false);
     mutation.reset();
   }
 
   return {
-    submit,
+    submitRequest,
     checkAgain: () => startAttempt({ record, isRepeat: true }),
     requireConnection,
-    reset,
+    resetStatus,
     isPending,
     isBlockedOffline: wasBlocked && !isOnline,
     isUnconfirmed: Boolean(record) && (isRepeating || !isPending),

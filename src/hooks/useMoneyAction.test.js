@@ -30,7 +30,11 @@ function TopupForm() {
   return (
     <>
       <MoneyActionNotice action={action} />
-      <MoneyActionButton action={action} label="Pay" onPress={() => action.submit(REQUEST)} />
+      <MoneyActionButton
+        action={action}
+        label="Pay"
+        onPress={() => action.submitRequest(REQUEST)}
+      />
     </>
   );
 }
@@ -41,19 +45,19 @@ const listKeys = (server) =>
 const listStoredKeys = () =>
   useMoneyActionStore.getState().records.map(({ idempotencyKey }) => idempotencyKey);
 
-async function renderUnconfirmed(breakRoute = 'drop') {
+async function renderUnconfirmed(breakRoute = 'dropRoute') {
   const context = await renderScreen(TopupForm);
   context.server[breakRoute](ROUTE);
   await pressButtons(context.user, 'Pay');
   await screen.findByText('This is unconfirmed.');
-  context.server.restore(ROUTE);
+  context.server.restoreRoute(ROUTE);
   return context;
 }
 
 test('stores the request and its key before sending', async () => {
   const server = createFakeServer();
   let storedValue;
-  server.respond(ROUTE, async () => {
+  server.setResponse(ROUTE, async () => {
     storedValue = await AsyncStorage.getItem(STORAGE_KEY);
     return {};
   });
@@ -80,7 +84,7 @@ test('sends nothing when the request cannot be stored', async () => {
 test('sends one request when submitted twice at once', async () => {
   function DoubleSubmitButton() {
     const action = useMoneyAction('topup');
-    const submitTwice = () => [REQUEST, REQUEST].forEach(action.submit);
+    const submitTwice = () => [REQUEST, REQUEST].forEach(action.submitRequest);
     return <Button label={action.result ? 'Paid' : 'Pay'} onPress={submitTwice} />;
   }
   const { user, server } = await renderScreen(DoubleSubmitButton);
@@ -91,15 +95,18 @@ test('sends one request when submitted twice at once', async () => {
   expect(listKeys(server)).toHaveLength(1);
 });
 
-test.each(['drop', 'fail'])('checks again with the same key after a %s', async (breakRoute) => {
-  const { user, server } = await renderUnconfirmed(breakRoute);
+test.each(['dropRoute', 'failRoute'])(
+  'checks again with the same key after %s',
+  async (breakRoute) => {
+    const { user, server } = await renderUnconfirmed(breakRoute);
 
-  await pressButtons(user, 'Check again');
-  await screen.findByRole('button', { name: 'Pay' });
+    await pressButtons(user, 'Check again');
+    await screen.findByRole('button', { name: 'Pay' });
 
-  const [firstKey] = listKeys(server);
-  expect(listKeys(server)).toEqual([firstKey, firstKey]);
-});
+    const [firstKey] = listKeys(server);
+    expect(listKeys(server)).toEqual([firstKey, firstKey]);
+  },
+);
 
 test('checks again with the same key and body after a restart', async () => {
   const { server } = await renderUnconfirmed();
@@ -116,7 +123,7 @@ test('checks again with the same key and body after a restart', async () => {
 
 test('uses a new key after a refusal', async () => {
   const { user, server } = await renderScreen(TopupForm);
-  server.refuse(ROUTE, { code: 'cards_unavailable', message: 'Cards are unavailable.' });
+  server.refuseRoute(ROUTE, { code: 'cards_unavailable', message: 'Cards are unavailable.' });
   await pressButtons(user, 'Pay');
   await screen.findByText('Cards are unavailable.');
 
@@ -135,7 +142,7 @@ test.each([
   [429, 'rate_limited'],
 ])('keeps the key when the check is refused with status %i and code %s', async (status, code) => {
   const { user, server } = await renderUnconfirmed();
-  server.refuse(ROUTE, { status, code, message: 'Refused.' });
+  server.refuseRoute(ROUTE, { status, code, message: 'Refused.' });
 
   await pressButtons(user, 'Check again');
 
@@ -146,7 +153,7 @@ test.each([
 test('keeps the key when the check finds that the membership has ended', async () => {
   const { user, server } = await renderUnconfirmed();
   const refusal = { status: 404, code: 'not_found', message: 'No access.' };
-  [ROUTE, 'GET /wallet'].forEach((route) => server.refuse(route, refusal));
+  [ROUTE, 'GET /wallet'].forEach((route) => server.refuseRoute(route, refusal));
 
   await pressButtons(user, 'Check again');
 
@@ -156,7 +163,7 @@ test('keeps the key when the check finds that the membership has ended', async (
 
 test('releases the key when a business rule refuses the check', async () => {
   const { user, server } = await renderUnconfirmed();
-  server.refuse(ROUTE, {
+  server.refuseRoute(ROUTE, {
     status: 404,
     code: 'not_found',
     message: 'That card is no longer saved.',
@@ -171,7 +178,7 @@ test('releases the key when a business rule refuses the check', async () => {
 test('does not report a replayed top-up that failed as a success', async () => {
   useMoneyActionStore.getState().addRecord(RECORD);
   const { user, server } = await renderScreen(UnconfirmedActions);
-  server.respond(ROUTE, { status: 'failed' });
+  server.setResponse(ROUTE, { status: 'failed' });
 
   await pressButtons(user, 'Check again');
 

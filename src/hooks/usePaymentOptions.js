@@ -37,7 +37,7 @@ export function usePaymentOptions({ invoice, invoiceId, draftPayment, onSubmitte
   }
 
   function clearErrors() {
-    confirmation.reset();
+    confirmation.resetStatus();
     draftSave.reset();
   }
 
@@ -53,10 +53,10 @@ export function usePaymentOptions({ invoice, invoiceId, draftPayment, onSubmitte
     return { invoiceId, ...options, firstDate: requestedDate, invoiceVersion, totalCents };
   }
 
-  function confirm() {
+  function confirmPayment() {
     clearErrors();
     if (confirmation.requireConnection()) {
-      confirmation.submit({
+      confirmation.submitRequest({
         path: '/payments',
         body: { ...buildBody(), acknowledgesBankChange: isBankChangeAcknowledged },
         description: `Scheduling ${formatMoney(quote.totalCents)} for ${invoice.supplierName}`,
@@ -80,7 +80,7 @@ export function usePaymentOptions({ invoice, invoiceId, draftPayment, onSubmitte
     acknowledgeBankChange: (isChecked) =>
       setAcknowledgedVersion(isChecked ? quote.invoiceVersion : null),
     confirmation,
-    confirm,
+    confirmPayment,
     draftSave,
     saveDraft,
   };

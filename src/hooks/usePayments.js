@@ -82,7 +82,7 @@ export function usePaymentAction(paymentId, operation, { onSuccess }) {
     },
   });
   const target = { path: `${PAYMENT_PATH}/${operation}`, params: { path: { id: paymentId } } };
-  return { ...action, submit: (request) => action.submit({ ...target, ...request }) };
+  return { ...action, submitRequest: (request) => action.submitRequest({ ...target, ...request }) };
 }
 
 /** Saving again updates the invoice's one draft, so the key need not outlive the request. */

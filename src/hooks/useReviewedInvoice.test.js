@@ -35,7 +35,7 @@ test('gives the ID of the one created invoice when the connection returns', asyn
 test("reports the server's message for a refused field", async () => {
   const server = createFakeServer();
   const fields = { bsb: 'That BSB is not in use.' };
-  server.refuse('POST /invoices', {
+  server.refuseRoute('POST /invoices', {
     status: 422,
     code: 'validation_failed',
     message: 'Invalid.',

@@ -18,7 +18,7 @@ export function useCreateTopup() {
 
   function submitTopup(body) {
     const description = `Top-up of ${formatMoney(body.amountCents)}`;
-    return action.submit({ path: '/topups', body, description });
+    return action.submitRequest({ path: '/topups', body, description });
   }
 
   async function chargeThroughSheet({ amountCents, saveCard }) {

@@ -63,6 +63,6 @@ export function useTopupForm({ suggestedCents, currentDate }) {
     isReadOnly: !canMoveMoney || action.isPending || action.isUnconfirmed,
     chooseCard: setChosenCardId,
     chooseAmount: (cents) => setValue('amount', formatAmountInput(cents), { shouldValidate: true }),
-    submit: handleSubmit(submitValues),
+    submitForm: handleSubmit(submitValues),
   };
 }

@@ -31,7 +31,7 @@ function getWalletFor({ headers }) {
 
 async function renderWallet(options) {
   const server = createFakeServer();
-  server.respond('GET /wallet', getWalletFor);
+  server.setResponse('GET /wallet', getWalletFor);
   const context = await renderApp({ server, session, ...options });
   await screen.findByText(BALANCE_A);
   return context;
@@ -70,7 +70,11 @@ describe('sign-in', () => {
   test('a 401 returns to Sign-in and keeps unsent work', async () => {
     const { services, server } = await renderWallet();
     useUploadStore.setState({ uploadCount: 1 });
-    server.refuse('GET /wallet', { status: 401, code: 'unauthenticated', message: 'Sign in.' });
+    server.refuseRoute('GET /wallet', {
+      status: 401,
+      code: 'unauthenticated',
+      message: 'Sign in.',
+    });
 
     await sendServerEvent(services, businessA.id);
 
@@ -88,7 +92,11 @@ describe('sign-in', () => {
     };
     useMoneyActionStore.getState().addRecord(record);
     const { user, server } = await renderWallet();
-    server.refuse('POST /topups', { status: 401, code: 'unauthenticated', message: 'Sign in.' });
+    server.refuseRoute('POST /topups', {
+      status: 401,
+      code: 'unauthenticated',
+      message: 'Sign in.',
+    });
 
     await user.press(screen.getByRole('button', { name: 'Check again' }));
 
@@ -98,7 +106,11 @@ describe('sign-in', () => {
 
   test('a completed deletion clears the phone and says so', async () => {
     const { services, server } = await renderWallet();
-    server.refuse('GET /businesses', { status: 401, code: 'account_deleted', message: 'Deleted.' });
+    server.refuseRoute('GET /businesses', {
+      status: 401,
+      code: 'account_deleted',
+      message: 'Deleted.',
+    });
 
     await act(async () => services.sockets.at(-1).onclose());
 
@@ -110,7 +122,7 @@ describe('sign-in', () => {
 describe('business switch', () => {
   test("shows nothing of the previous business while the next one's data loads", async () => {
     const { user, server } = await renderWallet();
-    server.hang('GET /wallet');
+    server.hangRoute('GET /wallet');
 
     await switchToBusinessB(user);
 
@@ -120,7 +132,7 @@ describe('business switch', () => {
   test("ignores the previous business's late response", async () => {
     const { user, server, services } = await renderWallet();
     let sendLateResponse;
-    server.respond('GET /wallet', (request) =>
+    server.setResponse('GET /wallet', (request) =>
       request.headers['x-business-id'] === businessA.id
         ? new Promise((resolve) => (sendLateResponse = () => resolve(getWalletFor(request))))
         : getWalletFor(request),
@@ -155,7 +167,7 @@ describe('business switch', () => {
 describe('live updates', () => {
   test('a server event refreshes the balance', async () => {
     const { services, server } = await renderWallet();
-    server.respond('GET /wallet', buildWallet({ balanceCents: 333300 }));
+    server.setResponse('GET /wallet', buildWallet({ balanceCents: 333300 }));
 
     await sendServerEvent(services, businessA.id);
 
@@ -164,10 +176,10 @@ describe('live updates', () => {
 
   test('an event during the first request is not lost', async () => {
     const server = createFakeServer();
-    server.hang('GET /wallet');
+    server.hangRoute('GET /wallet');
     const { services } = await renderApp({ server });
     await waitFor(() => expect(server.getRequests('GET /wallet')).toHaveLength(1));
-    server.respond('GET /wallet', getWalletFor);
+    server.setResponse('GET /wallet', getWalletFor);
 
     await sendServerEvent(services, businessA.id);
 
@@ -176,7 +188,7 @@ describe('live updates', () => {
 
   test('a change made before the socket opened is fetched', async () => {
     const { services, server } = await renderWallet();
-    server.respond('GET /wallet', buildWallet({ balanceCents: 333300 }));
+    server.setResponse('GET /wallet', buildWallet({ balanceCents: 333300 }));
 
     await act(async () => void services.sockets.at(-1).onopen());
 
@@ -216,6 +228,18 @@ test('a push tapped while the app is locked shows nothing', async () => {
 
   await screen.findByText('Details', { includeHiddenElements: true });
   expect(screen.queryByText(/A\$/)).toBeNull();
+});
+
+test.each([
+  ['Payments', 'Ironbark Electrical'],
+  ['Instalments', 'Due in the next 30 days'],
+])('the %s tab has its list when it is first opened offline', async (name, expectedText) => {
+  const { user, setOnline } = await renderWallet();
+  await setOnline(false);
+
+  await user.press(screen.getByRole('tab', { name }));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a server that is down is not reported as the phone being offline', async () => {

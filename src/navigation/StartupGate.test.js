@@ -25,7 +25,7 @@ async function cacheWallet() {
 
 function createSilentServer() {
   const server = createFakeServer();
-  WALLET_ROUTES.forEach(server.hang);
+  WALLET_ROUTES.forEach(server.hangRoute);
   return server;
 }
 
@@ -58,13 +58,13 @@ test("sends all of the Wallet's requests before any response", async () => {
 test('shows the first response although the socket opened while it was in flight', async () => {
   const server = createFakeServer();
   let sendResponse;
-  server.respond(
+  server.setResponse(
     'GET /wallet',
     () => new Promise((resolve) => (sendResponse = () => resolve(buildWallet()))),
   );
   const { services } = await renderApp({ server });
   await waitFor(() => expect(sendResponse).toBeDefined());
-  server.hang('GET /wallet');
+  server.hangRoute('GET /wallet');
 
   await act(async () => void services.sockets.at(-1).onopen());
   await act(async () => sendResponse());

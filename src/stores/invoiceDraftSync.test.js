@@ -77,13 +77,13 @@ test('uploads to the business of the capture after a restart and a business swit
 });
 
 test('repeats the idempotency key after a lost response and a restart', async () => {
-  server.drop(CREATE);
+  server.dropRoute(CREATE);
   startSync();
   const draftId = await queueFile();
   await waitUntilFailed(draftId);
   stopSync();
   await restartUserStores();
-  server.restore(CREATE);
+  server.restoreRoute(CREATE);
 
   startSync();
 
@@ -101,7 +101,7 @@ test('deletes the stored file after its upload', async () => {
 
 test('discards the invoice of a draft that was discarded during its upload', async () => {
   const draftId = await queueFile();
-  server.respond(CREATE, async () => {
+  server.setResponse(CREATE, async () => {
     await removeDraft(draftId, services.invoiceFiles);
     return buildUnreadInvoice({ id: createId(207) });
   });
@@ -115,11 +115,11 @@ test('discards the invoice of a draft that was discarded during its upload', asy
 
 test('retries by itself after a server error', async () => {
   jest.useFakeTimers({ advanceTimers: true });
-  server.fail(CREATE);
+  server.failRoute(CREATE);
   startSync();
   const draftId = await queueFile();
   await waitUntilFailed(draftId);
-  server.restore(CREATE);
+  server.restoreRoute(CREATE);
 
   jest.advanceTimersByTime(5000);
 
@@ -132,7 +132,7 @@ test.each([
   [401, false],
   [429, false],
 ])('status %d gives isPermanent=%p', async (status, isPermanent) => {
-  server.refuse(CREATE, { status, code: 'refused', message: 'Refused.' });
+  server.refuseRoute(CREATE, { status, code: 'refused', message: 'Refused.' });
   const draftId = await queueFile();
 
   startSync();
@@ -174,11 +174,11 @@ test('creates a manual entry with one request', async () => {
 });
 
 test('creates one invoice when a manual entry is changed after a lost response', async () => {
-  server.drop(CREATE);
+  server.dropRoute(CREATE);
   const draftId = addReviewedDraft({ amountCents: 13000 });
   startSync();
   await waitUntilFailed(draftId);
-  server.restore(CREATE);
+  server.restoreRoute(CREATE);
 
   addReviewedDraft({ amountCents: 18000 });
   retryDrafts();

@@ -32,23 +32,23 @@ export function createFakeServer() {
     return result instanceof Response ? result : createJsonResponse(result, 200);
   }
 
-  function respond(route, bodyOrHandler) {
+  function setResponse(route, bodyOrHandler) {
     handlers[route] = typeof bodyOrHandler === 'function' ? bodyOrHandler : () => bodyOrHandler;
   }
 
-  function refuse(route, { status = 409, ...error }) {
-    respond(route, () => createJsonResponse(error, status));
+  function refuseRoute(route, { status = 409, ...error }) {
+    setResponse(route, () => createJsonResponse(error, status));
   }
 
   return {
     fetch: handleRequest,
-    respond,
-    refuse,
-    fail: (route) =>
-      refuse(route, { status: 500, code: 'internal', message: 'Something went wrong on our end.' }),
-    hang: (route) => respond(route, (_details, signal) => rejectOnAbort(signal)),
-    drop: (route) => respond(route, () => Promise.reject(new TypeError('Network request failed'))),
-    restore: (route) => respond(route, defaultHandlers[route]),
+    setResponse,
+    refuseRoute,
+    failRoute: (route) =>
+      refuseRoute(route, { status: 500, code: 'internal', message: 'Something went wrong on our end.' }),
+    hangRoute: (route) => setResponse(route, (_details, signal) => rejectOnAbort(signal)),
+    dropRoute: (route) => setResponse(route, () => Promise.reject(new TypeError('Network request failed'))),
+    restoreRoute: (route) => setResponse(route, defaultHandlers[route]),
     getRequests: (route) =>
       recordedRequests.filter((request) => request.route === route).map(({ details }) => details),
   };

@@ -4,7 +4,7 @@ const API_URL = 'http://localhost';
 
 test('records the path parameters, query and body of a request', async () => {
   const server = createFakeServer();
-  server.respond('POST /items/{id}', {});
+  server.setResponse('POST /items/{id}', {});
 
   await server.fetch(`${API_URL}/items/7?limit=2`, {
     method: 'POST',
@@ -19,8 +19,8 @@ test('records the path parameters, query and body of a request', async () => {
 
 test('prefers a literal path to a path with a parameter', async () => {
   const server = createFakeServer();
-  server.respond('GET /items/{id}', 'one');
-  server.respond('GET /items/next', 'next');
+  server.setResponse('GET /items/{id}', 'one');
+  server.setResponse('GET /items/next', 'next');
 
   const response = await server.fetch(`${API_URL}/items/next`);
 
@@ -30,7 +30,7 @@ test('prefers a literal path to a path with a parameter', async () => {
 test('rejects a hung request when it is aborted', async () => {
   const server = createFakeServer();
   const controller = new AbortController();
-  server.hang('GET /items');
+  server.hangRoute('GET /items');
 
   const response = server.fetch(`${API_URL}/items`, { signal: controller.signal });
   controller.abort();

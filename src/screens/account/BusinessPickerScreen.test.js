@@ -17,7 +17,7 @@ test("shows each business's name, ABN and balance, also offline", async () => {
 
 test('replaces the stored balances with current ones', async () => {
   const server = createFakeServer();
-  server.respond('GET /businesses', { items: [buildBusiness({ balanceCents: 70000 })] });
+  server.setResponse('GET /businesses', { items: [buildBusiness({ balanceCents: 70000 })] });
 
   await renderScreen(BusinessPickerScreen, { server });
 
@@ -26,7 +26,7 @@ test('replaces the stored balances with current ones', async () => {
 
 test('withholds a stored balance while the current one loads', async () => {
   const server = createFakeServer();
-  server.hang('GET /businesses');
+  server.hangRoute('GET /businesses');
 
   await renderScreen(BusinessPickerScreen, { server });
 
@@ -43,7 +43,7 @@ test('makes the chosen business active', async () => {
 
 test('keeps the list usable when the balances cannot be refreshed', async () => {
   const server = createFakeServer();
-  server.fail('GET /businesses');
+  server.failRoute('GET /businesses');
 
   await renderScreen(BusinessPickerScreen, { server });
 

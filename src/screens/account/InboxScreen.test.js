@@ -10,7 +10,7 @@ const notification = buildNotification({ title: 'Payment failed' });
 
 function renderInbox(notifications, options) {
   const server = createFakeServer();
-  server.respond('GET /notifications', buildInbox(notifications));
+  server.setResponse('GET /notifications', buildInbox(notifications));
   return renderScreen(InboxScreen, { server, ...options });
 }
 
@@ -53,7 +53,7 @@ test('stops asking for action once the cause is resolved', async () => {
 test('marks everything as read', async () => {
   const { user, server } = await renderInbox([notification]);
   const markAllButton = await screen.findByRole('button', { name: 'Mark all as read' });
-  server.respond(
+  server.setResponse(
     'GET /notifications',
     buildInbox([{ ...notification, readAt: notification.createdAt }]),
   );
@@ -81,10 +81,10 @@ test('says what will appear in an empty inbox', async () => {
 
 test('loads on retry after a failure', async () => {
   const server = createFakeServer();
-  server.fail('GET /notifications');
+  server.failRoute('GET /notifications');
   const { user } = await renderScreen(InboxScreen, { server });
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
-  server.respond('GET /notifications', buildInbox([notification]));
+  server.setResponse('GET /notifications', buildInbox([notification]));
 
   await user.press(retryButton);
 

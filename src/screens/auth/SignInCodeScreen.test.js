@@ -43,7 +43,7 @@ test('signs in as soon as a whole code is pasted', async () => {
 
 test('clears a wrong code and says why', async () => {
   const { user, server } = await renderCodeScreen();
-  server.refuse('POST /auth/verify', {
+  server.refuseRoute('POST /auth/verify', {
     status: 422,
     code: 'code_incorrect',
     message: 'Wrong code.',
@@ -57,7 +57,11 @@ test('clears a wrong code and says why', async () => {
 
 test('offers a new code at once when the code has expired', async () => {
   const { user, server } = await renderCodeScreen();
-  server.refuse('POST /auth/verify', { status: 422, code: 'code_expired', message: 'Expired.' });
+  server.refuseRoute('POST /auth/verify', {
+    status: 422,
+    code: 'code_expired',
+    message: 'Expired.',
+  });
   await user.paste(getCodeInput(), '481207');
 
   await user.press(await screen.findByRole('button', { name: 'Send a new code' }));
@@ -80,7 +84,7 @@ test('offers a new code after 30 seconds', async () => {
 test('keeps the code and offers a retry after 15 seconds without an answer', async () => {
   jest.useFakeTimers();
   const { server } = await renderCodeScreen();
-  server.hang('POST /auth/verify');
+  server.hangRoute('POST /auth/verify');
   await userEvent.setup().paste(getCodeInput(), '481207');
 
   await act(() => jest.advanceTimersByTimeAsync(15_000));
@@ -91,7 +95,11 @@ test('keeps the code and offers a retry after 15 seconds without an answer', asy
 
 test('shows "No account found", with no sign-up form, for an unknown address', async () => {
   const server = createFakeServer();
-  server.refuse('POST /auth/verify', { status: 403, code: 'account_not_found', message: 'None.' });
+  server.refuseRoute('POST /auth/verify', {
+    status: 403,
+    code: 'account_not_found',
+    message: 'None.',
+  });
 
   await renderCodeScreen({ code: '481207' }, server);
 

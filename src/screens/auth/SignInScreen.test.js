@@ -42,7 +42,7 @@ test('explains an incomplete address without sending it', async () => {
 test("shows the server's message when requests are rate-limited", async () => {
   const { user, server } = await renderSignIn();
   const message = 'Too many codes. Wait a few minutes.';
-  server.refuse('POST /auth/code', { status: 429, code: 'rate_limited', message });
+  server.refuseRoute('POST /auth/code', { status: 429, code: 'rate_limited', message });
 
   await requestCode(user, 'owner@example.com');
 
@@ -59,10 +59,10 @@ test('shows the offline message when the phone is offline', async () => {
 
 test('retries with the same address after the server was unreachable', async () => {
   const { user, server, getCurrentRoute } = await renderSignIn();
-  server.drop('POST /auth/code');
+  server.dropRoute('POST /auth/code');
   await requestCode(user, 'owner@example.com');
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
-  server.restore('POST /auth/code');
+  server.restoreRoute('POST /auth/code');
 
   await user.press(retryButton);
 

@@ -18,21 +18,21 @@ import { hasActivePayout } from '../../utils/payments';
 
 /** Confirms an immediate debit. `sheet` comes from `useDebitSheet`. */
 export function DebitSheet({ sheet }) {
-  const { debit, action, isOpen, close } = sheet;
+  const { debit, action, isOpen, closeSheet } = sheet;
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const currentDate = useCurrentDate();
 
   // The sheet stays open but hidden under Add funds, and so returns with the user.
   function openAddFunds(amountCents) {
-    action.reset();
+    action.resetStatus();
     navigation.navigate('AddFunds', { amountCents });
   }
 
   // Hiding the sheet also reports a dismissal, which must not close it for good.
   function handleDismiss() {
     if (navigation.isFocused()) {
-      close();
+      closeSheet();
     }
   }
 
@@ -45,12 +45,13 @@ export function DebitSheet({ sheet }) {
       isVisible={isOpen && isFocused}
       isDismissible={!action.isPending}
       title={action.result ? undefined : title}
+      label={action.result ? 'Receipt' : title}
       onClose={handleDismiss}
     >
       {action.result ? (
-        <DebitReceipt debit={debit} result={action.result} onClose={close} />
+        <DebitReceipt debit={debit} result={action.result} onClose={closeSheet} />
       ) : (
-        <DebitForm debit={debit} action={action} onAddFunds={openAddFunds} onClose={close} />
+        <DebitForm debit={debit} action={action} onAddFunds={openAddFunds} onClose={closeSheet} />
       )}
     </Sheet>
   );
@@ -102,7 +103,7 @@ function DebitForm({ debit, action, onAddFunds, onClose }) {
           <MoneyActionButton
             action={action}
             label={`Pay ${formatMoney(amountCents)} now`}
-            onPress={() => action.submit(debit.request)}
+            onPress={() => action.submitRequest(debit.request)}
           />
         )}
         <Button

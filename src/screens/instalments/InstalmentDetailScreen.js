@@ -125,10 +125,14 @@ function PayButtons({ plan, instalment, sheet, disabled }) {
           label="Pay the rest"
           variant="secondary"
           disabled={disabled}
-          onPress={() => sheet.open(plan, unpaidInstalments)}
+          onPress={() => sheet.openSheet(plan, unpaidInstalments)}
         />
       )}
-      <Button label="Pay now" disabled={disabled} onPress={() => sheet.open(plan, [instalment])} />
+      <Button
+        label="Pay now"
+        disabled={disabled}
+        onPress={() => sheet.openSheet(plan, [instalment])}
+      />
     </AdaptiveRow>
   );
 }

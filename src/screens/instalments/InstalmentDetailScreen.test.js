@@ -17,7 +17,7 @@ const CONFIRM_LABEL = 'Pay A$1,280.00 now';
 
 function renderInstalment({ plan = processingPlan, seq = 2, balanceCents = 500000, role } = {}) {
   const server = createFakeServer();
-  server.respond('GET /wallet', buildWallet({ balanceCents }));
+  server.setResponse('GET /wallet', buildWallet({ balanceCents }));
   const params = { paymentId: plan.id, instalmentId: plan.instalments[seq - 1].id };
   return renderScreen(InstalmentDetailScreen, { server, params, role });
 }
@@ -78,7 +78,7 @@ test('leads to Add funds with the shortfall', async () => {
 test('reopens the sheet on return from Add funds', async () => {
   const { user, server, queryClient, navigationRef } = await renderInstalment({ balanceCents: 0 });
   await pressButtons(user, 'Pay now', 'Add A$1,280.00');
-  server.restore('GET /wallet');
+  server.restoreRoute('GET /wallet');
 
   await act(() => queryClient.invalidateQueries());
   await act(async () => navigationRef.goBack());
@@ -90,10 +90,14 @@ describe('when the server finds the balance short', () => {
   async function payWithShortBalance() {
     const context = await renderInstalment();
     const details = { shortfallCents: 2000 };
-    context.server.refuse(PAY_ROUTE, { code: 'insufficient_funds', message: 'Short.', details });
+    context.server.refuseRoute(PAY_ROUTE, {
+      code: 'insufficient_funds',
+      message: 'Short.',
+      details,
+    });
     await pressButtons(context.user, 'Pay now');
     await screen.findByText('Balance afterwards');
-    context.server.hang('GET /wallet');
+    context.server.hangRoute('GET /wallet');
     await pressButtons(context.user, CONFIRM_LABEL);
     return context;
   }
@@ -107,7 +111,7 @@ describe('when the server finds the balance short', () => {
   test('offers to pay again once funds arrive', async () => {
     const { server, queryClient } = await payWithShortBalance();
     await screen.findByText('Short by');
-    server.restore('GET /wallet');
+    server.restoreRoute('GET /wallet');
 
     await act(() => queryClient.invalidateQueries());
 
@@ -117,7 +121,10 @@ describe('when the server finds the balance short', () => {
 
 test('closes the sheet when the instalment was already paid', async () => {
   const { user, server } = await renderInstalment();
-  server.refuse(PAY_ROUTE, { code: 'instalment_already_paid', message: 'It is already paid.' });
+  server.refuseRoute(PAY_ROUTE, {
+    code: 'instalment_already_paid',
+    message: 'It is already paid.',
+  });
 
   await pressButtons(user, 'Pay now', CONFIRM_LABEL);
 

@@ -11,7 +11,7 @@ const ROUTE = 'GET /instalments';
 
 function renderPlans(plans, dueIn30DaysCents) {
   const server = createFakeServer();
-  server.respond(ROUTE, buildPlanPage(plans, dueIn30DaysCents));
+  server.setResponse(ROUTE, buildPlanPage(plans, dueIn30DaysCents));
   return renderScreen(InstalmentListScreen, { server });
 }
 
@@ -64,10 +64,10 @@ test('leads to invoice capture when there is no plan', async () => {
 
 test('loads the plans on a retry after an error', async () => {
   const server = createFakeServer();
-  server.fail(ROUTE);
+  server.failRoute(ROUTE);
   const { user } = await renderScreen(InstalmentListScreen, { server });
   await screen.findByText('Try again');
-  server.restore(ROUTE);
+  server.restoreRoute(ROUTE);
 
   await pressButtons(user, 'Try again');
 

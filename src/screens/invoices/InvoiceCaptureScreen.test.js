@@ -95,10 +95,14 @@ describe('capture', () => {
 
   test('continues a refused upload as a manual entry', async () => {
     const { user, server } = await renderCapture();
-    server.refuse(UPLOAD, { status: 415, code: 'file_type_unsupported', message: 'Not a photo.' });
+    server.refuseRoute(UPLOAD, {
+      status: 415,
+      code: 'file_type_unsupported',
+      message: 'Not a photo.',
+    });
     await pressButton(user, 'Take a photo');
     await screen.findByText(/Not a photo/);
-    server.restore(UPLOAD);
+    server.restoreRoute(UPLOAD);
     await user.paste(screen.getByLabelText('Supplier'), 'Banksia Greens');
     await user.paste(screen.getByLabelText('BSB'), '083004');
     await user.paste(screen.getByLabelText('Account number'), '55120987');
@@ -142,7 +146,11 @@ describe('capture', () => {
 
   test('removes a refused upload and its file', async () => {
     const { user, server, services } = await renderCapture();
-    server.refuse(UPLOAD, { status: 415, code: 'file_type_unsupported', message: 'Not a PDF.' });
+    server.refuseRoute(UPLOAD, {
+      status: 415,
+      code: 'file_type_unsupported',
+      message: 'Not a PDF.',
+    });
 
     await pressButton(user, /Upload a file/);
     await pressButton(user, 'Remove this upload');
@@ -182,7 +190,7 @@ describe('Waiting for you', () => {
 
   test("omits another business's draft", async () => {
     const server = createFakeServer();
-    server.respond('GET /invoices', buildWaitingInvoices([]));
+    server.setResponse('GET /invoices', buildWaitingInvoices([]));
     saveDraft({ id: createId(290), businessId: createId(99), edits: { supplierName: 'Redgum' } });
 
     await renderCapture({ server });
@@ -192,10 +200,10 @@ describe('Waiting for you', () => {
 
   test('loads again after an error', async () => {
     const server = createFakeServer();
-    server.fail('GET /invoices');
+    server.failRoute('GET /invoices');
     const { user } = await renderCapture({ server });
     await screen.findByText('Try again');
-    server.restore('GET /invoices');
+    server.restoreRoute('GET /invoices');
 
     await pressButton(user, 'Try again');
 

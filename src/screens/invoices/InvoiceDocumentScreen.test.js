@@ -10,7 +10,7 @@ const PAGE = { width: 1414, height: 2000 };
 
 function renderDocument(invoice, { pageNumber, services } = {}) {
   const server = createFakeServer();
-  server.respond('GET /invoices/{id}', invoice);
+  server.setResponse('GET /invoices/{id}', invoice);
   const params = { invoiceId: invoice.id, pageNumber };
   return renderScreen(InvoiceDocumentScreen, { server, params, services });
 }

@@ -24,7 +24,7 @@ test.each([
 
 test("shows the server's refusal", async () => {
   const { user, server } = await renderInvoiceReview(buildInvoice());
-  server.refuse('POST /invoices/{id}/discard', {
+  server.refuseRoute('POST /invoices/{id}/discard', {
     code: 'invoice_locked',
     message: 'It has a payment.',
   });
@@ -42,4 +42,12 @@ test('discards an unsent entry while offline', async () => {
   await user.press(screen.getByRole('button', { name: 'Discard invoice' }));
 
   expect(listDrafts()).toEqual([]);
+});
+
+test('opens from beside a warning that the invoice may not be payable', async () => {
+  const { user } = await renderInvoiceReview(buildInvoice({ warnings: ['bpay_only'] }));
+
+  await user.press(screen.getByRole('button', { name: 'Discard or mark as paid' }));
+
+  expect(screen.getByText('Mark as paid elsewhere')).toBeOnTheScreen();
 });

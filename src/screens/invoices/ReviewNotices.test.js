@@ -17,7 +17,7 @@ const CHECK = 'POST /invoice-checks';
 
 function renderWithCheck(check) {
   const server = createFakeServer();
-  server.respond(CHECK, { payeeCheck: { status: 'new' }, ...check });
+  server.setResponse(CHECK, { payeeCheck: { status: 'new' }, ...check });
   return renderInvoiceReview(buildInvoice(), { server });
 }
 
@@ -99,7 +99,7 @@ test('repeats a change of bank details beside Continue', async () => {
 test('withdraws "Same account as last time" when the account is edited', async () => {
   const { user, server } = await renderWithCheck({ payeeCheck: { status: 'same' } });
   await screen.findByText('Same account as last time');
-  server.hang(CHECK);
+  server.hangRoute(CHECK);
 
   await replaceFieldText(user, 'Account number', '99887766');
 
@@ -109,7 +109,7 @@ test('withdraws "Same account as last time" when the account is edited', async (
 
 test('says so and allows Continue when the comparison fails', async () => {
   const server = createFakeServer();
-  server.fail(CHECK);
+  server.failRoute(CHECK);
 
   await renderInvoiceReview(buildInvoice(), { server });
 

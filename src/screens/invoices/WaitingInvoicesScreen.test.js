@@ -8,7 +8,7 @@ import { WaitingInvoicesScreen } from './WaitingInvoicesScreen';
 test('opens an invoice for review', async () => {
   const invoice = buildInvoiceSummary({ supplierName: 'Kestrel Roasters' });
   const server = createFakeServer();
-  server.respond('GET /invoices', buildWaitingInvoices([invoice]));
+  server.setResponse('GET /invoices', buildWaitingInvoices([invoice]));
   const { user, getCurrentRoute } = await renderScreen(WaitingInvoicesScreen, { server });
 
   await user.press(await screen.findByRole('button', { name: /Kestrel Roasters/ }));

@@ -13,7 +13,7 @@ export function CancelPaymentSheet({ payment, isVisible, onClose }) {
   const action = usePaymentAction(payment.id, 'cancel', { onSuccess: handleSuccess });
 
   function handleClose() {
-    action.reset();
+    action.resetStatus();
     onClose();
   }
 
@@ -24,7 +24,7 @@ export function CancelPaymentSheet({ payment, isVisible, onClose }) {
   }
 
   function handleConfirm() {
-    action.submit({ description: `Cancelling the payment to ${payment.supplierName}` });
+    action.submitRequest({ description: `Cancelling the payment to ${payment.supplierName}` });
   }
 
   return (

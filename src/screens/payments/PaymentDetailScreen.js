@@ -40,7 +40,7 @@ export function PaymentDetailScreen({ navigation, route }) {
 
   const payment = query.data;
   const footerKind = payment && getFooterKind(payment);
-  const openDebitSheet = () => debitSheet.open(payment, listUnpaidInstalments(payment));
+  const openDebitSheet = () => debitSheet.openSheet(payment, listUnpaidInstalments(payment));
 
   function openInstalment(instalment) {
     navigation.push('InstalmentDetail', { paymentId, instalmentId: instalment.id });

@@ -12,7 +12,7 @@ const ACTION_NAMES = /^(Cancel|Edit|Retry|Add funds|Review & pay|Pay now|Pay the
 
 async function renderPayment(payment, options) {
   const server = createFakeServer();
-  server.respond('GET /payments/{id}', payment);
+  server.setResponse('GET /payments/{id}', payment);
   const params = { paymentId: payment.id };
   const context = await renderScreen(PaymentDetailScreen, { server, params, ...options });
   await screen.findByText('Account number');
@@ -94,7 +94,10 @@ test('sends nothing when the user keeps the payment', async () => {
 
 test('shows the refusal when the debit wins against the cancellation', async () => {
   const { user, server } = await renderPayment(scheduledPlan);
-  server.refuse(CANCEL_ROUTE, { code: 'payment_started', message: 'This payment has started.' });
+  server.refuseRoute(CANCEL_ROUTE, {
+    code: 'payment_started',
+    message: 'This payment has started.',
+  });
 
   await pressButtons(user, 'Cancel payment', 'Yes, cancel it');
 

@@ -11,7 +11,7 @@ const ROUTE = 'GET /payments';
 
 function renderPayments(bodyOrHandler) {
   const server = createFakeServer();
-  server.respond(ROUTE, bodyOrHandler);
+  server.setResponse(ROUTE, bodyOrHandler);
   return renderScreen(PaymentListScreen, { server });
 }
 
@@ -68,14 +68,14 @@ test('loads the next page at the end of the list', async () => {
 test('loads the next page after a refresh that was in flight', async () => {
   const server = createFakeServer();
   const firstPage = buildPage([failedPayment], { nextCursor: 'next' });
-  server.respond(ROUTE, ({ query }) =>
+  server.setResponse(ROUTE, ({ query }) =>
     query.cursor ? new Response(null, { status: 500 }) : firstPage,
   );
   const { user, queryClient } = await renderScreen(PaymentListScreen, { server });
   await screen.findByRole('button', { name: /Couldn't load more/ });
   let finishRefresh;
   const refresh = new Promise((resolve) => (finishRefresh = resolve));
-  server.respond(ROUTE, ({ query }) => (query.cursor ? buildPage([paidPayment]) : refresh));
+  server.setResponse(ROUTE, ({ query }) => (query.cursor ? buildPage([paidPayment]) : refresh));
   await act(async () => void queryClient.invalidateQueries());
 
   await pressButtons(user, /load more|Show more/);

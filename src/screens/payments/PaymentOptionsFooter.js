@@ -60,7 +60,7 @@ export function PaymentOptionsFooter({ form, canMoveMoney, isOnline, isBlocked }
           action={form.confirmation}
           label={getConfirmLabel(form.quote)}
           disabled={isBlocked || isWaitingForQuote || form.draftSave.isPending}
-          onPress={form.confirm}
+          onPress={form.confirmPayment}
         />
       ) : (
         <AdaptiveRow minItemWidth={120}>

@@ -18,10 +18,10 @@ const invoiceId = buildInvoice().id;
 async function renderOptions({ quote, draft, role } = {}) {
   const server = createFakeServer();
   if (quote) {
-    server.respond(QUOTE_ROUTE, quote);
+    server.setResponse(QUOTE_ROUTE, quote);
   }
   if (draft) {
-    server.respond('GET /payments/{id}', draft);
+    server.setResponse('GET /payments/{id}', draft);
   }
   const params = { invoiceId, paymentId: draft?.id };
   const context = await renderScreen(PaymentOptionsScreen, { server, params, role });
@@ -142,7 +142,7 @@ describe('Confirm', () => {
 
   test('is disabled while the quote on screen is for other choices', async () => {
     const { user, server } = await renderOptions();
-    server.respond(QUOTE_ROUTE, () => new Promise(() => {}));
+    server.setResponse(QUOTE_ROUTE, () => new Promise(() => {}));
 
     await chooseTerm(user, 90);
 
@@ -159,8 +159,11 @@ describe('Confirm', () => {
   test('shows the new quote when the invoice changed', async () => {
     const { user, server } = await renderOptions();
     const instalments = [{ seq: 1, dueDate: '2027-01-14', amountCents: 500000 }];
-    server.respond(QUOTE_ROUTE, buildFullQuote({ totalCents: 500000, instalments }));
-    server.refuse(CREATE_ROUTE, { code: 'quote_changed', message: 'The invoice has changed.' });
+    server.setResponse(QUOTE_ROUTE, buildFullQuote({ totalCents: 500000, instalments }));
+    server.refuseRoute(CREATE_ROUTE, {
+      code: 'quote_changed',
+      message: 'The invoice has changed.',
+    });
 
     await pressButtons(user, CONFIRM_LABEL);
 
@@ -170,11 +173,14 @@ describe('Confirm', () => {
 
   test('can check again although the quote is now refused', async () => {
     const { user, server, getCurrentRoute } = await renderOptions();
-    server.drop(CREATE_ROUTE);
-    server.refuse(QUOTE_ROUTE, { code: 'invoice_locked', message: 'It is already confirmed.' });
+    server.dropRoute(CREATE_ROUTE);
+    server.refuseRoute(QUOTE_ROUTE, {
+      code: 'invoice_locked',
+      message: 'It is already confirmed.',
+    });
     await pressButtons(user, CONFIRM_LABEL);
     await screen.findByText('This is unconfirmed.');
-    server.restore(CREATE_ROUTE);
+    server.restoreRoute(CREATE_ROUTE);
 
     await pressButtons(user, 'Check again');
     await screen.findByText('Payment scheduled');
@@ -205,7 +211,7 @@ describe('changed bank details', () => {
   test('need a new acknowledgement after an edit to the invoice', async () => {
     const { user, server, queryClient } = await renderOptions({ quote });
     await user.press(screen.getByRole('checkbox'));
-    server.respond(QUOTE_ROUTE, { ...quote, invoiceVersion: 3 });
+    server.setResponse(QUOTE_ROUTE, { ...quote, invoiceVersion: 3 });
 
     await act(() => queryClient.invalidateQueries());
 

@@ -50,7 +50,7 @@ function RescheduleForm({ header, payment, onDone }) {
   }
 
   function handleSubmit() {
-    action.submit({
+    action.submitRequest({
       body: { firstDate: quote.requestedDate },
       description: `Moving the payment to ${supplierName}`,
     });

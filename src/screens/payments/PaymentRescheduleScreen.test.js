@@ -11,8 +11,10 @@ const RESCHEDULE_ROUTE = 'POST /payments/{id}/reschedule';
 
 async function renderReschedule() {
   const server = createFakeServer();
-  server.respond('GET /payments/{id}/date-quote', ({ query: { date = scheduledPlan.firstDate } }) =>
-    buildDateQuote({ requestedDate: date, date, isDebitImmediate: false }),
+  server.setResponse(
+    'GET /payments/{id}/date-quote',
+    ({ query: { date = scheduledPlan.firstDate } }) =>
+      buildDateQuote({ requestedDate: date, date, isDebitImmediate: false }),
   );
   const params = { paymentId: scheduledPlan.id };
   const context = await renderScreen(PaymentRescheduleScreen, { server, params });

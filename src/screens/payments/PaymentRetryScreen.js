@@ -54,7 +54,7 @@ function RetryForm({ header, payment, onDone }) {
 
   function handleSubmit() {
     const correction = payee.isChanged && { ...payee.details, acknowledgesBankChange: true };
-    action.submit({
+    action.submitRequest({
       body: { date: quote.requestedDate, ...correction },
       description: `Retrying the payment to ${payment.supplierName}`,
     });

@@ -87,7 +87,7 @@ test('needs a new acknowledgement after a further edit', async () => {
 
 test('disables an immediate retry that the wallet cannot cover', async () => {
   const server = createFakeServer();
-  server.respond('GET /wallet', buildWallet({ balanceCents: 379499 }));
+  server.setResponse('GET /wallet', buildWallet({ balanceCents: 379499 }));
 
   await renderRetry(failedPayment, server);
 
@@ -97,7 +97,7 @@ test('disables an immediate retry that the wallet cannot cover', async () => {
 
 test('says so when the immediate debit fails again', async () => {
   const { user, server } = await renderRetry(failedPayment);
-  server.respond(RETRY_ROUTE, failedPayment);
+  server.setResponse(RETRY_ROUTE, failedPayment);
 
   await pressButtons(user, SUBMIT_LABEL);
 

@@ -31,7 +31,7 @@ test('shows the status of a confirmed request', async () => {
 
 test('keeps the question open, with the error, when the request fails', async () => {
   const { user, server } = await renderScreen(DataDeletionScreen);
-  server.drop('POST /deletion-requests');
+  server.dropRoute('POST /deletion-requests');
 
   await requestDeletion(user);
 
@@ -45,7 +45,7 @@ test('shows why a request cannot finish', async () => {
     status: 'processing',
     blockedReason: 'A balance remains.',
   });
-  server.respond('GET /deletion-requests', { items: [request] });
+  server.setResponse('GET /deletion-requests', { items: [request] });
 
   await renderScreen(DataDeletionScreen, { server });
 

@@ -12,7 +12,7 @@ import { ActivityScreen } from './ActivityScreen';
 
 function renderActivity(response) {
   const server = createFakeServer();
-  server.respond('GET /ledger-entries', response);
+  server.setResponse('GET /ledger-entries', response);
   return renderScreen(ActivityScreen, { server });
 }
 

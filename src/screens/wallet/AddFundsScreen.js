@@ -28,7 +28,7 @@ function TopupFooter({ form }) {
         action={form.action}
         label={form.amountCents ? `Add ${formatMoney(form.amountCents)}` : 'Add funds'}
         disabled={Boolean(form.disabledReason) || form.isSheetOpen}
-        onPress={form.submit}
+        onPress={form.submitForm}
       />
     </>
   );
@@ -44,7 +44,7 @@ function AddFundsTabs({ wallet, screenProps, suggestedCents, initialTab }) {
       <TopupResult
         createdEntry={form.action.result}
         screenProps={screenProps}
-        onRetry={form.action.reset}
+        onRetry={form.action.resetStatus}
       />
     );
   }

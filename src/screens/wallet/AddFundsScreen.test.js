@@ -65,7 +65,7 @@ test('shows the new balance once the processor confirms', async () => {
   const { user, server, queryClient } = await renderAddFunds();
   await submitAmount(user, '200');
   await screen.findByText('Top-up pending');
-  server.respond('GET /topups/{id}', buildLedgerEntry({ balanceAfterCents: 70000 }));
+  server.setResponse('GET /topups/{id}', buildLedgerEntry({ balanceAfterCents: 70000 }));
 
   await act(() => queryClient.invalidateQueries());
 
@@ -75,7 +75,7 @@ test('shows the new balance once the processor confirms', async () => {
 
 test('returns to the same amount after a decline', async () => {
   const { user, server } = await renderAddFunds();
-  server.respond('GET /topups/{id}', buildFailedTopup());
+  server.setResponse('GET /topups/{id}', buildFailedTopup());
   await submitAmount(user, '200');
   await screen.findByText('Your card was declined. Nothing was charged.');
 
@@ -127,7 +127,7 @@ test('starts on bank transfer for a shortfall above the card limit', async () =>
 
 test('reopens on the amount of an unconfirmed top-up', async () => {
   const { user, server, navigationRef } = await renderAddFunds();
-  server.fail('POST /topups');
+  server.failRoute('POST /topups');
   await submitAmount(user, '200');
   await screen.findByRole('button', { name: 'Check again' });
 
@@ -170,7 +170,7 @@ test('tells a viewer why the button is disabled', async () => {
 
 test('offers bank transfer when the server has no card processor', async () => {
   const server = createFakeServer();
-  server.respond('GET /wallet', buildWallet({ areCardsAvailable: false }));
+  server.setResponse('GET /wallet', buildWallet({ areCardsAvailable: false }));
   const { user } = await renderAddFunds({ server });
 
   await user.press(screen.getByRole('button', { name: 'Use bank transfer' }));

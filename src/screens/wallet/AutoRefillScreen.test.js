@@ -13,9 +13,8 @@ const REFILL_OFF = {
   refillCardId: null,
 };
 
-async function renderAutoRefill(walletOverrides, role) {
-  const server = createFakeServer();
-  server.respond('GET /wallet', buildWallet(walletOverrides));
+async function renderAutoRefill(walletOverrides, role, server = createFakeServer()) {
+  server.setResponse('GET /wallet', buildWallet(walletOverrides));
   const view = await renderScreen(AutoRefillScreen, { server, role });
   await screen.findByRole('switch', { name: 'Auto refill' });
   return view;
@@ -87,8 +86,18 @@ test('clears that error when the trigger is lowered', async () => {
   await waitFor(() => expect(screen.queryByText(/must be at least/)).not.toBeOnTheScreen());
 });
 
-test('requires a card', async () => {
+test('selects the only saved card', async () => {
   const { user } = await renderAutoRefill(REFILL_OFF);
+
+  await enableRefill(user, { trigger: '500', amount: '2000' });
+
+  expect(await screen.findByRole('radio', { name: /Visa/ })).toBeChecked();
+});
+
+test('requires a card', async () => {
+  const server = createFakeServer();
+  server.setResponse('GET /cards', { items: [] });
+  const { user } = await renderAutoRefill(REFILL_OFF, 'owner', server);
   await enableRefill(user, { trigger: '500', amount: '2000' });
 
   await pressSave(user);

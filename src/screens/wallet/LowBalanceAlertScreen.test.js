@@ -34,7 +34,11 @@ test('says in a sentence what the settings will do', async () => {
 
 test("shows the server's refusal and keeps the typed amount", async () => {
   const { user, server } = await renderWithThreshold('1000');
-  server.refuse(SAVE_ROUTE, { status: 403, code: 'forbidden', message: 'Your role has changed.' });
+  server.refuseRoute(SAVE_ROUTE, {
+    status: 403,
+    code: 'forbidden',
+    message: 'Your role has changed.',
+  });
 
   await user.press(screen.getByRole('button', { name: 'Save' }));
 
@@ -44,7 +48,7 @@ test("shows the server's refusal and keeps the typed amount", async () => {
 
 test('keeps the typed amount when the settings change elsewhere', async () => {
   const { server, queryClient } = await renderWithThreshold('1000');
-  server.respond('GET /wallet', buildWallet({ lowAlertEmail: false }));
+  server.setResponse('GET /wallet', buildWallet({ lowAlertEmail: false }));
 
   await act(() => queryClient.invalidateQueries());
 

@@ -19,7 +19,7 @@ test('saves a card with only the token from the payment sheet', async () => {
 
 test('shows why a card was not saved', async () => {
   const { user, server } = await renderScreen(SavedCardsScreen);
-  server.refuse('POST /cards', {
+  server.refuseRoute('POST /cards', {
     status: 422,
     code: 'card_declined',
     message: 'Your card was declined.',
@@ -41,7 +41,7 @@ test('warns that removing the refill card switches auto refill off', async () =>
 test('removes a card after confirmation', async () => {
   const { user, server } = await renderScreen(SavedCardsScreen);
   await user.press(await findRemoveButton());
-  server.respond('GET /cards', { items: [] });
+  server.setResponse('GET /cards', { items: [] });
 
   await user.press(await screen.findByRole('button', { name: 'Remove card' }));
 

@@ -32,7 +32,7 @@ test("shares the chosen period's statement as a CSV file", async () => {
 
 test('does not share a statement with no rows', async () => {
   const { user, server, shareFile } = await renderExport();
-  server.respond('GET /statement', () => buildStatementResponse(STATEMENT_HEADER));
+  server.setResponse('GET /statement', () => buildStatementResponse(STATEMENT_HEADER));
 
   await pressExport(user);
 

@@ -1,12 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildPage, createId } from '../../../dev/fakes/server/common';
 import { createFakeServer } from '../../../dev/fakes/server/createFakeServer';
+import { failedPayment } from '../../../dev/fakes/server/paymentExamples';
 import { buildShortfall, buildWallet } from '../../../dev/fakes/server/wallet';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { WalletScreen } from './WalletScreen';
 
 async function renderWallet(walletOverrides, server = createFakeServer()) {
-  server.respond('GET /wallet', buildWallet(walletOverrides));
+  server.setResponse('GET /wallet', buildWallet(walletOverrides));
   const view = await renderScreen(WalletScreen, { server });
   await screen.findByText('Wallet balance');
   return view;
@@ -22,7 +24,7 @@ test('shows the balance with the change this week and this month', async () => {
 
 test('sends its other requests without waiting for the wallet', async () => {
   const server = createFakeServer();
-  server.hang('GET /wallet');
+  server.hangRoute('GET /wallet');
 
   await renderScreen(WalletScreen, { server });
 
@@ -96,7 +98,7 @@ test('opens money in and money out for the month', async () => {
 
 test('keeps the balance when only the chart fails to load', async () => {
   const server = createFakeServer();
-  server.fail('GET /daily-balances');
+  server.failRoute('GET /daily-balances');
 
   await renderWallet({ balanceCents: 70000 }, server);
 
@@ -115,7 +117,7 @@ test('keeps the cached balance offline, with the time of its last update', async
 
 test('says that the server is unreachable', async () => {
   const server = createFakeServer();
-  server.drop('GET /wallet');
+  server.dropRoute('GET /wallet');
 
   await renderScreen(WalletScreen, { server });
 
@@ -132,12 +134,45 @@ test('opens the waiting invoices from their count', async () => {
 
 test('loads the wallet on a retry after a failure', async () => {
   const server = createFakeServer();
-  server.fail('GET /wallet');
+  server.failRoute('GET /wallet');
   const { user } = await renderScreen(WalletScreen, { server });
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
-  server.restore('GET /wallet');
+  server.restoreRoute('GET /wallet');
 
   await user.press(retryButton);
 
   expect(await screen.findByText('Wallet balance')).toBeOnTheScreen();
+});
+
+describe('with a failed payment', () => {
+  function renderWithFailedPayments(payments) {
+    const server = createFakeServer();
+    server.setResponse('GET /payments', buildPage(payments));
+    return renderWallet({ forecast: { scheduledCents: 0 } }, server);
+  }
+
+  test('opens that payment', async () => {
+    const { user, getCurrentRoute } = await renderWithFailedPayments([failedPayment]);
+
+    await user.press(await screen.findByText('Payment to Ironbark Electrical failed'));
+
+    expect(getCurrentRoute()).toEqual({
+      name: 'PaymentDetail',
+      params: { paymentId: failedPayment.id },
+    });
+  });
+
+  test('does not say that no payments are due', async () => {
+    await renderWithFailedPayments([failedPayment]);
+
+    await screen.findByText('Payment to Ironbark Electrical failed');
+
+    expect(screen.queryByText(/next 30 days/)).not.toBeOnTheScreen();
+  });
+
+  test('summarises several in one row', async () => {
+    await renderWithFailedPayments([failedPayment, { ...failedPayment, id: createId(1099) }]);
+
+    expect(await screen.findByText('Some payments failed')).toBeOnTheScreen();
+  });
 });
