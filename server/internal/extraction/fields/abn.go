@@ -11,7 +11,7 @@ var (
 	abnRules = []rule{
 		newRule(0, `\b(customer|client|your|recipient|buyer|purchaser|tenant|lessee|insured|insurer|underwriter|respondent|debtor)( s)? abn( no)?$`),
 		newRule(1.3, `\b(supplier|our|vendor|seller|claimant|contractor|subcontractor)( s)? abn( no)?$`),
-		newRule(1, `\b(abn|australian business no)( no| acn| gst( no)?)?$|\b(gst|tax) (reg\w* )?no$`),
+		newRule(1, `\b(abn|business no)( no| acn| gst( no)?)?$|\b(gst|tax) (reg\w* )?no$`),
 	}
 	abnShapePattern = regexp.MustCompile(`^\d\d \d{3} \d{3} \d{3}$`)
 )

@@ -1,6 +1,7 @@
 package fields
 
 import (
+	"regexp"
 	"slices"
 
 	"billwren/internal/extraction/document"
@@ -13,6 +14,8 @@ const (
 	// maxLabelledAmountCount bounds the arithmetic on a long statement. The last amounts are kept.
 	maxLabelledAmountCount = 80
 )
+
+var balanceLabelPattern = regexp.MustCompile(`(?i)^(balance|(amount|balance|total) (now )?(due|owing|outstanding|payable|to pay))\W*(aud\W*)?$`)
 
 // payable is an amount that may be what is due, with what the other amounts say about it.
 type payable struct {
@@ -29,7 +32,7 @@ func (p *payable) computeScore() float64 {
 }
 
 // findAmountDue also returns the printed amount that it chose, or nil.
-func findAmountDue(amounts ledger) (Field[int64], *amount) {
+func findAmountDue(layout *document.Layout, amounts ledger) (Field[int64], *amount) {
 	candidates := listPayables(amounts)
 	// Among equals the later amount wins, since totals accumulate down the page.
 	slices.Reverse(candidates)
@@ -38,6 +41,10 @@ func findAmountDue(amounts ledger) (Field[int64], *amount) {
 		return guessAmountDue(amounts)
 	}
 	field := newField(best.cents, best.span, min(rateChoice(best, candidates, amounts), rateAmountCharacters(best, candidates, amounts)))
+	if best.role != roleDue && !best.isExact() && containsPattern(layout.Phrases, balanceLabelPattern) {
+		// The invoice has a balance, and OCR lost its figure.
+		field.Confidence = min(field.Confidence, confidenceDoubtful)
+	}
 	if best.parsed.IsNegative {
 		field.Value, field.Confidence = 0, confidenceLow
 	}

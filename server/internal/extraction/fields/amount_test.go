@@ -110,3 +110,9 @@ func TestGSTIsWhatIsPrinted(t *testing.T) {
 func TestGSTIsNeverComputed(t *testing.T) {
 	assert.False(t, findInText("Total including GST   $110.00").GST.IsFound())
 }
+
+func TestOCRTotalIsFlaggedWhenTheBalanceWasNotRead(t *testing.T) {
+	actual := findInOCR("Subtotal  100.00\nGST        10.00\nTotal     110.00\nBalance due", document.Confirmed).Amount
+
+	assert.Less(t, actual.Confidence, reviewThreshold)
+}

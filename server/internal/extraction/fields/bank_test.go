@@ -104,3 +104,9 @@ func TestChangedAccountNumberIsFlaggedAndNotCorrected(t *testing.T) {
 func TestEarlierInvoicesNeverSupplyBankDetails(t *testing.T) {
 	assert.False(t, findWithKnownSupplier("ABN 51 824 753 556\nTotal $110.00", document.Exact).BSB.IsFound())
 }
+
+func TestAccountNumberThatMayHaveLostDigitsIsFlagged(t *testing.T) {
+	for _, text := range []string{"BSB 062-184\nAccount 001 234\n567", "BSB 062-184\nAccount 001234  56", "BSB 062-184\nAccount 001234S6"} {
+		assert.Less(t, findInText(text).AccountNumber.Confidence, reviewThreshold, text)
+	}
+}

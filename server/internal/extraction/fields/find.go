@@ -24,7 +24,7 @@ func Find(pages []document.Page, hints Hints) Invoice {
 
 	amounts := ledger(findAmounts(layout))
 	var due *amount
-	invoice.Amount, due = findAmountDue(amounts)
+	invoice.Amount, due = findAmountDue(layout, amounts)
 	invoice.GST = findGST(layout, amounts, due)
 	invoice.Notices = findNotices(layout, due, invoice.BSB.IsFound())
 	if invoice.Notices.IsCredit && invoice.Amount.IsFound() {

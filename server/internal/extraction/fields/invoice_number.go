@@ -24,7 +24,7 @@ var (
 		newRule(0.85, `\binvoice statement no$|\b(bill|document|doc|credit note|adjustment note|fee note|rcti) (no|ref)$|^(credit|adjustment) note$`),
 		newRule(0.7, `\binvoice$`),
 		newRule(0.6, `\b(statement|docket|receipt|notice|claim|transaction|sale|folio) no$|^(no|bill|receipt|docket)$`),
-		newRule(0, `\b(order|po|purchase|customer|client|account|job|quote|abn|acn|bsb|phone|ph|tel|fax|mob|mobile|code|licen[cs]e|lic|policy|matter|member|page|box|contract|project|your|rego|serial|item|part|bpay|date|total|due|unit|suite|level|shop|card|meter|nmi)( no| ref)?$`),
+		newRule(0, `\b(order|po|purchase|business|debtor|customer|client|account|job|quote|abn|acn|bsb|phone|ph|tel|fax|mob|mobile|code|licen[cs]e|lic|policy|matter|member|page|box|contract|project|your|rego|serial|item|part|bpay|date|total|due|unit|suite|level|shop|card|meter|nmi)( no| ref)?$`),
 		newRule(0.85, `\binvoice (\w+ ){1,2}no$`),
 		newRule(0.5, `\b(our|payment) ref( no)?$|^ref no$`),
 		newRule(0.4, `\bref$|\bquote$|\bno$`),
@@ -120,11 +120,14 @@ func findCodes(passage *document.Phrase) []span {
 	return codes
 }
 
-// readCode undoes the usual OCR confusions: 1 or l for I in a prefix, and O or S for 0 or 5 among digits.
+// readCode undoes the usual OCR confusions: $ for S and 1 or l for I in a prefix, and O or S for 0 or 5 among digits.
 func readCode(value span) string {
 	code := strings.NewReplacer("- ", "-", " -", "-").Replace(value.getText())
 	if value.isExact() {
 		return code
+	}
+	if strings.HasSuffix(value.getTextBefore(), "$") {
+		code = "S" + code
 	}
 	code = misreadPrefixPattern.ReplaceAllString(code, "${2}I${1}${3}")
 	return misreadZeroPattern.ReplaceAllStringFunc(code, strings.NewReplacer("O", "0", "o", "0", "S", "5").Replace)

@@ -76,7 +76,8 @@ func findSupplierName(layout *document.Layout, customer customerBlock, abnNumber
 // poolSigns credits the candidate with its other mentions, and with a logo that abbreviates it.
 func (c *nameCandidate) poolSigns(candidates []*nameCandidate) {
 	signs, mentionCount := c.signs, 0
-	isFullName := c.signs.legalSuffix+c.signs.payee+c.signs.nearABN+c.signs.label > 0
+	_, ocrConfidence := c.getVerification()
+	isFullName := c.signs.legalSuffix+c.signs.payee+c.signs.nearABN+c.signs.label > 0 && ocrConfidence >= minNameOCRConfidence
 	for _, other := range candidates {
 		switch {
 		case other.key == c.key || (!c.isExact() || !other.isExact()) && isSameName(other.key, c.key):

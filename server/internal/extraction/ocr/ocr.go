@@ -15,7 +15,8 @@ const (
 	// minLetterCount is the fewest letters on a page that is not blank.
 	minLetterCount = 5
 	// Text in the wrong orientation has a legibility below 0.3.
-	minLegibility = 0.45
+	minLegibility      = 0.45
+	maxNoiseLegibility = 0.12
 )
 
 var standardRendering = rendering{stretch: 1, whitePoint: 0.1, blackPoint: 0.9}
@@ -28,7 +29,7 @@ type Scan struct {
 }
 
 // Read recognises the text of grey, in any orientation. grey comes from ScaleToWorkingSize.
-// It returns nil for a blank page.
+// It returns nil for a page with no legible text.
 func Read(ctx context.Context, grey *raster.Image) (*Scan, error) {
 	letters := findLetters(grey)
 	if len(letters) < minLetterCount {
@@ -57,6 +58,9 @@ func Read(ctx context.Context, grey *raster.Image) (*Scan, error) {
 				best = scan
 			}
 		}
+	}
+	if legibleCount, totalCount := best.countCharacters(); float64(legibleCount) < maxNoiseLegibility*float64(totalCount) {
+		return nil, nil
 	}
 	return best, nil
 }
@@ -116,7 +120,7 @@ func isNoise(reading []document.Word) bool {
 	}
 	confidence := averageConfidence(reading)
 	isCellBorder := characterCount == 1 && strings.ContainsAny(reading[0].Text, "|Il![]")
-	return isCellBorder || characterCount <= 2 && (confidence < 0.6 || confidence < 0.75 && countDigits(reading) == 0) || confidence < 0.3 && countDigits(reading) < 4 && characterCount < 8
+	return isCellBorder || characterCount <= 2 && (confidence < 0.6 || confidence < 0.75 && countDigits(reading) == 0) || confidence < 0.3 && countDigits(reading) < 4 && characterCount < 6
 }
 
 // MapToUpright converts a box of Page to fractions of the upright image, which is rotated but not straightened.

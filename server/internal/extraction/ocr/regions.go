@@ -30,12 +30,13 @@ const (
 func detectRegions(grey *raster.Image, polarity raster.Polarity, letterHeight int) ([]*region, *raster.Image) {
 	ink := grey.MeasureInk(polarity)
 	mask := ink.Binarise()
-	raster.EraseRules(mask, ink, letterHeight)
+	horizontalRules := raster.EraseRules(mask, ink, letterHeight)
 	var letters, marks []raster.Component
 	for _, component := range raster.FindComponents(mask, ink) {
 		width, height := component.Dx(), component.Dy()
 		switch {
 		case component.PeakInk < 55 || component.PixelCount < 3 || height > maxLetterHeight:
+		case component.IsCellBorder(horizontalRules, letterHeight):
 		case height > 3*letterHeight && (component.PixelCount*7 < width*height || component.PeakInk < 75):
 			// Headlines are dense and strongly inked. This is grain, or the outline of a box.
 		case height > letterHeight && width > 2*height && component.PixelCount*7 > width*height*6:

@@ -11,8 +11,8 @@ const (
 )
 
 // EraseRules clears table borders and underlines from mask and ink, so that they neither join letters
-// together nor read as the digit 1.
-func EraseRules(mask, ink *Image, letterHeight int) {
+// together nor read as the digit 1. It returns a mask of the horizontal rules, 2 pixels wider on each side.
+func EraseRules(mask, ink *Image, letterHeight int) *Image {
 	var rules []image.Rectangle
 	horizontalRules := NewImage(mask.Width, mask.Height)
 	for y := range mask.Height {
@@ -46,6 +46,16 @@ func EraseRules(mask, ink *Image, letterHeight int) {
 		mask.fill(rule.Inset(-1), 0)
 		ink.fill(rule.Inset(-1), 0)
 	}
+	return horizontalRules
+}
+
+// IsCellBorder reports whether the component is a thin, tall stroke that ends on a horizontal rule. Perspective
+// slants such borders, so they have no long vertical run for EraseRules to find.
+func (c Component) IsCellBorder(horizontalRules *Image, letterHeight int) bool {
+	centreX := (c.Min.X + c.Max.X) / 2
+	isThin := c.PixelCount*3 <= c.Dy()*letterHeight && c.Dx()*2 <= c.Dy()
+	return isThin && float64(c.Dy()) >= minCellBorderLength*float64(letterHeight) &&
+		(horizontalRules.At(centreX, c.Min.Y-2) == 1 || horizontalRules.At(centreX, c.Max.Y+1) == 1)
 }
 
 func (m *Image) fill(area image.Rectangle, value uint8) {
