@@ -63,6 +63,20 @@ func TestLowBalanceAlertFiresAgainAfter24Hours(t *testing.T) {
 	assert.Equal(t, 2, countLowBalanceAlerts(owner))
 }
 
+func TestRepeatedLowBalanceAlertResolvesTheEarlierOne(t *testing.T) {
+	t.Parallel()
+	h := harness.Start(t)
+	owner := h.CreateBusiness(900_00)
+	setAlertThreshold(owner, 1000_00)
+
+	h.Clock.Advance(24 * time.Hour)
+	owner.SchedulePayment(100_00, inFull, "2027-01-14")
+
+	actual := pluckValues(owner.ListNotificationsOfKind(openapi.NotificationKindLowBalance),
+		func(item openapi.Notification) bool { return item.NeedsAction })
+	assert.Equal(t, []bool{true, false}, actual)
+}
+
 func TestRecoveryResolvesAndResetsTheLowBalanceAlert(t *testing.T) {
 	t.Parallel()
 	h := harness.Start(t)

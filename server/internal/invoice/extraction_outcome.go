@@ -87,8 +87,7 @@ func requestReview(tx *gorm.DB, now time.Time, invoice Invoice) error {
 	}
 	switch invoice.Status {
 	case StatusNeedsReview:
-		request.Title = "An invoice needs your review"
-		request.Body = fmt.Sprintf("Check the details of %s before you pay it.", describeInvoice(invoice))
+		request.Title, request.Body = describeReview(invoice)
 	case StatusFailed:
 		request.Title = "We couldn't read an invoice"
 		request.Body = *invoice.FailureReason + " You can enter the details yourself."
@@ -101,13 +100,14 @@ func requestReview(tx *gorm.DB, now time.Time, invoice Invoice) error {
 	return notification.Create(tx, now, request)
 }
 
-func describeInvoice(invoice Invoice) string {
-	description := "the invoice"
-	if invoice.AmountCents != nil {
-		description += " for " + money.FormatCents(*invoice.AmountCents)
-	}
+// describeReview omits an amount of zero, which is what a credit is read as.
+func describeReview(invoice Invoice) (title, body string) {
+	title, body = "An invoice needs your review", "Check its details."
 	if invoice.SupplierName != "" {
-		description += " from " + invoice.SupplierName
+		title = "Review the invoice from " + invoice.SupplierName
 	}
-	return description
+	if invoice.AmountCents != nil && *invoice.AmountCents > 0 {
+		body = fmt.Sprintf("Check its details before you pay %s.", money.FormatCents(*invoice.AmountCents))
+	}
+	return title, body
 }

@@ -61,3 +61,15 @@ func TestApplyOutcomeDoesNotReopenDiscardedInvoice(t *testing.T) {
 
 	assert.Equal(t, StatusDiscarded, invoice.Status)
 }
+
+func TestDescribeReviewNamesTheSupplierInTheTitle(t *testing.T) {
+	title, _ := describeReview(Invoice{SupplierName: "Wattle Dairy"})
+
+	assert.Equal(t, "Review the invoice from Wattle Dairy", title)
+}
+
+func TestDescribeReviewOmitsAnAmountOfZero(t *testing.T) {
+	_, body := describeReview(Invoice{AmountCents: new(int64(0))})
+
+	assert.Equal(t, "Check its details.", body)
+}

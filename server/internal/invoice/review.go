@@ -32,7 +32,7 @@ func ReviewInvoice(tx *gorm.DB, now time.Time, businessID, invoiceID uuid.UUID, 
 	if err := updateInvoice(tx, &invoice); err != nil {
 		return Invoice{}, err
 	}
-	return invoice, resolveReviewNotification(tx, now, invoice)
+	return invoice, ResolveReviewNotification(tx, now, businessID, invoiceID)
 }
 
 // applyReview sets valid, normalised fields as the user's own.
@@ -53,7 +53,8 @@ func (i *Invoice) applyReview(now time.Time, fields Fields) {
 	}
 }
 
-func resolveReviewNotification(tx *gorm.DB, now time.Time, invoice Invoice) error {
+// ResolveReviewNotification stops an invoice's notifications from asking for a review.
+func ResolveReviewNotification(tx *gorm.DB, now time.Time, businessID, invoiceID uuid.UUID) error {
 	return notification.Resolve(tx, now,
-		notification.Target{BusinessID: invoice.BusinessID, Kind: notification.KindReviewNeeded, TargetID: invoice.ID})
+		notification.Target{BusinessID: businessID, Kind: notification.KindReviewNeeded, TargetID: invoiceID})
 }

@@ -73,7 +73,7 @@ func (s *Service) closeInvoice(ctx context.Context, actor account.Actor, invoice
 		if err := updateInvoice(tx, &invoice); err != nil {
 			return err
 		}
-		return resolveReviewNotification(tx, s.getTime(), invoice)
+		return ResolveReviewNotification(tx, s.getTime(), actor.BusinessID, invoiceID)
 	})
 	return invoice, err
 }

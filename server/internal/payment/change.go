@@ -33,6 +33,11 @@ func (s *Service) CancelPayment(ctx context.Context, actor account.Actor, key st
 		if err := invoice.ReleaseInvoice(t.tx, payment.BusinessID, payment.InvoiceID); err != nil {
 			return err
 		}
+		if payment.State == StateDraft {
+			if err := resolveApprovalRequest(t, payment); err != nil {
+				return err
+			}
+		}
 		payment.transitionTo(StateCancelled, t.cause, "")
 		return savePayments(t.tx, t.cause.now, []*Payment{payment})
 	})

@@ -52,7 +52,7 @@ func (s *Service) CreatePayment(ctx context.Context, actor account.Actor, key st
 	err := s.runIdempotently(ctx, actor, request, func(t transaction, claim idempotency.Claim) (err error) {
 		paymentID := claim.ResourceID
 		if !claim.IsReplay {
-			if paymentID, err = s.createPayment(t, claim.ResourceID, create); err != nil {
+			if paymentID, err = s.createPayment(t, actor, claim.ResourceID, create); err != nil {
 				return err
 			}
 		}
@@ -68,7 +68,7 @@ func (s *Service) CreatePayment(ctx context.Context, actor account.Actor, key st
 }
 
 // createPayment returns newID, or the ID of the invoice's draft if it has one.
-func (s *Service) createPayment(t transaction, newID uuid.UUID, create CreateRequest) (uuid.UUID, error) {
+func (s *Service) createPayment(t transaction, actor account.Actor, newID uuid.UUID, create CreateRequest) (uuid.UUID, error) {
 	payable, err := lockPayableInvoice(t, create.InvoiceID)
 	if err != nil {
 		return uuid.Nil, err
@@ -88,6 +88,9 @@ func (s *Service) createPayment(t transaction, newID uuid.UUID, create CreateReq
 		return uuid.Nil, err
 	} else if create.IsDraft {
 		payment.addNote(t.cause, "Draft updated.")
+	}
+	if actor.Role == account.RoleViewer {
+		payment.requestApproval(payable)
 	}
 	return payment.ID, s.submitDraft(t, payment, payable, choice, create)
 }
@@ -126,6 +129,11 @@ func (s *Service) submitDraft(t transaction, payment *Payment, payable invoice.I
 	if err := storeDraft(t.tx, payment); err != nil {
 		return err
 	}
+	if payable.PaymentID != nil {
+		if err := resolveApprovalRequest(t, payment); err != nil {
+			return err
+		}
+	}
 	if create.IsDraft {
 		if err := invoice.AttachDraftPayment(t.tx, payable, payment.ID); err != nil {
 			return err
@@ -143,9 +151,16 @@ func (s *Service) submitDraft(t transaction, payment *Payment, payable invoice.I
 		return err
 	}
 	payment.ConfirmedAt = &t.cause.now
-	payment.transitionTo(StateScheduled, t.cause,
-		fmt.Sprintf("Confirmed %s, starting %s.", money.FormatCents(payment.GetTotalCents()), payment.FirstDate.FormatLong()))
+	payment.transitionTo(StateScheduled, t.cause, payment.describeConfirmation())
 	return t.saveAndDebit(payment)
+}
+
+func (p *Payment) describeConfirmation() string {
+	total, date := money.FormatCents(p.GetTotalCents()), p.FirstDate.FormatLong()
+	if len(p.Instalments) == 1 {
+		return fmt.Sprintf("Confirmed %s for %s.", total, date)
+	}
+	return fmt.Sprintf("Confirmed %s, starting %s.", total, date)
 }
 
 // ReviewInvoice stores the reviewed fields of an invoice, and re-prices its draft payment if it has one.

@@ -48,8 +48,12 @@ func (w *LockedWallet) applyAlertRule() {
 		}
 		return
 	}
-	if w.LastAlertAt != nil && w.Now.Sub(*w.LastAlertAt) < alertInterval {
-		return
+	if w.LastAlertAt != nil {
+		if w.Now.Sub(*w.LastAlertAt) < alertInterval {
+			return
+		}
+		// The earlier alert states a balance that is out of date.
+		w.resolveNotification(notification.KindLowBalance)
 	}
 	w.LastAlertAt = new(w.Now)
 	w.notifications = append(w.notifications, notification.Request{

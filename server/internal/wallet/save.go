@@ -43,6 +43,10 @@ func SaveWallets(tx *gorm.DB, batch *database.Batch, wallets ...*LockedWallet) e
 	}
 
 	now := wallets[0].Now
+	// Resolving comes first, because the batch may hold the alert that replaces a resolved one.
+	if err := notification.Resolve(tx, now, resolved...); err != nil {
+		return err
+	}
 	addWalletUpdates(batch, wallets)
 	addEntryInserts(batch, wallets)
 	addDailyBalanceUpserts(batch, wallets)
@@ -52,7 +56,7 @@ func SaveWallets(tx *gorm.DB, batch *database.Batch, wallets ...*LockedWallet) e
 	if err := batch.Exec(tx); err != nil {
 		return fmt.Errorf("save wallets count=%d: %w", len(wallets), err)
 	}
-	return notification.Resolve(tx, now, resolved...)
+	return nil
 }
 
 func saveWallet(tx *gorm.DB, wallet *LockedWallet) error {
