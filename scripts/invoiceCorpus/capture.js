@@ -49,8 +49,8 @@ async function simulateScan(page, { pdf, pageCount, size: [width, height] }, ran
 
 /** Returns a 12-megapixel JPEG of the page on a table: turned, tilted, shadowed and out of focus. */
 function simulatePhoto(page, { pdf, size: [width, height] }, random) {
-  const draw = (min, max) => drawBetween(random, min, max);
-  const quarterTurns = [0, 0, 1, 2, 3][Math.floor(draw(0, 5))];
+  const drawNumber = (min, max) => drawBetween(random, min, max);
+  const quarterTurns = [0, 0, 1, 2, 3][Math.floor(drawNumber(0, 5))];
   const isLandscape = width > height !== (quarterTurns % 2 === 1);
   const viewport = isLandscape
     ? { width: PHOTO_SIZE.height, height: PHOTO_SIZE.width }
@@ -59,15 +59,15 @@ function simulatePhoto(page, { pdf, size: [width, height] }, random) {
     PHOTO_SIZE.height / Math.max(width, height),
     PHOTO_SIZE.width / Math.min(width, height),
   );
-  const paperStyle = `position:fixed;left:50%;top:50%;width:${width * fit * draw(0.72, 0.88)}px;
-    filter:blur(${draw(0.7, 1.7)}px) sepia(${draw(0, 0.25)}) contrast(0.8) brightness(${draw(0.82, 1.02)});
-    transform:translate(-50%,-50%) perspective(5000px) rotateX(${draw(-12, 12)}deg)
-      rotateY(${draw(-9, 9)}deg) rotate(${quarterTurns * 90 + draw(-6, 6)}deg)`;
-  const colour = TABLE_COLOURS[Math.floor(draw(0, TABLE_COLOURS.length))];
-  const grain = `repeating-linear-gradient(${draw(0, 180)}deg,#0000 0 23px,#0003 29px,#fff2 47px)`;
-  const shadowEdge = draw(35, 70);
-  const shadow = `linear-gradient(${draw(0, 360)}deg,#0000 ${shadowEdge}%,
-    rgb(0 0 0 / ${draw(0.2, 0.5)}) ${shadowEdge + draw(1, 8)}%)`;
+  const paperStyle = `position:fixed;left:50%;top:50%;width:${width * fit * drawNumber(0.72, 0.88)}px;
+    filter:blur(${drawNumber(0.7, 1.7)}px) sepia(${drawNumber(0, 0.25)}) contrast(0.8) brightness(${drawNumber(0.82, 1.02)});
+    transform:translate(-50%,-50%) perspective(5000px) rotateX(${drawNumber(-12, 12)}deg)
+      rotateY(${drawNumber(-9, 9)}deg) rotate(${quarterTurns * 90 + drawNumber(-6, 6)}deg)`;
+  const colour = TABLE_COLOURS[Math.floor(drawNumber(0, TABLE_COLOURS.length))];
+  const grain = `repeating-linear-gradient(${drawNumber(0, 180)}deg,#0000 0 23px,#0003 29px,#fff2 47px)`;
+  const shadowEdge = drawNumber(35, 70);
+  const shadow = `linear-gradient(${drawNumber(0, 360)}deg,#0000 ${shadowEdge}%,
+    rgb(0 0 0 / ${drawNumber(0.2, 0.5)}) ${shadowEdge + drawNumber(1, 8)}%)`;
   const content = `<div style="position:fixed;inset:0;background:${grain},${colour}"></div>
     <img src="${rasterisePage(pdf, 1, 3200)}" style="${paperStyle}">
     <div style="position:fixed;inset:0;background:${shadow}"></div>${renderNoise(0.2)}`;

@@ -9,6 +9,7 @@ import (
 
 	"billwren/internal/abn"
 	"billwren/internal/extraction"
+	"billwren/internal/plaintext"
 )
 
 func newInvoicesCommand() *cobra.Command {
@@ -24,7 +25,7 @@ func newExtractCommand() *cobra.Command {
 		Short: "Print the fields of a PDF, JPEG or PNG invoice as JSON",
 		Args:  cobra.ExactArgs(1),
 		RunE: func(command *cobra.Command, arguments []string) error {
-			if hints.PayerABN != "" && !abn.IsValid(abn.Normalise(hints.PayerABN)) {
+			if hints.PayerABN != "" && !abn.IsValid(plaintext.RemoveSeparators(hints.PayerABN)) {
 				return fmt.Errorf("--business-abn %q is not 11 digits that pass the ABN checksum", hints.PayerABN)
 			}
 			file, err := os.ReadFile(arguments[0])

@@ -48,7 +48,7 @@ func buildResult(invoice fields.Invoice, pages []*page) *Result {
 	}
 	for index, current := range pages {
 		if current.scan != nil {
-			result.PageRotations[index] = current.scan.Rotation()
+			result.PageRotations[index] = current.scan.GetRotation()
 		}
 	}
 	return result
@@ -56,9 +56,9 @@ func buildResult(invoice fields.Invoice, pages []*page) *Result {
 
 func locateField(evidence fields.Evidence, source *page) Location {
 	box := source.convertToFractions(evidence.Box)
-	clamp := func(fraction float64) float64 { return min(max(fraction, 0), 1) }
-	left, top := clamp(box.Left), clamp(box.Top)
-	return Location{Page: evidence.PageIndex + 1, X: left, Y: top, Width: clamp(box.Right) - left, Height: clamp(box.Bottom) - top}
+	clampFraction := func(fraction float64) float64 { return min(max(fraction, 0), 1) }
+	left, top := clampFraction(box.Left), clampFraction(box.Top)
+	return Location{Page: evidence.PageIndex + 1, X: left, Y: top, Width: clampFraction(box.Right) - left, Height: clampFraction(box.Bottom) - top}
 }
 
 func listWarnings(notices fields.Notices) []Warning {

@@ -28,7 +28,7 @@ func listValues(result *extraction.Result) []any {
 
 func renderContent(t *testing.T, content string) image.Image {
 	t.Helper()
-	return renderFirstPage(t, testPDF{contentStreams: []string{content}}.encode(t), nil)
+	return renderFirstPage(t, testPDF{contentStreams: []string{content}}.encodeFile(t), nil)
 }
 
 func TestTextPDFIsRead(t *testing.T) {
@@ -71,7 +71,7 @@ func TestDarkModeScreenshotIsRead(t *testing.T) {
 }
 
 func TestFieldOnALaterPageKeepsItsPageNumber(t *testing.T) {
-	file := testPDF{contentStreams: []string{drawLines(780, bodyLines...), drawLines(780, letterheadLines...)}}.encode(t)
+	file := testPDF{contentStreams: []string{drawLines(780, bodyLines...), drawLines(780, letterheadLines...)}}.encodeFile(t)
 
 	actual := extractFile(t, file)
 
@@ -89,7 +89,7 @@ func TestUntrustworthyTextLayerIsReplacedByOCR(t *testing.T) {
 		"letterhead that is a scan": {picture: imaging.Crop(scan, image.Rect(0, 0, 1414, 300)), contentStreams: []string{"q 595 0 0 126 0 716 cm /Picture Do Q\n" + drawLines(600, bodyLines...)}},
 	} {
 		t.Run(name, func(t *testing.T) {
-			assert.Equal(t, invoiceValues, listValues(extractFile(t, pdf.encode(t))))
+			assert.Equal(t, invoiceValues, listValues(extractFile(t, pdf.encodeFile(t))))
 		})
 	}
 }
@@ -97,7 +97,7 @@ func TestUntrustworthyTextLayerIsReplacedByOCR(t *testing.T) {
 func TestTermsAndConditionsAreNotAnInvoice(t *testing.T) {
 	content := drawLines(780, "Terms and Conditions", "Each invoice is payable within 14 days.", "Overdue accounts incur a fee of $25.00.")
 
-	assert.False(t, extractFile(t, testPDF{contentStreams: []string{content}}.encode(t)).IsInvoice)
+	assert.False(t, extractFile(t, testPDF{contentStreams: []string{content}}.encodeFile(t)).IsInvoice)
 }
 
 // insertEXIFOrientation returns jpegFile with a big-endian EXIF segment that holds only the orientation.
@@ -110,8 +110,8 @@ func TestLocationFramesTheValueOnTheRenderedPage(t *testing.T) {
 	upright := renderContent(t, invoiceContent)
 	skewed := imaging.Rotate(upright, 4, color.White)
 	for name, file := range map[string][]byte{
-		"text PDF":            testPDF{contentStreams: []string{invoiceContent}}.encode(t),
-		"sideways PDF":        testPDF{contentStreams: []string{invoiceContent}, pageEntries: "/Rotate 270"}.encode(t),
+		"text PDF":            testPDF{contentStreams: []string{invoiceContent}}.encodeFile(t),
+		"sideways PDF":        testPDF{contentStreams: []string{invoiceContent}, pageEntries: "/Rotate 270"}.encodeFile(t),
 		"upside-down photo":   encodeImage(t, imaging.Rotate180(skewed), imaging.JPEG),
 		"EXIF rotation":       insertEXIFOrientation(encodeImage(t, imaging.Rotate90(skewed), imaging.JPEG), 6),
 		"EXIF mirror":         insertEXIFOrientation(encodeImage(t, imaging.Transpose(skewed), imaging.JPEG), 5),

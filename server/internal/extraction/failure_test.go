@@ -34,15 +34,15 @@ func TestUnreadableFileFailsWithItsReason(t *testing.T) {
 		file     []byte
 		expected extraction.FailureReason
 	}{
-		"password":          {testPDF{contentStreams: []string{invoiceContent}, trailerEntries: encryption}.encode(t), extraction.ReasonPasswordProtected},
+		"password":          {testPDF{contentStreams: []string{invoiceContent}, trailerEntries: encryption}.encodeFile(t), extraction.ReasonPasswordProtected},
 		"truncated PDF":     {textPDF[:len(textPDF)/2], extraction.ReasonDamaged},
 		"truncated JPEG":    {photo[:len(photo)/2], extraction.ReasonDamaged},
-		"blank PDF":         {testPDF{contentStreams: []string{""}}.encode(t), extraction.ReasonBlank},
+		"blank PDF":         {testPDF{contentStreams: []string{""}}.encodeFile(t), extraction.ReasonBlank},
 		"blank image":       {encodeImage(t, imaging.New(900, 1200, color.White), imaging.PNG), extraction.ReasonBlank},
 		"empty file":        {nil, extraction.ReasonBlank},
-		"too many pages":    {testPDF{contentStreams: slices.Repeat([]string{invoiceContent}, extraction.MaxPageCount+1)}.encode(t), extraction.ReasonTooManyPages},
+		"too many pages":    {testPDF{contentStreams: slices.Repeat([]string{invoiceContent}, extraction.MaxPageCount+1)}.encodeFile(t), extraction.ReasonTooManyPages},
 		"huge PNG":          {buildPNGHeader(30000, 30000), extraction.ReasonTooManyPixels},
-		"huge image in PDF": {testPDF{contentStreams: []string{hugeImage}}.encode(t), extraction.ReasonTooManyPixels},
+		"huge image in PDF": {testPDF{contentStreams: []string{hugeImage}}.encodeFile(t), extraction.ReasonTooManyPixels},
 		"signature logo":    {buildPNGHeader(240, 60), extraction.ReasonTooFewPixels},
 		"other type":        {[]byte("Invoice,Total\n42,110.00\n"), extraction.ReasonUnsupportedType},
 	} {
@@ -58,7 +58,7 @@ func TestUnreadableFileFailsWithItsReason(t *testing.T) {
 }
 
 func TestPDFAtThePageLimitIsRead(t *testing.T) {
-	file := testPDF{contentStreams: slices.Repeat([]string{invoiceContent}, extraction.MaxPageCount)}.encode(t)
+	file := testPDF{contentStreams: slices.Repeat([]string{invoiceContent}, extraction.MaxPageCount)}.encodeFile(t)
 
 	assert.Equal(t, extraction.MaxPageCount, extractFile(t, file).PageCount)
 }

@@ -66,7 +66,7 @@ func drawLines(top int, lines ...string) string {
 	return fmt.Sprintf("BT /Text 12 Tf 18 TL 60 %d Td (%s) Tj ET\n", top, strings.Join(lines, ") Tj T* ("))
 }
 
-func (p testPDF) encode(t testing.TB) []byte {
+func (p testPDF) encodeFile(t testing.TB) []byte {
 	t.Helper()
 	formatStream := func(entries, content string) string {
 		return fmt.Sprintf("<< %s /Length %d >>\nstream\n%s\nendstream", entries, len(content), content)

@@ -23,7 +23,7 @@ func readImage(ctx context.Context, file []byte) ([]*page, error) {
 		grey.Mirror()
 	}
 	onlyPage := &page{}
-	return []*page{onlyPage}, onlyPage.recognise(ctx, grey.Rotate(header.Rotation))
+	return []*page{onlyPage}, onlyPage.recogniseWords(ctx, grey.Rotate(header.Rotation))
 }
 
 // decodeImage checks the dimensions in the header of file before it allocates any pixels.

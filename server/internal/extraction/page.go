@@ -20,7 +20,7 @@ type page struct {
 	content document.Page
 }
 
-func (p *page) recognise(ctx context.Context, grey *raster.Image) (err error) {
+func (p *page) recogniseWords(ctx context.Context, grey *raster.Image) (err error) {
 	p.scan, err = ocr.Read(ctx, grey)
 	p.mergeSources()
 	return err
@@ -32,8 +32,8 @@ func (p *page) mergeSources() {
 		p.content = p.textLayer
 		return
 	}
-	p.content = p.scan.Page()
-	if len(p.textLayer.Words) == 0 || p.scan.Rotation() != 0 {
+	p.content = p.scan.BuildPage()
+	if len(p.textLayer.Words) == 0 || p.scan.GetRotation() != 0 {
 		return
 	}
 	exactWords := slices.Clone(p.textLayer.Words)

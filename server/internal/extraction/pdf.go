@@ -112,7 +112,7 @@ func recognisePages(ctx context.Context, file []byte, pages []*page, indexes []i
 			if err != nil {
 				return &Failure{ReasonDamaged, err}
 			}
-			return pages[index].recognise(ctx, ocr.ScaleToWorkingSize(grey))
+			return pages[index].recogniseWords(ctx, ocr.ScaleToWorkingSize(grey))
 		})
 	}
 	return group.Wait()

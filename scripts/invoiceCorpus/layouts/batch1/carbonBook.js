@@ -10,7 +10,7 @@ const {
 module.exports = {
   trade: 'Handyman',
   build: (data) => {
-    const write = (text) => `<span style="font:17pt Z003;color:#23368c">${text}</span>`;
+    const renderHandwriting = (text) => `<span style="font:17pt Z003;color:#23368c">${text}</span>`;
     return {
       expected: { supplierName: [data.name], invoiceNumber: data.serial.slice(3), dueDate: null },
       size: [148, 210],
@@ -22,10 +22,10 @@ module.exports = {
           ),
           renderPairs(
             {
-              Date: write(data.formatIssued('d/M/yy')),
-              To: write('Harbour Lane Cafe'),
-              From: write(data.name),
-              ABN: write(data.abn),
+              Date: renderHandwriting(data.formatIssued('d/M/yy')),
+              To: renderHandwriting('Harbour Lane Cafe'),
+              From: renderHandwriting(data.name),
+              ABN: renderHandwriting(data.abn),
               'Order No.': '',
             },
             'lined',
@@ -34,15 +34,15 @@ module.exports = {
             'grid figures',
             ['Description', 'Price'],
             data.items.map((item) => [
-              write(item.name),
-              write(formatNumber(item.amount + item.gst)),
+              renderHandwriting(item.name),
+              renderHandwriting(formatNumber(item.amount + item.gst)),
             ]),
           ),
           renderTotals({
-            'TOTAL INCLUSIVE OF G.S.T.': write(formatMoney(data.total)),
-            'Total includes G.S.T. of': write(formatMoney(data.gst)),
+            'TOTAL INCLUSIVE OF G.S.T.': renderHandwriting(formatMoney(data.total)),
+            'Total includes G.S.T. of': renderHandwriting(formatMoney(data.gst)),
           }),
-          `<p>${write(`BSB ${data.bsb} &nbsp; Acc ${data.account}`)}</p>`,
+          `<p>${renderHandwriting(`BSB ${data.bsb} &nbsp; Acc ${data.account}`)}</p>`,
         ],
       ],
     };

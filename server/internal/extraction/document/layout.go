@@ -134,10 +134,10 @@ func (l *Layout) CountPhrasesInRow(phrase *Phrase) int {
 	return count
 }
 
-func (l *Layout) findNearest(pageIndex int, maxDistance float64, measure func(Box) (distance float64, isEligible bool)) *Phrase {
+func (l *Layout) findNearest(pageIndex int, maxDistance float64, measureDistance func(Box) (distance float64, isEligible bool)) *Phrase {
 	var nearest *Phrase
 	for _, phrase := range l.phrasesByPage[pageIndex] {
-		if distance, isEligible := measure(phrase.Box); isEligible && distance < maxDistance {
+		if distance, isEligible := measureDistance(phrase.Box); isEligible && distance < maxDistance {
 			nearest, maxDistance = phrase, distance
 		}
 	}

@@ -27,7 +27,7 @@ func findSupplierABN(numbers []*number, customer customerBlock, payerABN string)
 	for _, current := range numbers {
 		if candidate := readABN(current); candidate != nil && !isPayerABN(candidate.digits, payerABN) {
 			// With the payer's ABN known, another ABN in the customer's block is more likely a misjudged block.
-			if customer.contains(candidate.span) {
+			if customer.containsSpan(candidate.span) {
 				candidate.score -= weighIf(payerABN == "", 1) + 0.6
 			}
 			candidates = append(candidates, candidate)

@@ -34,7 +34,7 @@ func findAccountNumber(bsb *number, numbers []*number) (*number, float64) {
 		case !isLabelled && distance <= 3 && len(candidate.digits) >= minAccountLength && len(candidate.digits) <= maxAccountLength:
 			weight = 0.4
 		}
-		weights[candidate], scores[candidate] = weight, weighIf(weight > 0, weight-0.04*distance)
+		weights[candidate], scores[candidate] = weight, weighIf(weight > 0, weight-0.04*distance-weighIf(isInEarlierSentence(candidate, bsb), 0.2))
 	}
 	best := selectBest(numbers, func(candidate *number) float64 { return scores[candidate] })
 	if best == nil {
@@ -47,6 +47,10 @@ func findAccountNumber(bsb *number, numbers []*number) (*number, float64) {
 		return best, min(weights[best], 0.6)
 	}
 	return best, weights[best]
+}
+
+func isInEarlierSentence(account, bsb *number) bool {
+	return account.phrase == bsb.phrase && account.End < bsb.Start && sentenceEndPattern.MatchString(bsb.phrase.Text[account.End:bsb.Start])
 }
 
 // hasUncertainEnds reports whether account may have lost digits to, or gained digits from, the text around it.

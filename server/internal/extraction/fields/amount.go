@@ -23,12 +23,15 @@ type payable struct {
 	// isSuperseded is true when a later amount follows from this one, and isDerived when this one follows from an earlier one.
 	isSuperseded, isDerived bool
 	isSum                   bool
-	labelledCount           int
+	// isInDescription is true for an amount that only a sentence ahead of the totals mentions.
+	isInDescription bool
+	labelledCount   int
 }
 
 func (p *payable) computeScore() float64 {
 	return max(p.weight, weighIf(p.isDerived, 0.45)) + weighIf(p.isDerived, 0.15) + weighIf(p.isSum, 0.12) +
-		0.06*float64(min(p.labelledCount, 3)) - weighIf(p.isSuperseded, 0.5) - weighIf(p.parsed.IsIrregular, 0.05)
+		0.06*float64(min(p.labelledCount, 3)) - weighIf(p.isSuperseded, 0.5) - weighIf(p.isInDescription, 0.3) -
+		weighIf(p.parsed.IsIrregular, 0.05)
 }
 
 // findAmountDue also returns the printed amount that it chose, or nil.
@@ -80,6 +83,8 @@ func listPayables(amounts ledger) []*payable {
 			isDerived:     derivedValues[current.cents],
 			isSum:         amounts.isSumWithGST(current.cents) || amounts.isColumnSum(current),
 			labelledCount: labelled.countValue(current.cents),
+			isInDescription: current.isInSentence() && amounts.countValue(current.cents) == 1 && !derivedValues[current.cents] &&
+				slices.ContainsFunc(labelled[index+1:], func(total *amount) bool { return amounts.isSumWithGST(total.cents) }),
 		}
 	}
 	return candidates
@@ -91,7 +96,7 @@ func rateChoice(best *payable, candidates []*payable, amounts ledger) float64 {
 		return confidenceLow
 	}
 	for _, other := range candidates {
-		if other.cents != best.cents && !other.isSuperseded && contradicts(other, best, amounts) {
+		if other.cents != best.cents && !other.isSuperseded && isRivalAmount(other, best, amounts) {
 			return confidenceDoubtful
 		}
 	}
@@ -101,8 +106,8 @@ func rateChoice(best *payable, candidates []*payable, amounts ledger) float64 {
 	return confidenceCertain
 }
 
-// contradicts reports whether other, a different amount, could also be what is due.
-func contradicts(other, best *payable, amounts ledger) bool {
+// isRivalAmount reports whether other, a different amount, could also be what is due.
+func isRivalAmount(other, best *payable, amounts ledger) bool {
 	switch {
 	case other.role == roleDue || other.role == roleAccountBalance:
 		// A utility bill shows a nil balance from the last bill before its new charges.

@@ -44,6 +44,9 @@ type roleRule struct {
 }
 
 const (
+	// accountBalanceWeight is below that of a plain "Total".
+	accountBalanceWeight = 0.6
+
 	taxWord = `(gst|tax|vat)`
 	dueWord = `(due|payable|owing|owed|outstanding|to pay|to remit|to be (paid|remitted)|required|remaining|unpaid)`
 )
@@ -52,7 +55,7 @@ const (
 var roleRules = []roleRule{
 	{roleDeduction, newRule(0, `^(less|minus|deduct)\b`)},
 	{roleDue, newRule(0.9, `\b(total|amount|balance)( \w+)? `+dueWord+` incl (\w+ )?(late|interest|overdue|previous|arrears)`)},
-	{roleExcluded, newRule(0, `\b(if|when) (you )?(paid|pay|paying|received) (after|late|(by|with|via|using) (credit |debit )?card)|\bafter (due date|\d)|\b(late|dishonour|surcharge|limit|interest|savings?|saved|points|estimated?|insured|tendered|change)\b`)},
+	{roleExcluded, newRule(0, `\b(if|when) (you )?(paid|pay|paying|received) (after|late|(by|with|via|using) (credit |debit )?card)|\bafter (due date|\d)|\b(late|dishonour|surcharge|limit|interest|savings?|saved|points|estimated?|insured|tendered|change)\b|\b(handling|admin\w*|cancellation|processing|reconnection) (fee|charge)$|\w (over|under|above|below|exceeding|up to)$`)},
 	{roleExcluded, newRule(0, `\b(page total|carried forward|cf|to date|ytd|contract (sum|value|price|total|amount)|on completion|not yet due|due later|next (bill|invoice|payment|instalment)|(total|payment|amount|pay) (by|with) (credit )?card|total (qty|quantity|hours|weight|units|kg|cartons)|(held in|remaining in) trust|trust balance|per (day|week|month|annum|year|hour)|\d+ days( overdue)?)$|\b(quoted?|contract)( total| value| amount| sum| price)|\b(remaining|balance) (on |to )?(contract|complete|claim)`)},
 	{roleSubtotal, newRule(0.4, `\b(excl|before|pre|without|net) `+taxWord+`\b|\b`+taxWord+` excl\b`)},
 	{roleExcluded, newRule(0, `\b`+taxWord+` (free|exempt)\b|^((total|non) )?taxable|\b(subject to `+taxWord+`|no `+taxWord+`)\b`)},
@@ -64,17 +67,17 @@ var roleRules = []roleRule{
 	{roleGST, newRule(1, `\btotal( \w+)? `+taxWord+`\b|\b`+taxWord+`( 10)? total\b`)},
 	{roleGST, newRule(0.9, `^(plus |add |\d+ |\d+ \d+ |sales |australia |australian )?(`+taxWord+`|goods (and )?services tax)\b`)},
 	{roleGST, newRule(0.6, `\b`+taxWord+`( 10| amount| component| charged| payable)?$`)},
-	{roleAccountBalance, newRule(0.6, `\b(account|statement) (balance|total)\b|\b(balance|outstanding|owing) (on )?(your )?account\b|\ball (invoices|open)\b`)},
+	{roleAccountBalance, newRule(accountBalanceWeight, `\b(account|statement) (balance|total)\b|\b(balance|outstanding|owing) (on )?(your )?account\b|\ball (invoices|open)\b`)},
 	{roleDue, newRule(0.9, `\bif (you )?(paid|pay) (by|on|before|in full)\b`)},
 	{roleDue, newRule(1, `\b(amount|balance|total|payment|now|net|sum|invoice|deposit|instalment|claim)( \w+){0,2} `+dueWord+`\b|\b(outstanding|remaining|unpaid) (amount|balance|total)\b|\b(please (pay|remit)|pay this amount|you owe|(left|still|need) to pay|amount to (pay|transfer))\b|^`+dueWord+`( now| today|( for| on)? this \w+)?$`)},
 	{roleDue, newRule(0.6, `\b(instalment|installment|minimum payment)( \d| amount)?$`)},
 	{roleDeduction, newRule(0, `\b(paid|received|deposit|credits?|credited|applied|retention|discount|prepaid|prepayment|rebate|refund|withheld|payments|part payment|payment made|thank you)\b|^payment( s| on .*| \d.*)?$`)},
 	{roleSubtotal, newRule(0.4, `\bsub ?total\b|^net( amount| total| value| charges)?$|^total net$`)},
 	{roleDue, newRule(0.8, `^(new |closing |current |invoice |total |final )?balance$|\b(payment|remittance) amount$|^(due|pay|payable) (by|on|before|date)\b`)},
-	{roleTotal, newRule(0.8, `\b(grand|invoice|bill|final|gross|usd|nzd|gbp|eur) total$|\btotal (amount|(for )?(this )?(invoice|bill|claim)( amount| value)?)$|\b(invoice|bill|claim|claimed) (amount|value)$|\bamount (claimed|this (invoice|claim|bill))$`)},
-	{roleTotal, newRule(0.7, `^gross( amount| value)?$|^total( usd| nzd| gbp| eur| price| cost| charges?| sale| value| fees?| premium)?$|\b(comes? to|totalling|total (cost|price|fee|for .*)|in total|all up)$`)},
+	{roleTotal, newRule(0.8, `\b(grand|invoice|bill|final|gross|usd|nzd|gbp|eur) total$|\btotal (amount|(for )?(this )?(invoice|bill|claim)( amount| value)?)$|\b(invoice|bill|claim|claimed|final) (amount|value)$|\bamount (claimed|this (invoice|claim|bill))$`)},
+	{roleTotal, newRule(0.7, `^gross( amount| value)?$|^this (invoice|bill|claim)$|^total( usd| nzd| gbp| eur| price| cost| charges?| sale| value| fees?| premium)?$|\b(comes? to|totalling|total (cost|price|fee|for .*)|in total|all up)$`)},
 	{roleDue, newRule(0.6, `\b(pay|remit|owe|(please|kindly|can|to) transfer|`+dueWord+`)( amount| sum)?$|^balance\b`)},
-	{roleTotal, newRule(0.5, `\btotal\b|\b(new|current) charges$|^this (invoice|bill|claim)$`)},
+	{roleTotal, newRule(0.5, `\btotal\b|\b(new|current) charges$`)},
 	{roleTotal, newRule(0.35, `^amount( enclosed)?$|\bbalance\b`)},
 }
 
@@ -89,6 +92,7 @@ var (
 	gstQualifierPattern = regexp.MustCompile(`(?i)\([^()]*\b(gst|tax)\b[^()]*$|\binc\w*\.? (gst|tax) of $`)
 	sentenceRestPattern = regexp.MustCompile(`[.!?,;]( .*)?$`)
 	sentenceEndPattern  = regexp.MustCompile(`^.*[a-z]{5}[.!?] `)
+	warningPattern      = regexp.MustCompile(`(?i)\bto avoid\b[^()]*`)
 	taxInvoiceRemover   = strings.NewReplacer("tax invoice", "invoice")
 )
 
@@ -106,6 +110,9 @@ func findAmounts(layout *document.Layout) []*amount {
 			amounts = append(amounts, found)
 		}
 	}
+	if len(amounts) == 0 {
+		return findWholeDollarTotals(layout)
+	}
 	for _, current := range amounts {
 		if current.role == roleUnknown {
 			current.assignRoleToColumnSum(layout, amounts)
@@ -120,6 +127,7 @@ func findAmounts(layout *document.Layout) []*amount {
 			current.role, current.weight = roleGST, 0.9
 		}
 	}
+	ledger(amounts).assignRoleToSums()
 	return amounts
 }
 
@@ -144,6 +152,8 @@ func (a *amount) assignRole(layout *document.Layout) {
 	switch {
 	case a.role != roleUnknown && a.label.placement == placedAbove && isItemCell(layout, a):
 		a.role, a.weight = roleUnknown, 0
+	case a.isPayable() && a.label.placement == placedAbove && isAgeingHeading(layout, a.label.phrase):
+		a.role, a.weight = roleAccountBalance, accountBalanceWeight
 	case a.role == roleUnknown || a.label.placement == placedLeft:
 		a.assignRoleInTotalsRow(layout)
 	}
@@ -162,6 +172,7 @@ func (a *amount) applyRules(rules []roleRule, candidate label) bool {
 // cleanAmountLabel removes from a label the words that belong to another amount or another sentence.
 func cleanAmountLabel(source label) string {
 	text := parenthesisPattern.ReplaceAllString(strings.ReplaceAll(source.rawText, " + ", " plus "), "")
+	text = warningPattern.ReplaceAllString(text, "")
 	// In "Total (including GST of $10.00)" and "Total including GST of $10.00", only the last words name the GST.
 	if qualifier := gstQualifierPattern.FindString(text); qualifier != "" && source.placement == placedInline {
 		text = qualifier

@@ -5,9 +5,18 @@ import (
 	"strings"
 
 	"billwren/internal/extraction/document"
+	"billwren/internal/extraction/parse"
 )
 
 var itemHeadingPattern = regexp.MustCompile(`(?i)\b(description|qty|quantity|unit|price|rate|items?|product|hours|details|particulars)\b`)
+
+var ageingHeadingPattern = regexp.MustCompile(`(?i)^(over |> ?)?\d\d\+? ?days?\b`)
+
+// isAgeingHeading reports whether heading ends a row such as "Current  30 days  60 days  Total due".
+func isAgeingHeading(layout *document.Layout, heading *document.Phrase) bool {
+	left := layout.FindLeft(heading.PageIndex, heading.Box)
+	return left != nil && ageingHeadingPattern.MatchString(left.Text)
+}
 
 // isAmountCell reports whether phrase holds figures and no words.
 func isAmountCell(phrase *document.Phrase) bool {
@@ -78,4 +87,24 @@ func (a *amount) assignRoleToColumnSum(layout *document.Layout, amounts ledger) 
 	if column := a.classifyColumn(layout); (column.isPayable() || column.role == roleGST) && amounts.isColumnSum(a) {
 		a.role, a.weight = column.role, min(column.weight, minTrustedWeight)
 	}
+}
+
+var wholeDollarsPattern = regexp.MustCompile(`^(\d{1,3}(,\d{3})?|\d{4,5})$`)
+
+// findWholeDollarTotals handles a table whose figures have neither cents nor a currency. Such a figure could be
+// a quantity, so its weight stays below minTrustedWeight.
+func findWholeDollarTotals(layout *document.Layout) []*amount {
+	var totals []*amount
+	for _, phrase := range layout.Phrases {
+		if !wholeDollarsPattern.MatchString(phrase.Text) {
+			continue
+		}
+		parsed := parse.FindAmounts("$" + phrase.Text)[0]
+		found := &amount{span: newSpan(phrase, parse.Range{End: len(phrase.Text)}), parsed: parsed, cents: parsed.Cents}
+		if found.assignRole(layout); found.isPayable() {
+			found.weight /= 2
+			totals = append(totals, found)
+		}
+	}
+	return totals
 }

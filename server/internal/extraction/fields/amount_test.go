@@ -37,6 +37,14 @@ func TestAmountIsWhatIsStillDue(t *testing.T) {
 		"total and GST":             "Total        $100.00\nGST           $10.00\nTotal + GST  $110.00",
 		"remaining to pay":          "Total charges   $330.00\nAlready paid    $220.00\nStill to pay    $110.00",
 		"currency in its label":     "TOTAL DUE (AUD)   110.00",
+		"final amount":              "Net   100.00\nGST    10.00\nFinal amount   110.00",
+		"total to be paid":          "Total to be paid   $110.00",
+		"less, then net":            "Total            330.00\nLess deposit     220.00\nNet payable      110.00",
+		"c/f":                       "Invoice total    330.00\nReceipts         220.00\nBalance to pay   110.00",
+		"amount with dash":          "Total due - $110.00",
+		"payable after discount":    "Total              $120.00\nDiscount            $10.00\nAmount payable     $110.00",
+		"total with late word":      "Total amount due (pay by 4 March to avoid late fees)   $110.00",
+		"grand total":               "Total labour   60.00\nTotal parts    40.00\nGST            10.00\nGrand total   110.00",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text).Amount
@@ -115,4 +123,26 @@ func TestOCRTotalIsFlaggedWhenTheBalanceWasNotRead(t *testing.T) {
 	actual := findInOCR("Subtotal  100.00\nGST        10.00\nTotal     110.00\nBalance due", document.Confirmed).Amount
 
 	assert.Less(t, actual.Confidence, reviewThreshold)
+}
+
+func TestTotalIsPreferredToAnUnrelatedAmount(t *testing.T) {
+	for name, text := range map[string]string{
+		"account balance":           "This invoice   A/C balance\n110.00         950.00",
+		"amount in the description": "We lodged your activity statement, which shows an instalment of $900.00 due on 28/04/2027.\n\nFee    $100.00\nGST     $10.00\nTotal  $110.00",
+		"statement total":           "Invoice total   $110.00\n\n\nTotal outstanding on account   $950.00",
+		"ageing row":                "Total   $110.00\n\n\nCurrent   30 days   60 days   Total due\n110.00    840.00    0.00      950.00",
+		"weekly ageing row":         "Total   $110.00\n\n\nCurrent   14 days   21+ days   Total owing\n110.00    840.00    0.00       950.00",
+		"unknown label on the sum":  "Total salary   $78,400.00\n\n\nFee                 $100.00\nGST                  $10.00\nAmount chargeable   $110.00",
+		"quantity in whole numbers": "Signs   2\nTotal   110",
+		"instalment option":         "Total due   $110.00\n\nOr pay 4 instalments of $27.50 with our payment plan.",
+		"free delivery":             "Total   $110.00\n\nFree delivery when you pay over $500.00",
+		"minimum order":             "Total   $110.00\n\nA handling fee of $15.00 is payable on orders under $200.00.",
+		"card fee":                  "Total   $110.00\n\nPay $111.65 by card (1.5% fee)",
+		"liability":                 "Total   $110.00\n\nOur total liability is limited to $5,000.00.",
+		"other open invoices":       "Invoice total   $110.00\n\nOther unpaid invoices   $840.00",
+	} {
+		t.Run(name, func(t *testing.T) {
+			assert.EqualValues(t, 11000, findInText(text).Amount.Value)
+		})
+	}
 }

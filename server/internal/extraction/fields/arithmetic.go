@@ -104,6 +104,16 @@ func (l ledger) isSumWithGST(cents int64) bool {
 	})
 }
 
+// assignRoleToSums makes a total of each amount under an unknown label that follows the GST and includes it.
+func (l ledger) assignRoleToSums() {
+	for _, gst := range l.selectRoles(roleGST) {
+		below := l.listColumnBelow(gst)
+		if len(below) > 0 && below[0].role == roleUnknown && l.isSumWithGST(below[0].cents) {
+			below[0].role, below[0].weight = roleTotal, minTrustedWeight-0.05
+		}
+	}
+}
+
 // hasSumWithGST reports whether cents plus the printed GST is printed too.
 func (l ledger) hasSumWithGST(cents int64) bool {
 	return slices.ContainsFunc(l.selectRoles(roleGST), func(gst *amount) bool { return gst.cents > 0 && l.countValue(cents+gst.cents) > 0 })
@@ -142,16 +152,16 @@ func (l ledger) isColumnSum(total *amount) bool {
 func (l ledger) explainsDifference(fromCents, toCents int64) bool {
 	adjustments := l.selectRoles(roleDeduction, rolePrevious)
 	adjustments = adjustments[:min(len(adjustments), 12)]
-	var search func(differenceCents int64, rest ledger, depth int) bool
-	search = func(differenceCents int64, rest ledger, depth int) bool {
+	var searchAdjustments func(differenceCents int64, rest ledger, depth int) bool
+	searchAdjustments = func(differenceCents int64, rest ledger, depth int) bool {
 		for index, current := range rest {
 			for _, remainder := range []int64{differenceCents - current.cents, differenceCents + current.cents} {
-				if remainder == 0 || depth < 3 && search(remainder, rest[index+1:], depth+1) {
+				if remainder == 0 || depth < 3 && searchAdjustments(remainder, rest[index+1:], depth+1) {
 					return true
 				}
 			}
 		}
 		return false
 	}
-	return search(toCents-fromCents, adjustments, 1)
+	return searchAdjustments(toCents-fromCents, adjustments, 1)
 }

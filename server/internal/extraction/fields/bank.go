@@ -37,11 +37,13 @@ var (
 	bsbShapePattern             = regexp.MustCompile(`^\d{3} ?[- ] ?\d{3}$`)
 	bankContextPattern          = regexp.MustCompile(`(?i)\b(bank\w*|eft|deposit|transfer|anz|nab|cba|commbank|commonwealth|westpac|macquarie|bendigo|suncorp|st\.? george|boq)\b`)
 	// otherAccountPattern introduces bank details that this invoice must not be paid into.
-	otherAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|no longer|not (be )?(use|pay)|trust|retainer|bond|international|overseas)\b`)
+	otherAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|changed from|no longer|not (be )?(use|pay)|trust|retainer|bond|international|overseas)\b`)
 	// payerAccountPattern introduces the account that a direct debit is drawn from.
 	payerAccountPattern   = regexp.MustCompile(`(?i)\b(debit(ed)?|deduct(ed)?|drawn?|withdrawn?)\b[^.]{0,40}\bfrom\b[^.]{0,50}$|\b(debit|nominated( bank)?) account\b[^.]{0,20}$`)
 	retiredAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|no longer|not (be )?(use|pay))\b[^.]{0,50}$`)
-	ownAccountPattern     = regexp.MustCompile(`(?i)\b(new|updated|office|operating|general|this invoice)\b`)
+	// closureNoticePattern matches the rest of a sentence that retires the details before it.
+	closureNoticePattern = regexp.MustCompile(`(?i)^[^.]{0,40}\b(is|has|was)( now| been)* (closed|no longer)\b`)
+	ownAccountPattern    = regexp.MustCompile(`(?i)\b(new|updated|office|operating|general|this invoice|instead|please (pay|use|remit))\b|\d to\b`)
 	// bsbPrefixPattern matches the institution codes in common use.
 	bsbPrefixPattern = regexp.MustCompile(`^(0[1-9]|1[0-9]|2[1-6]|3[0-5]|4[0-8]|5[1-7]|6[1-7]|7[0-8]|8[0-8]|9[0-8])`)
 )
@@ -142,8 +144,9 @@ func readBankDetails(layout *document.Layout, candidate *number, numbers []*numb
 	if payerAccountPattern.MatchString(context) && (details.account == nil || containsPattern(layout.Passages, directDebitPattern)) {
 		return nil
 	}
-	details.preference = measurePreference(context)
-	details.isDoubtful = details.account == nil || payerAccountPattern.MatchString(context) || retiredAccountPattern.MatchString(context)
+	isClosed := closureNoticePattern.MatchString(candidate.getTextAfter())
+	details.preference = measurePreference(context) - weighIf(isClosed, 0.4)
+	details.isDoubtful = details.account == nil || isClosed || payerAccountPattern.MatchString(context) || retiredAccountPattern.MatchString(context)
 	return details
 }
 

@@ -11,21 +11,27 @@ import (
 
 func TestBankDetailsAreFoundByTheirLabels(t *testing.T) {
 	for name, text := range map[string]string{
-		"stacked":                 "BSB: 062-184\nAccount number: 0012 3456",
-		"account first":           "Account No   00123456\nBSB          062 184",
-		"one line":                "BSB 062184 A/C 00123456 Ref 55120",
-		"one label":               "BSB/Acc: 062-184 / 00123456",
-		"one label and one run":   "BSB & Account No: 062-184 00123456",
-		"headings":                "Bank   BSB       Account    Phone\nCBA    062-184   00123456   0491 570 159",
-		"sentence that wraps":     "You can transfer the money to our bank account, BSB 062\n184 and account number 00123456, thanks.",
-		"account that wraps":      "You can transfer the money to BSB 062-184 and account 0012\n3456 using the invoice number.",
-		"beside BPAY":             "BPAY                 Bank deposit\nBiller code 280247   BSB 062-184\nRef 32243523         Acct # 00123456",
-		"under an account name":   "BSB: 062-184\nAccount name: Route 66 Pty Ltd\nAccount: 00123456",
-		"near a customer account": "Customer account: 7086732\nBSB: 062-184\nAccount: 00123456",
-		"label in parentheses":    "BSB (Branch): 062-184\nAccount No. (AUD): 00123456",
-		"without spaces":          "BSB:062184,ACC:00123456",
-		"repeated on a slip":      "BSB 062-184 Acc 00123456\n\n\n\n\n\n\nBSB 062184 Acc 0012 3456",
-		"bank and BSB":            "Bank/BSB: CBA 062-184\nAcct: 00123456",
+		"stacked":                          "BSB: 062-184\nAccount number: 0012 3456",
+		"account first":                    "Account No   00123456\nBSB          062 184",
+		"one line":                         "BSB 062184 A/C 00123456 Ref 55120",
+		"one label":                        "BSB/Acc: 062-184 / 00123456",
+		"one label and one run":            "BSB & Account No: 062-184 00123456",
+		"headings":                         "Bank   BSB       Account    Phone\nCBA    062-184   00123456   0491 570 159",
+		"sentence that wraps":              "You can transfer the money to our bank account, BSB 062\n184 and account number 00123456, thanks.",
+		"account that wraps":               "You can transfer the money to BSB 062-184 and account 0012\n3456 using the invoice number.",
+		"beside BPAY":                      "BPAY                 Bank deposit\nBiller code 280247   BSB 062-184\nRef 32243523         Acct # 00123456",
+		"under an account name":            "BSB: 062-184\nAccount name: Route 66 Pty Ltd\nAccount: 00123456",
+		"near a customer account":          "Customer account: 7086732\nBSB: 062-184\nAccount: 00123456",
+		"label in parentheses":             "BSB (Branch): 062-184\nAccount No. (AUD): 00123456",
+		"without spaces":                   "BSB:062184,ACC:00123456",
+		"repeated on a slip":               "BSB 062-184 Acc 00123456\n\n\n\n\n\n\nBSB 062184 Acc 0012 3456",
+		"bank and BSB":                     "Bank/BSB: CBA 062-184\nAcct: 00123456",
+		"account, then BSB in parentheses": "Pay to account 00123456 (BSB 062-184).",
+		"hash labels":                      "BSB# 062-184   Acc# 00123456",
+		"label with a verb":                "Our BSB is 062-184 and the account number is 00123456.",
+		"dotted BSB":                       "B.S.B: 062.184\nA/C No: 0012-3456",
+		"account with bank name":           "BSB 062-184\nCBA account no 00123456",
+		"your-account heading":             "Your account number   7086732\n\nBSB   062-184\nBank account   00123456",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text)
@@ -38,12 +44,16 @@ func TestBankDetailsAreFoundByTheirLabels(t *testing.T) {
 
 func TestDoubtfulBankDetailsAreFoundAndFlagged(t *testing.T) {
 	for name, text := range map[string]string{
-		"no labels":                    "Direct deposit: Westpac 062-184 00123456",
-		"no labels or separator":       "EFT to CBA 062184 00123456",
-		"beside a trust account":       "Trust account    Office account\nBSB 032-001      BSB 062-184\nAcc 99887766     Acc 00123456",
-		"beside a closed account":      "Our old account BSB 032-001 Acc 99887766 is closed.\n\nNew account: BSB 062-184 Acc 00123456",
-		"two accounts under one BSB":   "BSB 062-184\nAcc 00123456\n\n\n\n\n\nBSB 062-184\nAcc 99887766",
-		"labels after their own value": "Bank transfer: 062-184 (BSB) 00123456 (account)",
+		"no labels":                      "Direct deposit: Westpac 062-184 00123456",
+		"no labels or separator":         "EFT to CBA 062184 00123456",
+		"beside a trust account":         "Trust account    Office account\nBSB 032-001      BSB 062-184\nAcc 99887766     Acc 00123456",
+		"beside a closed account":        "Our old account BSB 032-001 Acc 99887766 is closed.\n\nNew account: BSB 062-184 Acc 00123456",
+		"two accounts under one BSB":     "BSB 062-184\nAcc 00123456\n\n\n\n\n\nBSB 062-184\nAcc 99887766",
+		"labels after their own value":   "Bank transfer: 062-184 (BSB) 00123456 (account)",
+		"after a closed account":         "Our previous account (BSB 032-001, account 99887766) is closed. Please pay to BSB 062-184, account 00123456.",
+		"changed from and to":            "Our details have changed from BSB 032-001 Acc 99887766 to BSB 062-184 Acc 00123456.",
+		"ahead of a closed account":      "BSB 032-001 Acc 99887766 is now closed.\n\n\n\nBSB 062-184 Acc 00123456",
+		"wrapped after a closed account": "Our previous account (BSB 032-001, account 99887766) is closed. Please pay to BSB 062-184, account\n00123456.",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text)

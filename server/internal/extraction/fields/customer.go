@@ -59,7 +59,7 @@ func listAddressLines(layout *document.Layout, first *document.Phrase) []*docume
 	return lines
 }
 
-func (b customerBlock) contains(value span) bool {
+func (b customerBlock) containsSpan(value span) bool {
 	return slices.ContainsFunc(b, func(phrase *document.Phrase) bool {
 		return phrase.PageIndex == value.phrase.PageIndex && phrase.Box.OverlapX(value.box) > 0 && phrase.Box.OverlapY(value.box) > phrase.Box.Height()/2
 	})

@@ -18,22 +18,24 @@ const (
 var (
 	dueDateRules = []rule{
 		newRule(0, `\b(next|service|delivery|inspection|renewal|return|test|previous|last|was|2nd|3rd|4th|second|third|fourth)( \w+){0,2} due( date| on| by)?$|\b(paid|received|last payment)( on| date)?$`),
-		newRule(1, `\b(due date|date due|(pay|payment|payable|due) (by|before)( date)?|due( for payment)?( on| on or before)?|payment deadline|last day (for payment|to pay))( for payment)?$`),
-		newRule(0.9, `\b(pay|paid|payment|payable|due|remit|settle\w*|transfer|funds|owing|debit\w*)\b.* (by|before|later than)( cob| close business| \d+ ?pm)?( on)?$|\b(debited|charged|deducted|payable|due)\b.* on( or (after|about))?$|\bdebit date$`),
+		newRule(1, `\b(due date|date due|(pay|payment|payable|due) (by|before)( date)?|due( for payment)?( on| on or before)?|payment deadline|overdue after|last day (for payment|to pay))( for payment)?$`),
+		newRule(0.9, `\b(pay|paid|payment|payable|due|remit|settle\w*|transfer|funds|owing|debit\w*)\b.* (by|before|prior to|later than)( cob| close business| \d+ ?pm)?( on)?$|\b(debited|charged|deducted|payable|due)\b.* on( or (after|about))?$|\bdebit date$`),
 		newRule(0.6, `\b(payment( date)?|terms|due \w+|by|before)$`),
 	}
 	issueDateRules = []rule{
 		newRule(0, `\b(due|order|delivery|delivered|ship|shipped|despatch|dispatch|service|start|end|job|work|supply|event|payment|paid|read|reading|po|completion|expiry|print|printed|from|to)( date| on)?$`),
 		newRule(1, `\b(invoice|issue|bill|billing|claim|tax|document|statement|notice) date$|\bdate (issue|issued|invoice|invoiced|notice)$|\b(issued|invoiced|dated)( on| date)?$`),
 		newRule(0.9, `\bdate$`),
-		newRule(0.7, `\b(created|sent|raised)( on)?$`),
+		newRule(0.7, `\b(created|sent|raised|tax point)( on)?$`),
 	}
-	weekdayPattern       = regexp.MustCompile(` ?\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?$`)
-	termsContextPattern  = regexp.MustCompile(`(?i)\b(terms?|pay\w*|paid|due|settle\w*|strictly|nett?|eom|remit\w*|account|funds|transfer|(invoice|total|amount|balance)\b.* within)\b`)
-	otherPeriodPattern   = regexp.MustCompile(`(?i)\b(claims?|claimed|errors?|discrepanc\w+|returns?|returned|warranty|disputes?|disputed|quer(y|ies)|valid|overdue|interest|discount|allow|notice|schedule|cancel\w*|refunds?|late|unpaid|not|review|assess\w*)\b`)
-	clauseStartPattern   = regexp.MustCompile(`^.*[.;!] `)
-	clauseEndPattern     = regexp.MustCompile(`[.;!,] .*$`)
-	termsKeywordsPattern = regexp.MustCompile(`(?i)day|week|fortnight|net|eom|e\.o\.m|month|receipt|c\.?o\.?d|deliver|immediate`)
+	weekdayPattern        = regexp.MustCompile(` ?\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?$`)
+	termsContextPattern   = regexp.MustCompile(`(?i)\b(terms?|pay\w*|paid|due|settle\w*|strictly|nett?|eom|remit\w*|account|funds|transfer|(invoice|total|amount|balance)\b.* within)\b`)
+	termsLabelPattern     = regexp.MustCompile(`(terms|due|due date|^settlement|^payment)$`)
+	paymentSubjectPattern = regexp.MustCompile(`(?i)\b(pay\w*|paid|invoice|bill|amount|balance|total|account|fees?|charges?|funds|remit\w*|settle\w*|transfer|debit\w*|owing|rent|levy|premium|instalment|deposit|terms|date)\b|\$`)
+	otherPeriodPattern    = regexp.MustCompile(`(?i)\b(claims?|claimed|errors?|discrepanc\w+|returns?|returned|warranty|disputes?|disputed|quer(y|ies)|valid|overdue|interest|discount|allow|notice|schedule|cancel\w*|refunds?|late|unpaid|not|review|assess\w*)\b`)
+	clauseStartPattern    = regexp.MustCompile(`^.*[.;!] `)
+	clauseEndPattern      = regexp.MustCompile(`[.;!,] .*$`)
+	termsKeywordsPattern  = regexp.MustCompile(`(?i)\bn\d|day|week|fortnight|net|eom|e\.o\.m|month|receipt|c\.?o\.?d|deliver|immediate`)
 )
 
 type date struct {
@@ -43,7 +45,8 @@ type date struct {
 }
 
 // findDueDate returns the printed due date, or else the one that follows from the issue date and the terms.
-func findDueDate(layout *document.Layout, isForeign bool) Field[string] {
+// due is the printed amount due, or nil.
+func findDueDate(layout *document.Layout, due *amount, isForeign bool) Field[string] {
 	dates := findDates(layout)
 	issue := selectBest(dates, func(candidate *date) float64 { return weighIf(candidate.parsed.Year > 0, candidate.issueWeight) })
 	completeYears(dates, issue)
@@ -55,11 +58,15 @@ func findDueDate(layout *document.Layout, isForeign bool) Field[string] {
 		return period >= 0 && period <= maxCreditPeriod
 	}
 	computeScore := func(candidate *date) float64 {
-		return weighIf(candidate.parsed.Year > 0 && candidate.dueWeight > 0, candidate.dueWeight-weighIf(!isPlausible(candidate), 0.45))
+		return weighIf(candidate.parsed.Year > 0 && candidate.dueWeight > 0, candidate.dueWeight-weighIf(!isPlausible(candidate) || candidate.followsOtherAmount(due), 0.45))
 	}
 	best := selectBest(dates, computeScore)
 	if best == nil {
 		return deriveDueDate(layout, issue)
+	}
+	if derived := deriveDueDate(layout, issue); derived.IsFound() && best.followsOtherAmount(due) {
+		derived.Confidence = min(derived.Confidence, confidenceDoubtful)
+		return derived
 	}
 	confidence := best.rateCharacters(minDateOCRConfidence)
 	hasRival := slices.ContainsFunc(dates, func(other *date) bool {
@@ -105,7 +112,7 @@ func (d *date) assignWeights(layout *document.Layout) {
 		dueWeight, _, isDueLabel := matchLabels([]label{candidate}, dueDateRules)
 		issueWeight, _, isIssueLabel := matchLabels([]label{candidate}, issueDateRules)
 		if isDueLabel {
-			d.dueWeight = dueWeight
+			d.dueWeight = dueWeight - weighIf(dueWeight > 0 && d.hasOtherSubject(), 0.45)
 			return
 		}
 		if isIssueLabel {
@@ -116,6 +123,20 @@ func (d *date) assignWeights(layout *document.Layout) {
 	// A letter has its date alone on a line near the top.
 	isNearTop := d.phrase.PageIndex == 0 && d.box.Top < 0.45*layout.Pages[0].Height
 	d.issueWeight = weighIf(isNearTop, 0.2+weighIf(strings.TrimSpace(d.getTextAfter()) == "" && len(d.phrase.Words) <= 8, 0.3))
+}
+
+// hasOtherSubject reports whether the date is in a sentence that does not mention payment, as in "Your report is due on".
+func (d *date) hasOtherSubject() bool {
+	const minClauseWordCount = 5
+	clause := clauseStartPattern.ReplaceAllString(d.getTextBefore(), "")
+	return len(strings.Fields(clause)) >= minClauseWordCount && !paymentSubjectPattern.MatchString(clause)
+}
+
+// followsOtherAmount reports whether the date's sentence is about an amount other than due.
+func (d *date) followsOtherAmount(due *amount) bool {
+	amounts := parse.FindAmounts(clauseStartPattern.ReplaceAllString(d.getTextBefore(), ""))
+	return due != nil && d.isInSentence() && len(amounts) > 0 &&
+		!slices.ContainsFunc(amounts, func(other parse.Amount) bool { return other.Cents == due.cents })
 }
 
 func (d *date) isInColumnOfDates(layout *document.Layout) bool {
@@ -189,12 +210,12 @@ func findPaymentTerms(layout *document.Layout) []*paymentTerms {
 func weighTerms(layout *document.Layout, terms *paymentTerms) float64 {
 	kindPenalty := weighIf(terms.parsed.Kind == parse.OnReceipt, 0.3)
 	for _, candidate := range findLabels(layout, terms.span) {
-		if strings.HasSuffix(candidate.text, "terms") || strings.HasSuffix(candidate.text, "due") || strings.HasSuffix(candidate.text, "due date") {
+		if termsLabelPattern.MatchString(candidate.text) {
 			return 1 - kindPenalty
 		}
 	}
 	before := clauseStartPattern.ReplaceAllString(terms.getTextBefore(), "")
 	clause := before + terms.getText() + clauseEndPattern.ReplaceAllString(terms.getTextAfter(), "")
-	isAgeingHeading := len(terms.phrase.Words) <= 3 && strings.Contains(strings.ToLower(terms.getTextAfter()), "due")
-	return weighIf(termsContextPattern.MatchString(clause) && !otherPeriodPattern.MatchString(before) && !isAgeingHeading, 0.8-kindPenalty)
+	isAgeingPeriod := len(terms.phrase.Words) <= 3 && strings.Contains(strings.ToLower(terms.getTextAfter()), "due")
+	return weighIf(termsContextPattern.MatchString(clause) && !otherPeriodPattern.MatchString(before) && !isAgeingPeriod, 0.8-kindPenalty)
 }

@@ -3,6 +3,7 @@ package fields
 import (
 	"billwren/internal/abn"
 	"billwren/internal/extraction/document"
+	"billwren/internal/plaintext"
 )
 
 // Find returns the fields of the invoice printed on pages.
@@ -16,7 +17,7 @@ func Find(pages []document.Page, hints Hints) Invoice {
 
 	var invoice Invoice
 	var abnNumber *number
-	invoice.SupplierABN, abnNumber = findSupplierABN(numbers, customer, abn.Normalise(hints.PayerABN))
+	invoice.SupplierABN, abnNumber = findSupplierABN(numbers, customer, plaintext.RemoveSeparators(hints.PayerABN))
 	invoice.SupplierName = findSupplierName(layout, customer, abnNumber, hints.PayerName)
 	supplier := applyKnownSupplier(&invoice, hints.Suppliers)
 	invoice.BSB, invoice.AccountNumber = findBankDetails(layout, numbers, supplier)
@@ -33,7 +34,7 @@ func Find(pages []document.Page, hints Hints) Invoice {
 	if invoice.Notices.IsCredit || invoice.Notices.IsForeignCurrency || invoice.Notices.IsPaid && invoice.Amount.Value > 0 {
 		invoice.Amount.Confidence = min(invoice.Amount.Confidence, confidenceDoubtful)
 	}
-	invoice.DueDate = findDueDate(layout, invoice.Notices.IsForeignCurrency)
+	invoice.DueDate = findDueDate(layout, due, invoice.Notices.IsForeignCurrency)
 	invoice.IsInvoice = looksLikeInvoice(layout, invoice, due)
 	return invoice
 }

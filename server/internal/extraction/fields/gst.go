@@ -13,7 +13,7 @@ func findGST(layout *document.Layout, amounts ledger, due *amount) Field[int64] 
 		totals = append(totals, due)
 	}
 	totals = totals[max(0, len(totals)-maxLabelledAmountCount):]
-	addsUp := func(gst *amount) bool {
+	agreesWithTotal := func(gst *amount) bool {
 		return slices.ContainsFunc(totals, func(total *amount) bool {
 			return isGSTOf(gst.cents, total.cents) || total.cents >= gst.cents*(gstDivisor-1) && amounts.countValue(total.cents-gst.cents) > 0
 		})
@@ -24,7 +24,7 @@ func findGST(layout *document.Layout, amounts ledger, due *amount) Field[int64] 
 	candidates := amounts.selectRoles(roleGST)
 	computeScore := func(gst *amount) float64 {
 		belongsToAmountDue := due != nil && (isGSTOf(gst.cents, due.cents) || gst.cents > 0 && amounts.countValue(due.cents-gst.cents) > 0)
-		return gst.weight + weighIf(gst.cents > 0 && addsUp(gst), 0.4) + weighIf(belongsToAmountDue, 0.3) - weighIf(isTooLarge(gst), 0.8)
+		return gst.weight + weighIf(gst.cents > 0 && agreesWithTotal(gst), 0.4) + weighIf(belongsToAmountDue, 0.3) - weighIf(isTooLarge(gst), 0.8)
 	}
 	slices.Reverse(candidates)
 	best := selectBest(candidates, computeScore)
@@ -36,7 +36,7 @@ func findGST(layout *document.Layout, amounts ledger, due *amount) Field[int64] 
 		return other.cents != best.cents && computeScore(other) > computeScore(best)-0.15
 	})
 	switch {
-	case hasRival || isTooLarge(best) || !addsUp(best) && (best.weight < reliableWeight || !best.isExact()):
+	case hasRival || isTooLarge(best) || !agreesWithTotal(best) && (best.weight < reliableWeight || !best.isExact()):
 		confidence = min(confidence, confidenceDoubtful)
 	case best.cents > 0 && slices.ContainsFunc(totals, func(total *amount) bool { return amounts.countValue(total.cents-best.cents) > 0 }):
 		confidence = max(confidence, confidenceHigh)

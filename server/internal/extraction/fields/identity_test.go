@@ -11,18 +11,22 @@ import (
 
 func TestSupplierNameIsFound(t *testing.T) {
 	for name, text := range map[string]string{
-		"letterhead":         "Coolabah Dairy Co\nABN 51 824 753 556\n\nHarbour Lane Cafe Pty Ltd",
-		"after the payer":    "Bill to              From\nHarbour Lane Cafe    Coolabah Dairy Co\n14 Harbour Lane      2 King St",
-		"only as the payee":  "TAX INVOICE\n\nPlease make cheques payable to Coolabah Dairy Co",
-		"trading name":       "The Trustee for Brandt Family Trust T/A Coolabah Dairy Co\nABN 51 824 753 556",
-		"footer":             "TAX INVOICE\n\nCoolabah Dairy Co | ABN 51 824 753 556 | 2 King St",
-		"account name":       "Tax Invoice\n\nAccount name   Coolabah Dairy Co\nBank           Bendigo Bank",
-		"payee in sentence":  "Invoice\n\nPlease make all payments payable to Coolabah Dairy Co within 7 days.",
-		"after the title":    "Tax Invoice - Coolabah Dairy Co\nABN 51 824 753 556",
-		"from in the title":  "Invoice from Coolabah Dairy Co\nDate 04/03/2027",
-		"before an address":  "Coolabah Dairy Co, 2 King St, Milton QLD 4064\nABN 51 824 753 556",
-		"after its ABN":      "Invoice\n\nABN 51 824 753 556 Coolabah Dairy Co",
-		"in a row of labels": "Supplier:   Coolabah Dairy Co\nCustomer:   Someone Else Pty Ltd",
+		"letterhead":            "Coolabah Dairy Co\nABN 51 824 753 556\n\nHarbour Lane Cafe Pty Ltd",
+		"after the payer":       "Bill to              From\nHarbour Lane Cafe    Coolabah Dairy Co\n14 Harbour Lane      2 King St",
+		"only as the payee":     "TAX INVOICE\n\nPlease make cheques payable to Coolabah Dairy Co",
+		"trading name":          "The Trustee for Brandt Family Trust T/A Coolabah Dairy Co\nABN 51 824 753 556",
+		"footer":                "TAX INVOICE\n\nCoolabah Dairy Co | ABN 51 824 753 556 | 2 King St",
+		"account name":          "Tax Invoice\n\nAccount name   Coolabah Dairy Co\nBank           Bendigo Bank",
+		"payee in sentence":     "Invoice\n\nPlease make all payments payable to Coolabah Dairy Co within 7 days.",
+		"after the title":       "Tax Invoice - Coolabah Dairy Co\nABN 51 824 753 556",
+		"from in the title":     "Invoice from Coolabah Dairy Co\nDate 04/03/2027",
+		"before an address":     "Coolabah Dairy Co, 2 King St, Milton QLD 4064\nABN 51 824 753 556",
+		"after its ABN":         "Invoice\n\nABN 51 824 753 556 Coolabah Dairy Co",
+		"in a row of labels":    "Supplier:   Coolabah Dairy Co\nCustomer:   Someone Else Pty Ltd",
+		"label without a colon": "Tax invoice\n\nSold by Coolabah Dairy Co",
+		"division":              "Coolabah Dairy Co\nA division of Brandt Group\nABN 51 824 753 556",
+		"issued by":             "Tax invoice\n\nThis invoice is issued by Coolabah Dairy Co, ABN 51 824 753 556.",
+		"remit to":              "Tax invoice\n\nRemit to:\nCoolabah Dairy Co\nPO Box 4",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, "Coolabah Dairy Co", findInText(text).SupplierName.Value)
@@ -89,4 +93,8 @@ func TestStreetNumberUnderTheTitleIsNotAnInvoiceNumber(t *testing.T) {
 
 func TestMisreadLettersInAnInvoiceNumberAreRepaired(t *testing.T) {
 	assert.Equal(t, "INV-0042", findInOCR("Invoice no 1NV-OO42", document.ReadOnce).InvoiceNumber.Value)
+}
+
+func TestInvoiceNumberMisreadAsAnAmountIsRepaired(t *testing.T) {
+	assert.Equal(t, "S21215", findInOCR("Invoice no   $21215", document.ReadOnce).InvoiceNumber.Value)
 }

@@ -32,6 +32,8 @@ var (
 	codePattern = regexp.MustCompile(`[A-Za-z\d]+(?:(?:[-/_.]|- | -)[A-Za-z\d]+)*`)
 	// decimalCodePattern matches a phrase that ends in a job and stage number, which looks like an amount.
 	decimalCodePattern = regexp.MustCompile(`(^|[ #:])\d{3,}\.\d\d$`)
+	// dollarCodePattern matches a phrase that ends in a code whose leading S OCR read as $.
+	dollarCodePattern = regexp.MustCompile(`\$\d{4,}$`)
 	// attachedLabelPattern matches a label printed without a space before its value.
 	attachedLabelPattern = regexp.MustCompile(`^(?i:(inv(oice)?\.?)?no\.|invoice ?-? ?|number ?- ?|no ?- ?)`)
 	spacedPrefixPattern  = regexp.MustCompile(`(^|[:#.] ?|(?i:invoice|number|no) )([A-Z]{1,4} )$`)
@@ -97,7 +99,8 @@ func findCodes(passage *document.Phrase) []span {
 		otherValues = append(otherValues, found.Range)
 	}
 	for _, found := range parse.FindAmounts(text) {
-		if !decimalCodePattern.MatchString(text) {
+		isMisreadCode := passage.Words[0].Verification != document.Exact && dollarCodePattern.MatchString(text)
+		if !isMisreadCode && !decimalCodePattern.MatchString(text) {
 			otherValues = append(otherValues, found.Range)
 		}
 	}

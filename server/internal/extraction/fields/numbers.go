@@ -45,7 +45,7 @@ func findNumbers(layout *document.Layout) []*number {
 }
 
 func newNumber(phrase *document.Phrase, run parse.DigitRun) *number {
-	return &number{span: newSpan(phrase, run.Bounds()), run: run, digits: run.JoinDigits()}
+	return &number{span: newSpan(phrase, run.GetBounds()), run: run, digits: run.JoinDigits()}
 }
 
 // measureDistance returns how far apart two values are, in lines. Along a row, distance counts for little.

@@ -17,6 +17,8 @@ const (
 	confidenceLow      = 0.5
 )
 
+const minSentenceWordCount = 12
+
 // span is the part of a phrase that holds a value.
 type span struct {
 	parse.Range
@@ -49,6 +51,8 @@ func (s span) getVerification() (document.Verification, float64) {
 	}
 	return verification, confidence
 }
+
+func (s span) isInSentence() bool { return len(s.phrase.Words) >= minSentenceWordCount }
 
 func (s span) isExact() bool {
 	verification, _ := s.getVerification()

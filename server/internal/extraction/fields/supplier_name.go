@@ -23,14 +23,14 @@ type nameSigns struct {
 	label, payee, legalSuffix, prominence, position, nearABN, address, domain float64
 }
 
-func (s nameSigns) merge(other nameSigns) nameSigns {
+func (s nameSigns) mergeSigns(other nameSigns) nameSigns {
 	return nameSigns{
 		max(s.label, other.label), max(s.payee, other.payee), max(s.legalSuffix, other.legalSuffix), max(s.prominence, other.prominence),
 		max(s.position, other.position), max(s.nearABN, other.nearABN), max(s.address, other.address), max(s.domain, other.domain),
 	}
 }
 
-func (s nameSigns) sum() float64 {
+func (s nameSigns) sumWeights() float64 {
 	return s.label + s.payee + s.legalSuffix + s.prominence + s.position + s.nearABN + s.address + s.domain
 }
 
@@ -48,14 +48,16 @@ func findSupplierName(layout *document.Layout, customer customerBlock, abnNumber
 	var candidates []*nameCandidate
 	for _, found := range findMentions(layout) {
 		isPayer := mentionsName(found.name, payerName) || len(found.key) >= 8 && strings.HasPrefix(computeNameKey(payerName), found.key)
-		if isPayer || customer.contains(found.span) && !found.isSupplier && !found.isPayee {
+		if isPayer || customer.containsSpan(found.span) && !found.isSupplier && !found.isPayee {
 			continue
 		}
-		if signs := collectNameSigns(layout, found, abnNumber, domains); signs.sum() > 0 {
+		if signs := collectNameSigns(layout, found, abnNumber, domains); signs.sumWeights() > 0 {
 			candidates = append(candidates, &nameCandidate{mention: found, signs: signs})
 		}
 	}
-	slices.SortStableFunc(candidates, func(first, second *nameCandidate) int { return int(1000 * (second.signs.sum() - first.signs.sum())) })
+	slices.SortStableFunc(candidates, func(first, second *nameCandidate) int {
+		return int(1000 * (second.signs.sumWeights() - first.signs.sumWeights()))
+	})
 	candidates = candidates[:min(len(candidates), maxMentionCount)]
 	for _, candidate := range candidates {
 		candidate.poolSigns(candidates)
@@ -81,16 +83,16 @@ func (c *nameCandidate) poolSigns(candidates []*nameCandidate) {
 	for _, other := range candidates {
 		switch {
 		case other.key == c.key || (!c.isExact() || !other.isExact()) && isSameName(other.key, c.key):
-			signs = signs.merge(other.signs)
+			signs = signs.mergeSigns(other.signs)
 			mentionCount++
 			if other.key == c.key {
 				c.spellingCount++
 			}
 		case isFullName && other.signs.prominence > 0 && other.signs.legalSuffix == 0 && strings.HasPrefix(c.key, other.key):
-			signs = signs.merge(nameSigns{prominence: other.signs.prominence * 0.9, position: other.signs.position})
+			signs = signs.mergeSigns(nameSigns{prominence: other.signs.prominence * 0.9, position: other.signs.position})
 		}
 	}
-	c.score = signs.sum() + 0.1*float64(min(mentionCount-1, 2))
+	c.score = signs.sumWeights() + 0.1*float64(min(mentionCount-1, 2))
 }
 
 func rateName(best *nameCandidate, candidates []*nameCandidate) float64 {
@@ -136,7 +138,7 @@ func collectNameSigns(layout *document.Layout, found *mention, abnNumber *number
 	}), 0.12)
 	if abnNumber != nil && abnNumber.phrase.PageIndex == pageIndex {
 		isOnSameLine := found.phrase.Box.OverlapY(abnNumber.box) > height/3 && found.phrase.Box.OverlapX(abnNumber.phrase.Box) > -3*height
-		isAboveInBlock := found.Start == 0 && customerBlock(lines).contains(abnNumber.span)
+		isAboveInBlock := found.Start == 0 && customerBlock(lines).containsSpan(abnNumber.span)
 		signs.nearABN = max(weighIf(isOnSameLine, 0.2+weighIf(found.box.Left < abnNumber.box.Left, 0.2)), weighIf(isAboveInBlock, 0.3))
 	}
 	return signs

@@ -38,8 +38,8 @@ func findCentre(area image.Rectangle) raster.Point {
 // perspective changes their slope by convergence for each pixel down the page.
 type skew struct{ angle, convergence float64 }
 
-// apply maps a point of the straightened page to the image. Both are relative to their centres.
-func (s skew) apply(point raster.Point) raster.Point {
+// transformPoint maps a point of the straightened page to the image. Both are relative to their centres.
+func (s skew) transformPoint(point raster.Point) raster.Point {
 	sine, cosine := math.Sincos(s.angle)
 	y := point.Y * (1 + s.convergence*point.X)
 	return raster.Point{X: point.X*cosine - y*sine, Y: point.X*sine + y*cosine}
@@ -50,7 +50,7 @@ func estimateSkew(letters []raster.Component, width, height int) skew {
 	const degree = math.Pi / 180
 	convergenceStep := 0.25 * degree / float64(height)
 	best, bestScore := skew{}, measureAlignment(letters, skew{}, width, height)
-	search := func(angleStep float64, angleStepCount int, convergenceStep float64, convergenceStepCount int) {
+	searchGrid := func(angleStep float64, angleStepCount int, convergenceStep float64, convergenceStepCount int) {
 		start := best
 		for angleIndex := -angleStepCount; angleIndex <= angleStepCount; angleIndex++ {
 			for convergenceIndex := -convergenceStepCount; convergenceIndex <= convergenceStepCount; convergenceIndex++ {
@@ -62,9 +62,9 @@ func estimateSkew(letters []raster.Component, width, height int) skew {
 			}
 		}
 	}
-	search(0.25*degree, 4*maxSkewDegrees, 0, 0)
-	search(0.25*degree, 10, 3*convergenceStep, 12)
-	search(0.05*degree, 5, convergenceStep/2, 5)
+	searchGrid(0.25*degree, 4*maxSkewDegrees, 0, 0)
+	searchGrid(0.25*degree, 10, 3*convergenceStep, 12)
+	searchGrid(0.05*degree, 5, convergenceStep/2, 5)
 	if math.Abs(best.angle)+math.Abs(best.convergence)*float64(height)/2 < negligibleSkewDegrees*degree {
 		return skew{}
 	}
@@ -97,8 +97,8 @@ func measureAlignment(letters []raster.Component, trial skew, width, height int)
 	return float64(energy)
 }
 
-// straighten returns grey with its text lines horizontal, enlarged so that no corner is cut off.
-func straighten(grey *raster.Image, lineSkew skew) *raster.Image {
+// correctSkew returns grey with its text lines horizontal, enlarged so that no corner is cut off.
+func correctSkew(grey *raster.Image, lineSkew skew) *raster.Image {
 	if lineSkew == (skew{}) {
 		return grey
 	}
@@ -107,7 +107,7 @@ func straighten(grey *raster.Image, lineSkew skew) *raster.Image {
 	width := grey.Width + min(int(float64(grey.Height)*sine), grey.Width/2)
 	height := grey.Height + min(int(float64(grey.Width)*sine), grey.Height/2)
 	return grey.Warp(width, height, func(point raster.Point) raster.Point {
-		source := lineSkew.apply(raster.Point{X: point.X - float64(width)/2, Y: point.Y - float64(height)/2})
+		source := lineSkew.transformPoint(raster.Point{X: point.X - float64(width)/2, Y: point.Y - float64(height)/2})
 		return raster.Point{X: source.X + float64(grey.Width)/2, Y: source.Y + float64(grey.Height)/2}
 	})
 }
@@ -118,10 +118,10 @@ func findQuantile(values []int, fraction float64) int {
 	return values[int(fraction*float64(len(values)-1)+0.5)]
 }
 
-func measureEach(components []raster.Component, measure func(raster.Component) int) []int {
+func measureEach(components []raster.Component, measureComponent func(raster.Component) int) []int {
 	values := make([]int, len(components))
 	for index, component := range components {
-		values[index] = measure(component)
+		values[index] = measureComponent(component)
 	}
 	return values
 }

@@ -54,7 +54,7 @@ func detectLayout(grey *raster.Image, letters []raster.Component, rotation int) 
 		grey = grey.Rotate(rotation)
 	}
 	page := &layout{rotation: rotation, uprightSize: image.Pt(grey.Width, grey.Height), skew: estimateSkew(letters, grey.Width, grey.Height)}
-	straightened := straighten(grey, page.skew)
+	straightened := correctSkew(grey, page.skew)
 	letterHeight := min(findQuantile(measureEach(letters, raster.Component.Dy), 0.6), 30)
 
 	var darkRegions, lightRegions []*region

@@ -97,11 +97,11 @@ func (s *Scan) isMoreLegible(other *Scan) bool {
 	return legibleCount > otherLegibleCount
 }
 
-// Rotation returns the clockwise degrees that make the source image upright.
-func (s *Scan) Rotation() int { return s.layout.rotation }
+// GetRotation returns the clockwise degrees that make the source image upright.
+func (s *Scan) GetRotation() int { return s.layout.rotation }
 
-// Page returns the words, with boxes in pixels of the straightened page.
-func (s *Scan) Page() document.Page {
+// BuildPage returns the words, with boxes in pixels of the straightened page.
+func (s *Scan) BuildPage() document.Page {
 	size := s.layout.measureSize()
 	page := document.Page{Width: float64(size.X), Height: float64(size.Y)}
 	for _, reading := range s.readings {
@@ -127,7 +127,7 @@ func isNoise(reading []document.Word) bool {
 func (s *Scan) MapToUpright(box document.Box) document.Box {
 	size, uprightSize := s.layout.measureSize(), s.layout.uprightSize
 	mapCorner := func(x, y float64) document.Box {
-		point := s.layout.skew.apply(raster.Point{X: x - float64(size.X)/2, Y: y - float64(size.Y)/2})
+		point := s.layout.skew.transformPoint(raster.Point{X: x - float64(size.X)/2, Y: y - float64(size.Y)/2})
 		x, y = point.X/float64(uprightSize.X)+0.5, point.Y/float64(uprightSize.Y)+0.5
 		return document.Box{Left: x, Top: y, Right: x, Bottom: y}
 	}

@@ -43,10 +43,10 @@ func isUpsideDown(regions []*region) bool {
 		bottom := findQuantile(measureEach(current.letters, func(letter raster.Component) int { return letter.Max.Y }), 0.5)
 		tolerance := max(2, (bottom-top)/6)
 		for _, letter := range current.letters {
-			uprightMajority += countTrue(abs(letter.Min.Y-top) > tolerance) - countTrue(abs(letter.Max.Y-bottom) > tolerance)
+			uprightMajority += countTrue(computeMagnitude(letter.Min.Y-top) > tolerance) - countTrue(computeMagnitude(letter.Max.Y-bottom) > tolerance)
 		}
 		for _, mark := range current.marks {
-			uprightMajority += countTrue(abs(mark.Max.Y-bottom) <= tolerance) - countTrue(abs(mark.Min.Y-top) <= tolerance)
+			uprightMajority += countTrue(computeMagnitude(mark.Max.Y-bottom) <= tolerance) - countTrue(computeMagnitude(mark.Min.Y-top) <= tolerance)
 		}
 	}
 	return uprightMajority < 0
@@ -54,13 +54,13 @@ func isUpsideDown(regions []*region) bool {
 
 // turnOver maps the region into its image of the given size after a rotation by 180 degrees.
 func (r *region) turnOver(size image.Point) {
-	turn := func(area image.Rectangle) image.Rectangle {
+	rotateRectangle := func(area image.Rectangle) image.Rectangle {
 		return image.Rectangle{Min: size.Sub(area.Max), Max: size.Sub(area.Min)}
 	}
-	r.bounds = turn(r.bounds)
+	r.bounds = rotateRectangle(r.bounds)
 	for _, components := range [][]raster.Component{r.letters, r.marks} {
 		for index := range components {
-			components[index].Rectangle = turn(components[index].Rectangle)
+			components[index].Rectangle = rotateRectangle(components[index].Rectangle)
 		}
 	}
 }

@@ -206,7 +206,7 @@ func (r *region) measureLine() (capTop, baseline int) {
 	return capTop, max(baseline, capTop+minLetterHeight)
 }
 
-func abs(value int) int { return max(value, -value) }
+func computeMagnitude(value int) int { return max(value, -value) }
 
 func countTrue(condition bool) int {
 	if condition {

@@ -53,8 +53,8 @@ func (r DigitRun) JoinDigits() string {
 	return digits.String()
 }
 
-// Bounds returns the range of a non-empty run.
-func (r DigitRun) Bounds() Range { return Range{r[0].Start, r[len(r)-1].End} }
+// GetBounds returns the range of a non-empty run.
+func (r DigitRun) GetBounds() Range { return Range{r[0].Start, r[len(r)-1].End} }
 
 // SplitAfter returns the leading groups that hold exactly digitCount digits, and the rest.
 // leading is nil when no group ends there.

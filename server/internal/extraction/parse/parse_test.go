@@ -110,8 +110,8 @@ func FuzzParsers(f *testing.F) {
 			assert.True(t, date.IsValid() || date.SwapDayAndMonth().IsValid())
 		}
 		for _, run := range parse.FindDigitRuns(text) {
-			assertInside(run.Bounds())
-			assert.Equal(t, parse.KeepDigits(text[run.Bounds().Start:run.Bounds().End]), run.JoinDigits())
+			assertInside(run.GetBounds())
+			assert.Equal(t, parse.KeepDigits(text[run.GetBounds().Start:run.GetBounds().End]), run.JoinDigits())
 		}
 		if terms, isFound := parse.FindTerms(text); isFound {
 			assertInside(terms.Range)

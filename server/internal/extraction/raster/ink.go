@@ -24,9 +24,9 @@ const (
 func (m *Image) MeasureInk(polarity Polarity) *Image {
 	source := m
 	if polarity == LightOnDark {
-		source = m.invert()
+		source = m.invertPixels()
 	}
-	background := source.reduceToBlockMaxima().dilate(backgroundRadius).invert().dilate(backgroundRadius).invert()
+	background := source.reduceToBlockMaxima().dilatePixels(backgroundRadius).invertPixels().dilatePixels(backgroundRadius).invertPixels()
 	var gains [White + 1]int
 	for level := range gains {
 		// Light scales reflectance, so contrast is relative to the paper. The floor keeps noise in dark areas low.
@@ -48,7 +48,7 @@ func (m *Image) MeasureInk(polarity Polarity) *Image {
 
 // Binarise returns a mask that is 1 where the ink image m has at least half of the strongest contrast nearby.
 func (m *Image) Binarise() *Image {
-	peaks := m.reduceToBlockMaxima().dilate(contrastRadius)
+	peaks := m.reduceToBlockMaxima().dilatePixels(contrastRadius)
 	mask := NewImage(m.Width, m.Height)
 	for y := range m.Height {
 		peakRow, row := peaks.Row(y/blockSize), mask.Row(y)
@@ -61,7 +61,7 @@ func (m *Image) Binarise() *Image {
 	return mask
 }
 
-func (m *Image) invert() *Image {
+func (m *Image) invertPixels() *Image {
 	inverted := NewImage(m.Width, m.Height)
 	for index, value := range m.Pixels {
 		inverted.Pixels[index] = White - value
@@ -84,8 +84,8 @@ func (m *Image) reduceToBlockMaxima() *Image {
 	return blocks
 }
 
-// dilate returns the maximum over a square of side 2*radius+1.
-func (m *Image) dilate(radius int) *Image {
+// dilatePixels returns the maximum over a square of side 2*radius+1.
+func (m *Image) dilatePixels(radius int) *Image {
 	return m.dilateRowsAndTranspose(radius).dilateRowsAndTranspose(radius)
 }
 

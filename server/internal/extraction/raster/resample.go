@@ -8,7 +8,7 @@ type Point struct{ X, Y float64 }
 // Scale returns the image resized by factor.
 func (m *Image) Scale(factor float64) *Image {
 	if factor <= 0.5 && min(m.Width, m.Height) >= 2 {
-		return m.halve().Scale(factor * 2)
+		return m.halveSize().Scale(factor * 2)
 	}
 	if factor == 1 {
 		return m
@@ -20,7 +20,7 @@ func (m *Image) Scale(factor float64) *Image {
 	return m.Warp(width, height, func(point Point) Point { return Point{point.X / factor, point.Y / factor} })
 }
 
-func (m *Image) halve() *Image {
+func (m *Image) halveSize() *Image {
 	half := NewImage(m.Width/2, m.Height/2)
 	for y := range half.Height {
 		upper, lower, row := m.Row(2*y), m.Row(2*y+1), half.Row(y)
