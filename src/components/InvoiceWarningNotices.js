@@ -3,7 +3,7 @@ import { Notice } from './Notice';
 const WARNING_TEXTS = {
   credit: {
     title: 'This looks like a credit.',
-    message: 'The supplier may owe you this amount, so there may be nothing to pay.',
+    message: 'The supplier may owe you money, so there may be nothing to pay.',
   },
   foreign_currency: {
     title: 'This invoice may not be in Australian dollars.',

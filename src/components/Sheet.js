@@ -8,7 +8,15 @@ import { columnStyle, layoutTokens } from '../styles/layoutTokens';
 import { useThemedStyles } from '../styles/useThemedStyles';
 import { AppText } from './AppText';
 
-function PresentedSheet({ isVisible, isDismissible, title, onClose, onDismiss, children }) {
+function PresentedSheet({
+  isVisible,
+  isDismissible,
+  title,
+  label = title,
+  onClose,
+  onDismiss,
+  children,
+}) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -69,7 +77,7 @@ function PresentedSheet({ isVisible, isDismissible, title, onClose, onDismiss, c
         <View
           role="dialog"
           aria-modal
-          aria-label={title ?? 'Details'}
+          aria-label={label}
           onAccessibilityEscape={requestClose}
           style={[styles.content, { paddingBottom: insets.bottom + layoutTokens.cardPadding }]}
         >
@@ -108,7 +116,8 @@ function SheetHandle() {
 
 /**
  * A bottom sheet sized to its content. `onClose` reports a dismissal by the user, and must clear
- * `isVisible`. The children render in a portal, outside the screen's navigation context.
+ * `isVisible`. The children render in a portal, outside the screen's navigation context. `label` names
+ * a sheet without a `title` for screen readers.
  */
 export function Sheet({ isVisible, isDismissible = true, onClose, ...props }) {
   // The modal stays mounted after `isVisible` clears, until its closing animation ends.

@@ -18,7 +18,14 @@ export function describeUnnamedInvoice({ source, createdAt }, now = new Date()) 
   return { title: `${SOURCES[source].noun} from ${time}`, icon: SOURCES[source].icon };
 }
 
-export function describeWaitingInvoice({ status, source, dueDate, invoiceNumber }) {
+export function describeWaitingInvoice({
+  status,
+  source,
+  dueDate,
+  invoiceNumber,
+  isOverdue,
+  paymentId,
+}) {
   if (status === 'extracting') {
     return 'Reading the details…';
   }
@@ -27,7 +34,9 @@ export function describeWaitingInvoice({ status, source, dueDate, invoiceNumber 
   }
   const origin = source === 'email' ? 'Emailed' : invoiceNumber;
   const dueText = dueDate ? `Due ${formatCalendarDate(dueDate, 'short')}` : 'No due date';
-  return [dueText, origin].filter(Boolean).join(' · ');
+  // The badge says Overdue in place of Draft.
+  const detail = isOverdue && paymentId ? 'Draft saved' : origin;
+  return [dueText, detail].filter(Boolean).join(' · ');
 }
 
 const STATUS_BADGES = {

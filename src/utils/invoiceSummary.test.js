@@ -1,3 +1,4 @@
+import { createId } from '../../dev/fakes/server/common';
 import { buildInvoiceSummary } from '../../dev/fakes/server/invoices';
 import { describeUnnamedInvoice, describeWaitingInvoice } from './invoiceSummary';
 
@@ -13,6 +14,7 @@ test.each([
 test.each([
   [{}, 'Due 26 Jan · CD-10877'],
   [{ source: 'email' }, 'Due 26 Jan · Emailed'],
+  [{ isOverdue: true, paymentId: createId(1000) }, 'Due 26 Jan · Draft saved'],
   [{ dueDate: null, invoiceNumber: '' }, 'No due date'],
 ])('describes %p as %p', (overrides, expected) => {
   expect(describeWaitingInvoice(buildInvoiceSummary(overrides))).toBe(expected);

@@ -79,7 +79,8 @@ export function buildDebitResult(overrides) {
 export const paymentHandlers = {
   'POST /payment-quotes': ({ body }) =>
     body.mode === 'instalments' ? buildPlanQuote() : buildFullQuote(),
-  'GET /payments': () => buildPage(LISTED_PAYMENTS),
+  // Wallet asks for the failed payments, and has none unless a test responds with some.
+  'GET /payments': ({ query }) => buildPage(query.state === 'failed' ? [] : LISTED_PAYMENTS),
   'POST /payments': ({ body }) => (body.isDraft ? examples.draftPayment : scheduledPlan),
   'GET /payments/{id}': ({ params }) =>
     Object.values(examples).find(({ id }) => id === params.id) ?? scheduledPlan,

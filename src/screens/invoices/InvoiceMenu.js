@@ -36,7 +36,8 @@ const DISCARD = {
   result: 'Invoice discarded',
 };
 
-export function InvoiceMenu({ draft }) {
+/** Opens from a header icon or, with `isInline`, from a labelled button. */
+export function InvoiceMenu({ draft, isInline }) {
   const navigation = useNavigation();
   const { invoiceFiles } = useServices();
   const closeInvoice = useCloseInvoice();
@@ -68,7 +69,11 @@ export function InvoiceMenu({ draft }) {
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label="Invoice options" onPress={openMenu} />
+      {isInline ? (
+        <Button variant="secondary" label="Discard or mark as paid" onPress={openMenu} />
+      ) : (
+        <IconButton icon="ellipsis-horizontal" label="Invoice options" onPress={openMenu} />
+      )}
       <Sheet
         isVisible={isVisible}
         isDismissible={!closeInvoice.isPending}

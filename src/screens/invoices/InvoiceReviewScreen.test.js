@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { createId } from '../../../dev/fakes/server/common';
 import {
   buildFieldConfidence,
   buildInvoice,
@@ -259,6 +260,17 @@ describe('Continue', () => {
       name: 'PaymentOptions',
       params: { invoiceId: invoice.id },
     });
+  });
+
+  test("passes the invoice's draft payment to the payment options", async () => {
+    const paymentId = createId(1000);
+    const { user, getCurrentRoute } = await renderInvoiceReview(
+      buildInvoice({ status: 'ready', paymentId }),
+    );
+
+    await user.press(getContinueButton());
+
+    expect(getCurrentRoute().params.paymentId).toBe(paymentId);
   });
 
   test('opens the payment options for a manual entry while offline', async () => {

@@ -40,7 +40,9 @@ export function ReviewForm({ draft, query }) {
 
   function continueToOptions(reviewedFields) {
     Keyboard.dismiss();
-    navigation.navigate('PaymentOptions', review.acceptReview(reviewedFields));
+    // An editable invoice's payment is a draft, whose saved options the next screen starts from.
+    const paymentId = invoice?.paymentId ?? undefined;
+    navigation.navigate('PaymentOptions', { ...review.acceptReview(reviewedFields), paymentId });
   }
 
   return (

@@ -5,6 +5,7 @@ import { Notice } from '../../components/Notice';
 import { useServices } from '../../context/ServicesContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { isFileRefused, removeDraft, retryDrafts } from '../../stores/invoiceDraftStore';
+import { InvoiceMenu } from './InvoiceMenu';
 
 function SyncFailureNotice({ draft }) {
   const navigation = useNavigation();
@@ -63,6 +64,7 @@ export function ReviewNotices({ draft, invoice }) {
         />
       )}
       <InvoiceWarningNotices warnings={invoice?.warnings} />
+      {invoice?.warnings.length > 0 && <InvoiceMenu draft={draft} isInline />}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { useSession } from '../../hooks/useSession';
 import { useUpdateAutoRefill } from '../../hooks/useWallet';
 import { formatAmountInput, formatRoundMoney } from '../../utils/money';
 import { autoRefillSchema } from '../../utils/walletSchemas';
-import { describeCard } from '../../utils/walletSummaries';
+import { describeCard, isCardExpired } from '../../utils/walletSummaries';
 import { CardsUnavailableState } from './CardsUnavailableState';
 import { FormAmountField } from './FormAmountField';
 import { FormSwitchRow } from './FormSwitchRow';
@@ -31,6 +31,11 @@ function describeSettings(settings, cards, balanceCents) {
     : sentence;
 }
 
+function findOnlyUsableCardId(cards = [], currentDate) {
+  const usableCards = cards.filter((card) => !isCardExpired(card, currentDate));
+  return usableCards.length === 1 ? usableCards[0].id : null;
+}
+
 function AutoRefillForm({ wallet, screenProps }) {
   const { canMoveMoney } = useSession();
   const cardsQuery = useCards();
@@ -42,7 +47,8 @@ function AutoRefillForm({ wallet, screenProps }) {
       autoRefillOn: wallet.autoRefillOn,
       trigger: formatAmountInput(wallet.refillTriggerCents || null),
       amount: formatAmountInput(wallet.refillAmountCents || null),
-      cardId: wallet.refillCardId,
+      cardId:
+        wallet.refillCardId ?? findOnlyUsableCardId(cardsQuery.data?.items, wallet.currentDate),
     },
     resetOptions: { keepDirtyValues: true },
   });

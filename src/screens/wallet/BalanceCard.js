@@ -32,7 +32,7 @@ function CoverageLine({ forecast: { scheduledCents, shortfall } }) {
   );
 }
 
-export function BalanceCard({ wallet, balancesQuery }) {
+export function BalanceCard({ wallet, balancesQuery, hasFailedPayment }) {
   const [dayCount, setDayCount] = useState(RANGE_OPTIONS[0].value);
 
   return (
@@ -50,7 +50,8 @@ export function BalanceCard({ wallet, balancesQuery }) {
         />
       </View>
       <HeadlineAmount cents={wallet.balanceCents} style={styles.balance} />
-      <CoverageLine forecast={wallet.forecast} />
+      {/* The forecast omits failed payments, so it would understate what is due. */}
+      {!hasFailedPayment && <CoverageLine forecast={wallet.forecast} />}
       {wallet.pendingCents > 0 && (
         <AppText variant="captionStrong" color="primary" style={styles.pending}>
           {formatMoney(wallet.pendingCents)} pending

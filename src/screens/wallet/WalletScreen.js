@@ -10,10 +10,12 @@ import { useBusinessCache } from '../../hooks/useBusinessQuery';
 import { useNextInstalments } from '../../hooks/useInstalments';
 import { useWaitingInvoiceCounts } from '../../hooks/useInvoices';
 import { useRecentLedgerEntries } from '../../hooks/useLedgerEntries';
+import { usePayments } from '../../hooks/usePayments';
 import { useDailyBalances, useWallet } from '../../hooks/useWallet';
 import { formatCount } from '../../utils/text';
 import { BalanceCard } from './BalanceCard';
 import { BalanceWarning } from './BalanceWarning';
+import { FailedPaymentsCard } from './FailedPaymentsCard';
 import { NextInstalmentsSection } from './NextInstalmentsSection';
 import { RecentActivitySection } from './RecentActivitySection';
 import { WalletActions } from './WalletActions';
@@ -26,6 +28,8 @@ export function WalletScreen({ navigation }) {
   const instalmentsQuery = useNextInstalments();
   const activityQuery = useRecentLedgerEntries();
   const { waitingCount, overdueCount } = useWaitingInvoiceCounts();
+  const failedPayments = usePayments({ state: 'failed' }).items;
+  const hasFailedPayment = failedPayments.length > 0;
   const cache = useBusinessCache();
 
   return (
@@ -48,7 +52,14 @@ export function WalletScreen({ navigation }) {
         {(wallet) => (
           <>
             <BalanceWarning wallet={wallet} />
-            <BalanceCard wallet={wallet} balancesQuery={balancesQuery} />
+            {hasFailedPayment && (
+              <FailedPaymentsCard payments={failedPayments} currentDate={wallet.currentDate} />
+            )}
+            <BalanceCard
+              wallet={wallet}
+              balancesQuery={balancesQuery}
+              hasFailedPayment={hasFailedPayment}
+            />
             <WalletActions />
             {waitingCount > 0 && (
               <ListCard>
