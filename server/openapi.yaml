@@ -964,6 +964,7 @@ components:
         amountCents: { type: integer, format: int64, nullable: true }
         dueDate: { type: string, format: date, x-go-type: string, nullable: true }
         isOverdue: { type: boolean }
+        isDuplicate: { type: boolean, description: Present only in the waiting list. }
         paymentId: { type: string, format: uuid, nullable: true, description: The payment that is not cancelled; it may be a draft. }
         createdAt: { type: string, format: date-time }
     Invoice:

@@ -75,6 +75,18 @@ func TestEarlierCopyIsDuplicateOnlyOnceLaterCopyIsBeingPaid(t *testing.T) {
 	assert.NotNil(t, checkFields(owner, map[string]any{"invoiceId": earlier.Id}).DuplicateOf)
 }
 
+func TestWaitingListMarksOnlyTheDuplicate(t *testing.T) {
+	t.Parallel()
+	owner := harness.Start(t).CreateBusiness(0)
+	enterInvoice(owner, nil)
+	enterInvoice(owner, nil)
+	enterInvoice(owner, map[string]any{"invoiceNumber": "INV-420"})
+
+	items := fetchWaitingList(owner, "").Items
+
+	assert.Equal(t, []bool{false, true, false}, pluckValues(items, func(item openapi.InvoiceSummary) bool { return *item.IsDuplicate }))
+}
+
 func TestDiscardedInvoiceIsNoOriginal(t *testing.T) {
 	t.Parallel()
 	owner := harness.Start(t).CreateBusiness(0)

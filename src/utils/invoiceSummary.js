@@ -46,7 +46,10 @@ const STATUS_BADGES = {
   ready: { label: 'Ready', tone: 'success' },
 };
 
-export function getWaitingBadge({ status, isOverdue, paymentId }) {
+export function getWaitingBadge({ status, isDuplicate, isOverdue, paymentId }) {
+  if (isDuplicate) {
+    return { label: 'Duplicate', tone: 'warning' };
+  }
   if (isOverdue) {
     return { label: 'Overdue', tone: 'warning' };
   }

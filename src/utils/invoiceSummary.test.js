@@ -1,6 +1,6 @@
 import { createId } from '../../dev/fakes/server/common';
 import { buildInvoiceSummary } from '../../dev/fakes/server/invoices';
-import { describeUnnamedInvoice, describeWaitingInvoice } from './invoiceSummary';
+import { describeUnnamedInvoice, describeWaitingInvoice, getWaitingBadge } from './invoiceSummary';
 
 test.each([
   [new Date(2027, 0, 12, 15), 'Photo from 9:40 am'],
@@ -18,4 +18,10 @@ test.each([
   [{ dueDate: null, invoiceNumber: '' }, 'No due date'],
 ])('describes %p as %p', (overrides, expected) => {
   expect(describeWaitingInvoice(buildInvoiceSummary(overrides))).toBe(expected);
+});
+
+test('marks an overdue duplicate as a duplicate, so that it does not invite a second payment', () => {
+  const badge = getWaitingBadge({ status: 'ready', isOverdue: true, isDuplicate: true });
+
+  expect(badge.label).toBe('Duplicate');
 });

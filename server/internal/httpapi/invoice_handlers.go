@@ -17,7 +17,11 @@ func (h *handlers) ListWaitingInvoices(ctx context.Context, request openapi.List
 		return nil, err
 	}
 	return openapi.ListWaitingInvoices200JSONResponse{
-		Items:        convertSlice(list.Items, h.convertInvoiceSummary),
+		Items: convertSlice(list.Items, func(waiting invoice.Invoice) openapi.InvoiceSummary {
+			summary := h.convertInvoiceSummary(waiting)
+			summary.IsDuplicate = new(list.Originals[waiting.ID] != nil)
+			return summary
+		}),
 		NextCursor:   list.NextCursor,
 		WaitingCount: list.WaitingCount,
 		OverdueCount: list.OverdueCount,

@@ -28,6 +28,8 @@ type WaitingList struct {
 	database.Page[Invoice]
 	WaitingCount int
 	OverdueCount int
+	// Originals maps the ID of each duplicate on the page to the invoice that it repeats.
+	Originals map[uuid.UUID]*Invoice
 }
 
 type waitingKey struct {
@@ -58,10 +60,15 @@ func (s *Service) ListWaitingInvoices(ctx context.Context, actor account.Actor, 
 	if err != nil {
 		return WaitingList{}, fmt.Errorf("count waiting invoices of business id=%s: %w", actor.BusinessID, err)
 	}
+	originals, err := findOriginals(db, invoices...)
+	if err != nil {
+		return WaitingList{}, err
+	}
 	return WaitingList{
 		Page:         database.BuildPage(invoices, request, getWaitingKey),
 		WaitingCount: counts.WaitingCount,
 		OverdueCount: counts.OverdueCount,
+		Originals:    originals,
 	}, nil
 }
 
