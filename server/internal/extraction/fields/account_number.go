@@ -41,7 +41,8 @@ func findAccountNumber(bsb *number, numbers []*number) (*number, float64) {
 		return nil, 0
 	}
 	hasRival := slices.ContainsFunc(numbers, func(other *number) bool {
-		return other.digits != best.digits && scores[other] > scores[best]-0.1
+		isAsNear := weights[other] >= reliableWeight && measureDistance(bsb.span, other.span) < measureDistance(bsb.span, best.span)+1
+		return other.digits != best.digits && (isAsNear || scores[other] > scores[best]-0.1)
 	})
 	if hasRival || measureDistance(bsb.span, best.span) > 5 {
 		return best, min(weights[best], 0.6)

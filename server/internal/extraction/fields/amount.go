@@ -15,7 +15,11 @@ const (
 	maxLabelledAmountCount = 80
 )
 
-var balanceLabelPattern = regexp.MustCompile(`(?i)^(balance|(amount|balance|total) (now )?(due|owing|outstanding|payable|to pay))\W*(aud\W*)?$`)
+var (
+	gstExclusionPattern = regexp.MustCompile(`(?i)^ ?\(?(\+|plus|ex|excl|excluding)\.? ?gst\)?\.?$`)
+	paymentLabelPattern = regexp.MustCompile(`\b(deposit|paid|received)\b`)
+	balanceLabelPattern = regexp.MustCompile(`(?i)^(balance|(amount|balance|total) (now )?(due|owing|outstanding|payable|to pay))\W*(aud\W*)?$`)
+)
 
 // payable is an amount that may be what is due, with what the other amounts say about it.
 type payable struct {
@@ -103,7 +107,37 @@ func rateChoice(best *payable, candidates []*payable, amounts ledger) float64 {
 	if best.role != roleDue && hasUnappliedAdjustment(best, amounts) || failsToAddUp(best, amounts) || hasLargerPrintedRival(best, amounts) {
 		return confidenceDoubtful
 	}
+	if excludesGST(best, amounts) || hasIgnoredPayment(best, amounts) {
+		return confidenceDoubtful
+	}
 	return confidenceCertain
+}
+
+// excludesGST reports whether GST is still to be added to total.
+func excludesGST(total *payable, amounts ledger) bool {
+	return gstExclusionPattern.MatchString(total.getTextAfter()) || !total.isSum && !total.isDerived &&
+		slices.ContainsFunc(amounts.selectRoles(roleGST), func(gst *amount) bool {
+			return isGSTOf(gst.cents, total.cents+gst.cents) && !isGSTOf(gst.cents, total.cents)
+		})
+}
+
+// hasIgnoredPayment reports whether a part payment is printed with no amount that it was taken from.
+func hasIgnoredPayment(due *payable, amounts ledger) bool {
+	if due.isDerived && !amounts.isSumWithGST(due.cents) || len(amounts.selectRoles(rolePrevious)) > 0 {
+		return false
+	}
+	isPrinted := map[int64]bool{}
+	for _, current := range amounts {
+		isPrinted[current.cents] = true
+	}
+	return slices.ContainsFunc(amounts.selectRoles(roleDeduction), func(payment *amount) bool {
+		isPartPayment := payment.cents > 0 && payment.cents < due.cents && paymentLabelPattern.MatchString(payment.label.text)
+		isSubtracted := payment.parsed.IsNegative && amounts.isColumnSum(due.amount)
+		return isPartPayment && !isSubtracted && !slices.ContainsFunc(amounts, func(remainder *amount) bool {
+			originalCents := remainder.cents + payment.cents
+			return remainder.cents > 0 && originalCents != due.cents && isPrinted[originalCents]
+		})
+	})
 }
 
 // isRivalAmount reports whether other, a different amount, could also be what is due.
@@ -114,7 +148,8 @@ func isRivalAmount(other, best *payable, amounts ledger) bool {
 		isClearedBalance := other.cents == 0 && other.weight < best.weight && slices.Index(amounts, other.amount) < slices.Index(amounts, best.amount)
 		return !isClearedBalance
 	case best.role == roleDue:
-		return other.weight >= minTrustedWeight && !best.isDerived && !best.isSum && !amounts.explainsDifference(other.cents, best.cents)
+		isPlausible := other.weight >= minTrustedWeight || other.role == roleTotal && other.cents > best.cents
+		return isPlausible && !best.isDerived && !best.isSum && !amounts.explainsDifference(other.cents, best.cents)
 	default:
 		return other.cents > best.cents && !best.isDerived || other.weight >= best.weight && !best.isSum && !best.isDerived
 	}
@@ -133,7 +168,8 @@ func hasUnappliedAdjustment(total *payable, amounts ledger) bool {
 	// A new figure after the total may be the balance, under a label that no rule knows or that OCR lost.
 	return slices.ContainsFunc(amounts[totalIndex:], func(current *amount) bool {
 		isNew := current.cents > 0 && current.cents != total.cents && amounts[:totalIndex].countValue(current.cents) == 0
-		return isNew && current.role == roleUnknown && !isGSTOf(current.cents, total.cents)
+		isUnexplainedSubtotal := current.role == roleSubtotal && sharesColumn(current, total.amount) && !amounts.hasSumWithGST(current.cents)
+		return isNew && (current.role == roleUnknown || isUnexplainedSubtotal) && !isGSTOf(current.cents, total.cents)
 	})
 }
 

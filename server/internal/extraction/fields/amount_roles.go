@@ -55,11 +55,13 @@ const (
 var roleRules = []roleRule{
 	{roleDeduction, newRule(0, `^(less|minus|deduct)\b`)},
 	{roleDue, newRule(0.9, `\b(total|amount|balance)( \w+)? `+dueWord+` incl (\w+ )?(late|interest|overdue|previous|arrears)`)},
-	{roleExcluded, newRule(0, `\b(if|when) (you )?(paid|pay|paying|received) (after|late|(by|with|via|using) (credit |debit )?card)|\bafter (due date|\d)|\b(late|dishonour|surcharge|limit|interest|savings?|saved|points|estimated?|insured|tendered|change)\b|\b(handling|admin\w*|cancellation|processing|reconnection) (fee|charge)$|\w (over|under|above|below|exceeding|up to)$`)},
-	{roleExcluded, newRule(0, `\b(page total|carried forward|cf|to date|ytd|contract (sum|value|price|total|amount)|on completion|not yet due|due later|next (bill|invoice|payment|instalment)|(total|payment|amount|pay) (by|with) (credit )?card|total (qty|quantity|hours|weight|units|kg|cartons)|(held in|remaining in) trust|trust balance|per (day|week|month|annum|year|hour)|\d+ days( overdue)?)$|\b(quoted?|contract)( total| value| amount| sum| price)|\b(remaining|balance) (on |to )?(contract|complete|claim)`)},
+	{roleDue, newRule(0.45, `^(total|balance) (with|incl) (interest|late)\b`)},
+	{roleExcluded, newRule(0, `\b(if|when) (you )?(paid|pay|paying|received) (after|late|(by|with|via|using) (credit |debit )?card)|\bafter (due date|\d)|\b(late|dishonour|surcharge|limit|interest|savings?|saved|points|estimated?|insured|tendered)\b|^change\b|\b(handling|admin\w*|cancellation|processing|reconnection) (fee|charge)$|\w (over|under|above|below|exceeding|up to)$`)},
+	{roleExcluded, newRule(0, `\b(page total|carried forward|cf|to date|ytd|contract (sum|value|price|total|amount)|on (completion|installation|handover)|not yet due|due later|next (bill|invoice|payment|instalment)|(total|payment|amount|pay) (by|with) (credit )?card|total (qty|quantity|hours|weight|units|kg|cartons|boxes|litres)|(held in|remaining in) trust|trust balance|per (day|week|month|annum|year|hour)|\d+ days( overdue)?)$|\b(quoted?|contract)( total| value| amount| sum| price)|\b(remaining|balance) (on |to )?(contract|complete|claim)`)},
 	{roleSubtotal, newRule(0.4, `\b(excl|before|pre|without|net) `+taxWord+`\b|\b`+taxWord+` excl\b`)},
+	{roleTotal, newRule(0.5, `^total `+taxWord+` (free|exempt)$`)},
 	{roleExcluded, newRule(0, `\b`+taxWord+` (free|exempt)\b|^((total|non) )?taxable|\b(subject to `+taxWord+`|no `+taxWord+`)\b`)},
-	{rolePrevious, newRule(0, `\b(previous|previously|prior|opening|brought|forward|bf|fwd|last (bill|invoice|statement|account)|arrears)\b|^(amount |balance |total )?(overdue|past due)`)},
+	{rolePrevious, newRule(0, `\b(previous|previously|prior|opening|brought|forward|bf|fwd|last (bill|invoice|statement|account|month|quarter)|arrears)\b|^(amount |balance |total )?(overdue|past due)`)},
 	{roleGSTOrTotal, newRule(0.9, `\bincludes( \w+){0,2} `+taxWord+`\b|\b`+taxWord+`( \w+){0,2} includes\b|^incl( 10)? `+taxWord+`|^`+taxWord+` incl\b`)},
 	{roleDue, newRule(1, `\b`+dueWord+`\b.* (incl|with|plus)( 10)? `+taxWord+`|\b`+dueWord+` `+taxWord+` incl`)},
 	{roleTotal, newRule(0.8, `\b(total|amount|invoice|claim|price)\b.* (incl|with|after|plus|and)( 10)? `+taxWord+`|\b(total|amount|price)\b.* `+taxWord+` incl\b`)},
@@ -71,8 +73,8 @@ var roleRules = []roleRule{
 	{roleDue, newRule(0.9, `\bif (you )?(paid|pay) (by|on|before|in full)\b`)},
 	{roleDue, newRule(1, `\b(amount|balance|total|payment|now|net|sum|invoice|deposit|instalment|claim)( \w+){0,2} `+dueWord+`\b|\b(outstanding|remaining|unpaid) (amount|balance|total)\b|\b(please (pay|remit)|pay this amount|you owe|(left|still|need) to pay|amount to (pay|transfer))\b|^`+dueWord+`( now| today|( for| on)? this \w+)?$`)},
 	{roleDue, newRule(0.6, `\b(instalment|installment|minimum payment)( \d| amount)?$`)},
-	{roleDeduction, newRule(0, `\b(paid|received|deposit|credits?|credited|applied|retention|discount|prepaid|prepayment|rebate|refund|withheld|payments|part payment|payment made|thank you)\b|^payment( s| on .*| \d.*)?$`)},
-	{roleSubtotal, newRule(0.4, `\bsub ?total\b|^net( amount| total| value| charges)?$|^total net$`)},
+	{roleDeduction, newRule(0, `\b(paid|received|deposit|credits?|credited|applied|retention|discount|prepaid|prepayment|overpayment|rebate|refund|withheld|payments|part payment|payment made|thank you)\b|^payment( s| on .*| \d.*)?$`)},
+	{roleSubtotal, newRule(0.4, `\bsub ?total\b|`+netLabelPattern.String())},
 	{roleDue, newRule(0.8, `^(new |closing |current |invoice |total |final )?balance$|\b(payment|remittance) amount$|^(due|pay|payable) (by|on|before|date)\b`)},
 	{roleTotal, newRule(0.8, `\b(grand|invoice|bill|final|gross|usd|nzd|gbp|eur) total$|\btotal (amount|(for )?(this )?(invoice|bill|claim)( amount| value)?)$|\b(invoice|bill|claim|claimed|final) (amount|value)$|\bamount (claimed|this (invoice|claim|bill))$`)},
 	{roleTotal, newRule(0.7, `^gross( amount| value)?$|^this (invoice|bill|claim)$|^total( usd| nzd| gbp| eur| price| cost| charges?| sale| value| fees?| premium)?$|\b(comes? to|totalling|total (cost|price|fee|for .*)|in total|all up)$`)},
@@ -150,7 +152,7 @@ func (a *amount) assignRole(layout *document.Layout) {
 		}
 	}
 	switch {
-	case a.role != roleUnknown && a.label.placement == placedAbove && isItemCell(layout, a):
+	case a.role != roleUnknown && a.label.placement == placedAbove && (isItemCell(layout, a) || isInInvoiceList(layout, a.label.phrase)):
 		a.role, a.weight = roleUnknown, 0
 	case a.isPayable() && a.label.placement == placedAbove && isAgeingHeading(layout, a.label.phrase):
 		a.role, a.weight = roleAccountBalance, accountBalanceWeight

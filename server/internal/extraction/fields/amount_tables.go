@@ -24,11 +24,33 @@ func isAmountCell(phrase *document.Phrase) bool {
 		strings.Trim(phrase.Text, "0123456789$.,-()% AUDCR") == ""
 }
 
+// isFigureCell reports whether phrase holds an amount or starts with a date.
+func isFigureCell(phrase *document.Phrase) bool {
+	if phrase == nil {
+		return false
+	}
+	dates := parse.FindDates(phrase.Text)
+	return isAmountCell(phrase) || len(dates) > 0 && dates[0].Start == 0
+}
+
+var invoiceListTitlePattern = regexp.MustCompile(`(?i)\b(outstanding|unpaid|overdue|open|other|previous|earlier) invoices\b`)
+
+// isInInvoiceList reports whether heading belongs to a table of other invoices.
+func isInInvoiceList(layout *document.Layout, heading *document.Phrase) bool {
+	for cell := heading; cell != nil; cell = layout.FindLeft(cell.PageIndex, cell.Box) {
+		title := layout.FindAbove(cell.PageIndex, cell.Box, 3*cell.Box.Height())
+		if title != nil && len(title.Words) <= 6 && invoiceListTitlePattern.MatchString(title.Text) {
+			return true
+		}
+	}
+	return false
+}
+
 // isItemCell reports whether an amount under a heading is the first line item, not a summary.
 func isItemCell(layout *document.Layout, value *amount) bool {
 	heading := value.label.phrase
 	below := layout.FindBelow(heading.PageIndex, value.box, 1.5*value.getLineHeight())
-	if isAmountCell(below) && hasAmount(below.Text) && isAmountCell(layout.FindLeft(heading.PageIndex, below.Box)) {
+	if isAmountCell(below) && hasAmount(below.Text) && isFigureCell(layout.FindLeft(heading.PageIndex, below.Box)) {
 		return true
 	}
 	for left := layout.FindLeft(heading.PageIndex, heading.Box); left != nil; left = layout.FindLeft(left.PageIndex, left.Box) {

@@ -57,15 +57,17 @@ func TestAmountIsWhatIsStillDue(t *testing.T) {
 
 func TestDoubtfulAmountIsFlagged(t *testing.T) {
 	for name, text := range map[string]string{
-		"two amounts due":           "Amount due   $110.00\n\n\nPlease pay   $180.00",
-		"totals that do not add up": "Subtotal  100.00\nGST        10.00\nTotal     115.00",
-		"deposit with no balance":   "Total          $330.00\nDeposit paid   $220.00",
-		"deposit in a sentence":     "Total  $330.00\n\nThanks for your $220.00 deposit.",
-		"account balance":           "Invoice total   $110.00\n\n\nAccount balance   $950.00",
-		"unknown label on balance":  "Total          330.00\nVoucher        220.00\nOver to you    110.00",
-		"no label":                  "Plumbing   $110.00",
-		"foreign currency":          "Total due   USD 110.00",
-		"instalments":               "Total due   $440.00\n\nFirst instalment   $110.00",
+		"two amounts due":                 "Amount due   $110.00\n\n\nPlease pay   $180.00",
+		"totals that do not add up":       "Subtotal  100.00\nGST        10.00\nTotal     115.00",
+		"deposit with no balance":         "Total          $330.00\nDeposit paid   $220.00",
+		"deposit in a sentence":           "Total  $330.00\n\nThanks for your $220.00 deposit.",
+		"account balance":                 "Invoice total   $110.00\n\n\nAccount balance   $950.00",
+		"unknown label on balance":        "Total          330.00\nVoucher        220.00\nOver to you    110.00",
+		"no label":                        "Plumbing   $110.00",
+		"foreign currency":                "Total due   USD 110.00",
+		"instalments":                     "Total due   $440.00\n\nFirst instalment   $110.00",
+		"net amount that does not follow": "Total incl GST   $125.00\nNett amount      $110.00",
+		"unexplained larger total":        "Total goods   $950.00\n\n\nOutstanding   $110.00",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text).Amount
@@ -140,9 +142,45 @@ func TestTotalIsPreferredToAnUnrelatedAmount(t *testing.T) {
 		"card fee":                  "Total   $110.00\n\nPay $111.65 by card (1.5% fee)",
 		"liability":                 "Total   $110.00\n\nOur total liability is limited to $5,000.00.",
 		"other open invoices":       "Invoice total   $110.00\n\nOther unpaid invoices   $840.00",
+		"net amount after a credit": "Total incl GST   $125.00\nCarried over      $15.00\nNett amount      $110.00",
+		"sum in a sentence":         "My fees total $100.00, to which GST of $10.00 is added, making $110.00 in all.",
+		"GST-free total":            "Total boxes        11.00\nTotal (GST free)  $110.00",
+		"one earlier invoice":       "Total   $110.00\n\nOutstanding invoices\nInvoice   Date         Outstanding\n689100    04/01/2027   $212.40",
+		"untitled earlier invoices": "Total   $110.00\n\nInvoice   Date         Outstanding\n689100    04/01/2027   $212.40\n689101    11/01/2027   $188.15",
+		"balance at a later stage":  "Project total                 $330.00\nDeposit required now          $110.00\nBalance due on installation   $220.00",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.EqualValues(t, 11000, findInText(text).Amount.Value)
+		})
+	}
+}
+
+func TestWrongAmountIsNeverTrusted(t *testing.T) {
+	for name, text := range map[string]string{
+		"total before GST":            "Total   $100.00\nPlus GST   $10.00",
+		"total plus GST in words":     "Total   $100.00 + GST",
+		"total marked ex GST":         "Total   $100.00 ex GST",
+		"deposit ahead of the total":  "Deposit paid   $220.00\n\n\n\nSubtotal       $300.00\nGST             $30.00\nTotal          $330.00",
+		"deposit in a note":           "Total due   $330.00\n\nLess $220.00 deposit already paid.",
+		"balance in a note":           "Total payable   $330.00\n\nWe have received $220.00, leaving $110.00.",
+		"late total":                  "Pay by 4 March    $110.00\nTotal due after 4 March   $125.00",
+		"total with a card fee":       "Invoice          $110.00\nCard fee           $1.65\nTotal with fee   $111.65",
+		"total with a surcharge":      "Total                     $110.00\nTotal incl. surcharge     $111.65",
+		"share of a total":            "Total fee        $330.00\nInsurer pays     $220.00\nYour share       $110.00",
+		"gap after a rebate":          "Total            $330.00\nBenefit          $220.00\nGap              $110.00",
+		"amount due on the last bill": "Amount due last month   $950.00\n\nNew charges   $110.00",
+		"retention":                   "Total claim inc GST     $121.00\nRetention 10%            $11.00\nThis payment            $110.00",
+		"rounded total":               "Total       $110.02\nRounding     -$0.02\nRounded     $110.00",
+		"total after interest":        "Total                 $100.00\nInterest               $10.00\nTotal with interest   $110.00",
+		"balance after a late fee":    "Total due                 $100.00\nLate fee                   $10.00\nBalance with late fee     $110.00",
+		"negotiated price":            "Total   $150.00\n\nAgreed price $110.00",
+		"withholding":                 "Total                $200.00\nPAYG withholding      $90.00\nNet payment          $110.00",
+		"change to the total":         "Total                  $100.00\nTotal after change     $110.00",
+	} {
+		t.Run(name, func(t *testing.T) {
+			actual := findInText(text).Amount
+
+			assert.True(t, actual.Value == 11000 || actual.Confidence < reviewThreshold, "cents=%d confidence=%v", actual.Value, actual.Confidence)
 		})
 	}
 }

@@ -2,6 +2,7 @@ package fields
 
 import (
 	"math"
+	"regexp"
 	"slices"
 )
 
@@ -13,6 +14,9 @@ const (
 	// gstRoundingCents allows for GST that is rounded on each line.
 	gstRoundingCents = 3
 )
+
+// netLabelPattern matches a label that means "before GST" above a total, and "after deductions" below one.
+var netLabelPattern = regexp.MustCompile(`^net( amount| total| value| charges)?$|^total net$`)
 
 // ledger is the amounts of a document, in reading order, with the sums that relate them.
 type ledger []*amount
@@ -68,7 +72,8 @@ func (l ledger) findSuccessor(start *amount) *amount {
 		if current.parsed.IsNegative {
 			signedCents = -signedCents
 		}
-		isResult := current.role == roleDue || current.role == roleTotal || (current.role == roleUnknown || current.role == rolePrevious) && !current.parsed.IsNegative
+		isNetOfTotal := start.role == roleTotal && netLabelPattern.MatchString(current.label.text)
+		isResult := current.role == roleDue || current.role == roleTotal || isNetOfTotal || (current.role == roleUnknown || current.role == rolePrevious) && !current.parsed.IsNegative
 		if isResult && signedCents != start.cents && reachableSums[signedCents] {
 			successor = current
 			continue
@@ -107,9 +112,12 @@ func (l ledger) isSumWithGST(cents int64) bool {
 // assignRoleToSums makes a total of each amount under an unknown label that follows the GST and includes it.
 func (l ledger) assignRoleToSums() {
 	for _, gst := range l.selectRoles(roleGST) {
-		below := l.listColumnBelow(gst)
-		if len(below) > 0 && below[0].role == roleUnknown && l.isSumWithGST(below[0].cents) {
-			below[0].role, below[0].weight = roleTotal, minTrustedWeight-0.05
+		following := l.listColumnBelow(gst)
+		if rest := l[slices.Index(l, gst)+1:]; len(rest) > 0 && rest[0].phrase == gst.phrase {
+			following = rest
+		}
+		if len(following) > 0 && following[0].role == roleUnknown && l.isSumWithGST(following[0].cents) {
+			following[0].role, following[0].weight = roleTotal, minTrustedWeight-0.05
 		}
 	}
 }

@@ -23,6 +23,7 @@ var (
 		newRule(1, `\bbsb( no| code)?( and)?( (bank )?account( no| details)?)?$`),
 		newRule(1, `\bbank state branch( no| code)?$`),
 		newRule(0.85, `\b(branch|bank) (no|code)$|\bbsb (anz|nab|cba|westpac|boq)$`),
+		newRule(0, `\bbsb( no)?( \d+)+ account( no)?$`),
 		newRule(0.7, `\bbranch$|^bank$|\bbsb( \w+){1,6}$`),
 		newRule(0, `\b(abn|acn|ph|phone|tel|fax|mob|mobile|call|biller code|ref|invoice( no)?|order( no)?|licen[cs]e( no)?|sort code)$`),
 	}
@@ -40,6 +41,7 @@ var (
 	otherAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|changed from|no longer|not (be )?(use|pay)|trust|retainer|bond|international|overseas)\b`)
 	// payerAccountPattern introduces the account that a direct debit is drawn from.
 	payerAccountPattern   = regexp.MustCompile(`(?i)\b(debit(ed)?|deduct(ed)?|drawn?|withdrawn?)\b[^.]{0,40}\bfrom\b[^.]{0,50}$|\b(debit|nominated( bank)?) account\b[^.]{0,20}$`)
+	yourAccountPattern    = regexp.MustCompile(`(?i)\byour (bank(ing)? details|(bank )?account)\W{0,3}(bsb\W{0,2})?$`)
 	retiredAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|no longer|not (be )?(use|pay))\b[^.]{0,50}$`)
 	// closureNoticePattern matches the rest of a sentence that retires the details before it.
 	closureNoticePattern = regexp.MustCompile(`(?i)^[^.]{0,40}\b(is|has|was)( now| been)* (closed|no longer)\b`)
@@ -146,7 +148,8 @@ func readBankDetails(layout *document.Layout, candidate *number, numbers []*numb
 	}
 	isClosed := closureNoticePattern.MatchString(candidate.getTextAfter())
 	details.preference = measurePreference(context) - weighIf(isClosed, 0.4)
-	details.isDoubtful = details.account == nil || isClosed || payerAccountPattern.MatchString(context) || retiredAccountPattern.MatchString(context)
+	details.isDoubtful = details.account == nil || isClosed || payerAccountPattern.MatchString(context) ||
+		yourAccountPattern.MatchString(context) || retiredAccountPattern.MatchString(context)
 	return details
 }
 

@@ -120,3 +120,30 @@ func TestAccountNumberThatMayHaveLostDigitsIsFlagged(t *testing.T) {
 		assert.Less(t, findInText(text).AccountNumber.Confidence, reviewThreshold, text)
 	}
 }
+
+func TestWrongAccountNumberIsNeverTrusted(t *testing.T) {
+	for name, text := range map[string]string{
+		"customer account above":       "Account No: 7086732\nBSB: 062-184\nNumber: 00123456",
+		"customer account beside":      "BSB: 062-184        Account no: 7086732\nBank acct: 00123456",
+		"reference that is an account": "BSB 062-184\nAcc 00123456\nReference: account 7086732",
+		"reference after the BSB":      "BSB 062-184\nPlease use account number 7086732 as your reference\nBank a/c 00123456",
+		"postcode after the account":   "BSB 062-184\nAcc 00123456 2009",
+		"masked account":               "BSB 062-184\nAccount XXX123456",
+		"account with a suffix":        "BSB 062-184\nAccount 001234/56",
+		"refund account":               "Refunds will be paid to your account BSB 032-001 Acc 99887766",
+		"your bank details":            "Your bank details\nBSB 032-001\nAccount 99887766",
+		"BPAY column":                  "EFT                BPAY\nBSB 062-184        Account 7086732\nNo. 00123456       Biller code 2802",
+	} {
+		t.Run(name, func(t *testing.T) {
+			actual := findInText(text).AccountNumber
+
+			assert.True(t, actual.Value == "00123456" || actual.Confidence < reviewThreshold, "digits=%s confidence=%v", actual.Value, actual.Confidence)
+		})
+	}
+}
+
+func TestSixDigitAccountIsNotASecondBSB(t *testing.T) {
+	actual := findInText("Our previous account (BSB 032-001, account 99887766) is closed. Please pay to BSB 062-184, account 744973.")
+
+	assert.Equal(t, []string{"062184", "744973"}, []string{actual.BSB.Value, actual.AccountNumber.Value})
+}

@@ -18,9 +18,9 @@ const (
 var (
 	dueDateRules = []rule{
 		newRule(0, `\b(next|service|delivery|inspection|renewal|return|test|previous|last|was|2nd|3rd|4th|second|third|fourth)( \w+){0,2} due( date| on| by)?$|\b(paid|received|last payment)( on| date)?$`),
-		newRule(1, `\b(due date|date due|(pay|payment|payable|due) (by|before)( date)?|due( for payment)?( on| on or before)?|payment deadline|overdue after|last day (for payment|to pay))( for payment)?$`),
+		newRule(1, `\b(due date|date due|(pay|payment|payable|due) (by|before)( date)?|due( for payment)?( on| on or before)?|(^|payment )deadline|overdue after|last day (for payment|to pay))( for payment)?$`),
 		newRule(0.9, `\b(pay|paid|payment|payable|due|remit|settle\w*|transfer|funds|owing|debit\w*)\b.* (by|before|prior to|later than)( cob| close business| \d+ ?pm)?( on)?$|\b(debited|charged|deducted|payable|due)\b.* on( or (after|about))?$|\bdebit date$`),
-		newRule(0.6, `\b(payment( date)?|terms|due \w+|by|before)$`),
+		newRule(0.6, `\b(payment( date)?|terms|due \w+|by|before|^when)$`),
 	}
 	issueDateRules = []rule{
 		newRule(0, `\b(due|order|delivery|delivered|ship|shipped|despatch|dispatch|service|start|end|job|work|supply|event|payment|paid|read|reading|po|completion|expiry|print|printed|from|to)( date| on)?$`),

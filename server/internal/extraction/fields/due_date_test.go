@@ -39,6 +39,8 @@ func TestDueDateIsFound(t *testing.T) {
 		"prior to":                          "We would appreciate payment prior to Thursday 4th March 2027.",
 		"tax point":                         "Tax point    18/02/2027\nSettlement   14 days",
 		"beside another deadline":           "Your annual safety statement is due on 21/04/2027.\n\nDue date: 04/03/2027",
+		"deadline":                          "Deadline : 2027-03-04",
+		"question":                          "How much?   When?\n$110.00     4 March 2027",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, "2027-03-04", findInText(text).DueDate.Value)

@@ -69,17 +69,19 @@ func TestABNThatFailsTheChecksumIsShownAndFlagged(t *testing.T) {
 
 func TestInvoiceNumberIsFound(t *testing.T) {
 	for name, text := range map[string]string{
-		"beside its label":   "Order no     88120\nInvoice no   A-0042",
-		"under its heading":  "PO number   Invoice number   Date\n88120       A-0042           04/03/2027",
-		"in the title":       "TAX INVOICE A-0042",
-		"after a hash":       "Invoice#A-0042",
-		"under the title":    "TAX INVOICE\nNo. A-0042",
-		"under a bare title": "TAX INVOICE\nA-0042",
-		"in a sentence":      "Please find invoice A-0042 for the work on 4 March.",
-		"as a reference":     "Tax Invoice\n\nAccount: 70867323\nOur ref: A-0042",
-		"beside an old one":  "Replaces invoice A-0017\n\nInvoice No.: A-0042",
-		"with a date label":  "Invoice No / Date   A-0042 / 04.03.2027",
-		"abbreviated":        "Inv.No.A-0042",
+		"beside its label":      "Order no     88120\nInvoice no   A-0042",
+		"under its heading":     "PO number   Invoice number   Date\n88120       A-0042           04/03/2027",
+		"in the title":          "TAX INVOICE A-0042",
+		"after a hash":          "Invoice#A-0042",
+		"under the title":       "TAX INVOICE\nNo. A-0042",
+		"under a bare title":    "TAX INVOICE\nA-0042",
+		"in a sentence":         "Please find invoice A-0042 for the work on 4 March.",
+		"as a reference":        "Tax Invoice\n\nAccount: 70867323\nOur ref: A-0042",
+		"beside an old one":     "Replaces invoice A-0017\n\nInvoice No.: A-0042",
+		"with a date label":     "Invoice No / Date   A-0042 / 04.03.2027",
+		"abbreviated":           "Inv.No.A-0042",
+		"deposit invoice":       "Deposit Invoice A-0042",
+		"beside a double title": "TAX INVOICE / STATEMENT        A-0042",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, "A-0042", findInText(text).InvoiceNumber.Value)
@@ -97,4 +99,12 @@ func TestMisreadLettersInAnInvoiceNumberAreRepaired(t *testing.T) {
 
 func TestInvoiceNumberMisreadAsAnAmountIsRepaired(t *testing.T) {
 	assert.Equal(t, "S21215", findInOCR("Invoice no   $21215", document.ReadOnce).InvoiceNumber.Value)
+}
+
+func TestMisreadLegalSuffixIsRepaired(t *testing.T) {
+	assert.Equal(t, "COOLABAH DAIRY Pty Ltd", findInOCR("COOLABAH DAIRY PIL\nABN 51 824 753 556", document.ReadOnce).SupplierName.Value)
+}
+
+func TestLabelledNumberIsNotASupplierName(t *testing.T) {
+	assert.False(t, findInText("Business Number 51 824 753 556").SupplierName.IsFound())
 }

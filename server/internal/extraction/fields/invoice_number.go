@@ -18,10 +18,11 @@ const (
 var (
 	invoiceNumberRules = []rule{
 		newRule(0.6, `\bcommercial invoice( no)?$`),
+		newRule(0.55, `^deposit (tax )?invoice( no)?$`),
 		newRule(0, `\b(previous|original|last|prior|replaces|against|related|overdue|earlier|deposit|paid|received)( \w+)? invoice( no)?$`),
 		newRule(1, `\binvoice (no|ref|code|identifier)( no| date| and date)?$`),
 		newRule(0.9, `^(\w+ ){0,2}invoice$|\btax invoice$`),
-		newRule(0.85, `\binvoice statement no$|\b(bill|document|doc|credit note|adjustment note|fee note|rcti) (no|ref)$|^(credit|adjustment) note$`),
+		newRule(0.85, `\binvoice statement( no)?$|\b(bill|document|doc|credit note|adjustment note|fee note|rcti) (no|ref)$|^(credit|adjustment) note$`),
 		newRule(0.7, `\binvoice$`),
 		newRule(0.6, `\b(statement|docket|receipt|notice|claim|transaction|sale|folio) no$|^(no|bill|receipt|docket)$`),
 		newRule(0, `\b(order|po|purchase|business|debtor|customer|client|account|job|quote|abn|acn|bsb|phone|ph|tel|fax|mob|mobile|code|licen[cs]e|lic|policy|matter|member|page|box|contract|project|your|rego|serial|item|part|bpay|date|total|due|unit|suite|level|shop|card|meter|nmi)( no| ref)?$`),

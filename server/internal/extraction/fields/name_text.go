@@ -22,7 +22,7 @@ var (
 	sentenceAfterNamePattern = regexp.MustCompile(` (within|by|at|before|via|using|quoting|and (post|send|mail)|or)\b.*| \(.*`)
 	namePrefixPattern        = regexp.MustCompile(`(?i)^ ?((©|\(c\)|copyright) ?(20\d\d)? ?|(to|name|for and on behalf of|on behalf of|thank you for choosing|from):? )`)
 	addressPattern           = regexp.MustCompile(`(?i)\b(g?po box|locked bag|(level|suite|unit|shop|lot) \d)|\b\d+[a-z]?,? (\S+ ){1,3}(st|street|rd|road|ave|avenue|dr|drive|lane|ln|pde|parade|hwy|highway|cl|close|ct|court|cres|crescent|way|pl|place|tce|terrace|blvd|boulevard|circuit|cct|esplanade|square)\b|\b(nsw|vic|qld|wa|sa|tas|act|nt|victoria|queensland),? \d{4}\b`)
-	nonNamePattern           = regexp.MustCompile(`(?i)[@$%:#=?]|www\.|https?|\.com|\d{4}|\d[/.-]\d|^\d+ |^(dear|hi|hello|please|thank|thanks|your|we|this|all|re|attn|page|mr|mrs|ms)\b|\b(is|are|will|must|has|have|was|you)\b`)
+	nonNamePattern           = regexp.MustCompile(`(?i)[@$%:#=?]|www\.|https?|\.com|\d{4}|\d{3} \d{3}|\d[/.-]\d|^\d+ |^(dear|hi|hello|please|thank|thanks|your|we|this|all|re|attn|page|mr|mrs|ms)\b|\b(is|are|will|must|has|have|was|you)\b`)
 	bankNamePattern          = regexp.MustCompile(`(?i)^(anz|nab|cba|boq|ing|westpac|commbank|commonwealth|macquarie|bankwest|suncorp|bendigo|st\.? george|bpay|visa|mastercard|paypal|australia post|post billpay)( pty ltd)?$|\bbank(ing)?\b|\bcredit union\b`)
 	nonAlphanumeric          = regexp.MustCompile(`[^\pL\d]`)
 )
@@ -91,7 +91,7 @@ func isCapitalised(text string) bool {
 
 var (
 	misreadCapitalIPattern = regexp.MustCompile(`(^| )[l1|]([b-df-hj-np-tv-xz]\pL)`)
-	misreadSuffixPattern   = regexp.MustCompile(` ?P[a-z1]y\.? ?[LlI1]\S?[dg]$`)
+	misreadSuffixPattern   = regexp.MustCompile(` ?P[a-z1]y\.? ?[LlI1]\S?[dg]$| P[I1l]L$`)
 	misreadSmallLPattern   = regexp.MustCompile(`(\pL)[I|](\p{Ll}{2})`)
 )
 
