@@ -67,7 +67,7 @@ test('check 10, failed debit: fails, notifies and offers Retry', async ({
   const failure = items.find((notification) => notification.kind === 'debit_failed');
   await page.goto('/');
   await getButton(page, /^Inbox/).click();
-  await getText(page, failure.title).click();
+  await page.getByRole('button', { name: failure.title }).filter({ hasText: failure.body }).click();
   await expectText(page, /^Failed$/);
   await expect(getButton(page, 'Retry')).toBeEnabled();
 });

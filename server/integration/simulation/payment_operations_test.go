@@ -53,6 +53,9 @@ func (s *simulation) createPayment(b *business) {
 			return false
 		}
 		b.payments = append(b.payments, model)
+		if actor == b.viewer {
+			b.notificationCounts["review_needed"]++
+		}
 		model.debitIfDue()
 		return true
 	}, func(actor account.Actor, key string) (err error) {
