@@ -80,10 +80,16 @@ func (i Invoice) needsReview() bool {
 	return false
 }
 
+// uploadPushDelay keeps a push from interrupting the user who has just uploaded the invoice and is reviewing it.
+const uploadPushDelay = 5 * time.Minute
+
 // requestReview notifies the members if the invoice's status calls for a review.
 func requestReview(tx *gorm.DB, now time.Time, invoice Invoice) error {
 	request := notification.Request{
 		BusinessID: invoice.BusinessID, Kind: notification.KindReviewNeeded, TargetID: invoice.ID, SendPush: true,
+	}
+	if invoice.Source != SourceEmail {
+		request.PushDelay = uploadPushDelay
 	}
 	switch invoice.Status {
 	case StatusNeedsReview:

@@ -52,7 +52,8 @@ func (s *Service) DeliverPush(ctx context.Context, job outbox.Job) error {
 		JOIN memberships USING (user_id, business_id)
 		JOIN sessions USING (user_id)
 		JOIN businesses ON businesses.id = business_id
-		WHERE notifications.id = ? AND push_token IS NOT NULL`, job.TargetID).Scan(&pushes).Error
+		WHERE notifications.id = ? AND push_token IS NOT NULL AND (needs_action OR kind <> ?)`,
+		job.TargetID, KindReviewNeeded).Scan(&pushes).Error
 	if err != nil {
 		return fmt.Errorf("list phones for notification id=%s: %w", job.TargetID, err)
 	}

@@ -46,6 +46,8 @@ type Request struct {
 	Body      string
 	SendPush  bool
 	SendEmail bool
+	// PushDelay postpones the push. A review that is done by then sends none.
+	PushDelay time.Duration
 	// ExcludesViewers limits the recipients to owners and approvers.
 	ExcludesViewers bool
 }
@@ -83,7 +85,7 @@ func AddToBatch(batch *database.Batch, now time.Time, requests ...Request) {
 			request.Kind.needsAction(), request.ExcludesViewers)
 		events = append(events, event.Event{BusinessID: request.BusinessID, Type: event.TypeNotification, ID: id})
 		if request.SendPush {
-			deliveries = append(deliveries, outbox.Message{Kind: OutboxKindPush, TargetID: id})
+			deliveries = append(deliveries, outbox.Message{Kind: OutboxKindPush, TargetID: id, Delay: request.PushDelay})
 		}
 		if request.SendEmail {
 			deliveries = append(deliveries, outbox.Message{Kind: OutboxKindEmail, TargetID: id})

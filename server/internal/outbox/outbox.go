@@ -17,6 +17,8 @@ import (
 type Message struct {
 	Kind     string
 	TargetID uuid.UUID
+	// Delay postpones the first attempt.
+	Delay time.Duration
 }
 
 // Job is one attempt at a message.
@@ -46,17 +48,10 @@ func AddToBatch(batch *database.Batch, now time.Time, messages ...Message) {
 	if len(messages) == 0 {
 		return
 	}
-	ids := make([]uuid.UUID, len(messages))
-	kinds := make([]string, len(messages))
-	targetIDs := make([]uuid.UUID, len(messages))
-	for index, message := range messages {
-		ids[index] = database.NewID()
-		kinds[index] = message.Kind
-		targetIDs[index] = message.TargetID
+	rows := database.NewRowSet("id uuid, kind text, target_id uuid, run_after timestamptz, dispatch_after timestamptz")
+	for _, message := range messages {
+		runAfter := now.Add(message.Delay)
+		rows.Append(database.NewID(), message.Kind, message.TargetID, runAfter, runAfter)
 	}
-	batch.Add(`
-		INSERT INTO outbox_messages (id, kind, target_id, run_after, dispatch_after)
-		SELECT id, kind, target_id, ?::timestamptz, ?::timestamptz
-		FROM unnest(?::uuid[], ?::text[], ?::uuid[]) AS message (id, kind, target_id)`,
-		now, now, database.NewUUIDArray(ids), database.NewArray(kinds), database.NewUUIDArray(targetIDs))
+	batch.AddInsert("outbox_messages", rows, "")
 }
