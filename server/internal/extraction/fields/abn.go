@@ -11,7 +11,7 @@ var (
 	abnRules = []rule{
 		newRule(0, `\b(customer|client|your|recipient|buyer|purchaser|tenant|lessee|insured|insurer|underwriter|respondent|debtor)( s)? abn( no)?$`),
 		newRule(1.3, `\b(supplier|our|vendor|seller|claimant|contractor|subcontractor)( s)? abn( no)?$`),
-		newRule(1, `\b(abn|business no)( no| acn| gst( no)?)?$|\b(gst|tax) (reg\w* )?no$`),
+		newRule(1, `\b(abn|business no)( no| acn| gst( no)?)?$|\b(gst|tax|vat|business) (reg\w* )?no$|\bgst reg\w*$`),
 	}
 	abnShapePattern = regexp.MustCompile(`^\d\d \d{3} \d{3} \d{3}$`)
 )
@@ -63,6 +63,9 @@ func readABN(source *number) *abnCandidate {
 		candidate.score = weight + weighIf(isValid, 0.5)
 	case !isLabelled && isValid && abnShapePattern.MatchString(candidate.getText()):
 		candidate.score = 1
+	case !isLabelled && isValid && len(source.digits) == abn.Length:
+		// One in 89 other numbers passes the checksum, so this is a flagged last resort.
+		candidate.score = 0.3
 	default:
 		return nil
 	}

@@ -16,9 +16,11 @@ const (
 )
 
 var (
-	gstExclusionPattern = regexp.MustCompile(`(?i)^ ?\(?(\+|plus|ex|excl|excluding)\.? ?gst\)?\.?$`)
-	paymentLabelPattern = regexp.MustCompile(`\b(deposit|paid|received)\b`)
-	balanceLabelPattern = regexp.MustCompile(`(?i)^(balance|(amount|balance|total) (now )?(due|owing|outstanding|payable|to pay))\W*(aud\W*)?$`)
+	gstExclusionPattern     = regexp.MustCompile(`(?i)^ ?\(?(\+|plus|ex|excl|excluding)\.? ?gst\)?\.?$`)
+	paymentLabelPattern     = regexp.MustCompile(`\b(deposit|paid|received)\b`)
+	pricesExcludeGSTPattern = regexp.MustCompile(`(?i)\b(prices|amounts|rates|fees) (are )?(ex|excl\w*)\.? (of )?gst\b`)
+	conditionalFeePattern   = regexp.MustCompile(`(?i)\b(appl(y|ies)|incurs?|attracts?|per|each|minimum|(will|may) be charged)\b`)
+	balanceLabelPattern     = regexp.MustCompile(`(?i)^(balance|(amount|balance|total) (now )?(due|owing|outstanding|payable|to pay))\W*(aud\W*)?$`)
 )
 
 // payable is an amount that may be what is due, with what the other amounts say about it.
@@ -50,6 +52,9 @@ func findAmountDue(layout *document.Layout, amounts ledger) (Field[int64], *amou
 	field := newField(best.cents, best.span, min(rateChoice(best, candidates, amounts), rateAmountCharacters(best, candidates, amounts)))
 	if best.role != roleDue && !best.isExact() && containsPattern(layout.Phrases, balanceLabelPattern) {
 		// The invoice has a balance, and OCR lost its figure.
+		field.Confidence = min(field.Confidence, confidenceDoubtful)
+	}
+	if len(amounts.selectRoles(roleGST)) == 0 && containsPattern(layout.Passages, pricesExcludeGSTPattern) {
 		field.Confidence = min(field.Confidence, confidenceDoubtful)
 	}
 	if best.parsed.IsNegative {
@@ -107,7 +112,7 @@ func rateChoice(best *payable, candidates []*payable, amounts ledger) float64 {
 	if best.role != roleDue && hasUnappliedAdjustment(best, amounts) || failsToAddUp(best, amounts) || hasLargerPrintedRival(best, amounts) {
 		return confidenceDoubtful
 	}
-	if excludesGST(best, amounts) || hasIgnoredPayment(best, amounts) {
+	if excludesGST(best, amounts) || hasIgnoredPayment(best, amounts) || hasLaterAdjustment(best, amounts) {
 		return confidenceDoubtful
 	}
 	return confidenceCertain
@@ -137,6 +142,26 @@ func hasIgnoredPayment(due *payable, amounts ledger) bool {
 			originalCents := remainder.cents + payment.cents
 			return remainder.cents > 0 && originalCents != due.cents && isPrinted[originalCents]
 		})
+	})
+}
+
+// hasLaterAdjustment reports whether an unexplained amount follows the last printing of due. Whatever its
+// label, it may be an adjustment or the balance after one.
+func hasLaterAdjustment(due *payable, amounts ledger) bool {
+	lastIndex := 0
+	for index, current := range amounts {
+		if current.cents == due.cents && current.role != roleDeduction {
+			lastIndex = index
+		}
+	}
+	return slices.ContainsFunc(amounts[lastIndex+1:], func(current *amount) bool {
+		isNew := current.cents > 0 && amounts[:lastIndex+1].countValue(current.cents) == 0
+		hasOpenRole := current.role == roleUnknown || current.role == roleDeduction || current.role == roleTotal && current.cents < due.cents
+		isTaxBreakdown := isGSTOf(current.cents, due.cents) || amounts.hasSumWithGST(current.cents)
+		isConditionalFee := current.role == roleUnknown && conditionalFeePattern.MatchString(current.phrase.Text)
+		// A headline amount precedes the items and totals that it follows from.
+		isItemised := slices.ContainsFunc(amounts[lastIndex+1:].selectRoles(roleTotal, roleSubtotal), func(total *amount) bool { return total.cents > due.cents })
+		return isNew && hasOpenRole && !isTaxBreakdown && !isConditionalFee && !isItemised
 	})
 }
 

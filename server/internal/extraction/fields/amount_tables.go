@@ -78,6 +78,8 @@ func (a *amount) assignRoleInTotalsRow(layout *document.Layout) {
 	switch {
 	case column.role == roleGST && (a.isPayable() || a.role == roleSubtotal):
 		a.role, a.weight = roleGST, a.weight+0.15
+	case column.role == roleGST && a.role == roleGST:
+		// A tax summary names GST in both the row and the column.
 	case column.role == roleSubtotal && a.isPayable():
 		a.role, a.weight = roleSubtotal, column.weight
 	case !isLastColumn:

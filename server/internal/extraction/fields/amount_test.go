@@ -148,6 +148,13 @@ func TestTotalIsPreferredToAnUnrelatedAmount(t *testing.T) {
 		"one earlier invoice":       "Total   $110.00\n\nOutstanding invoices\nInvoice   Date         Outstanding\n689100    04/01/2027   $212.40",
 		"untitled earlier invoices": "Total   $110.00\n\nInvoice   Date         Outstanding\n689100    04/01/2027   $212.40\n689101    11/01/2027   $188.15",
 		"balance at a later stage":  "Project total                 $330.00\nDeposit required now          $110.00\nBalance due on installation   $220.00",
+		"running balance":           "This delivery   $110.00\n\nYour account stands at $950.00 including this invoice.",
+		"all accounts":              "Invoice total   $110.00\n\nTotal now owing (all accounts)   $950.00",
+		"total by card":             "Total to be paid by EFT   $110.00\nTotal to be paid by card   $111.65",
+		"loan balance":              "Total   $110.00\n\nLoan balance outstanding   $9,500.00",
+		"month to date":             "Total   $110.00\nMonth to date total due   $950.00",
+		"list price":                "Total RRP   $150.00\nYour price   $110.00",
+		"payment due now":           "Total   $330.00\nFirst payment (due now)   $110.00",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.EqualValues(t, 11000, findInText(text).Amount.Value)
@@ -176,6 +183,13 @@ func TestWrongAmountIsNeverTrusted(t *testing.T) {
 		"negotiated price":            "Total   $150.00\n\nAgreed price $110.00",
 		"withholding":                 "Total                $200.00\nPAYG withholding      $90.00\nNet payment          $110.00",
 		"change to the total":         "Total                  $100.00\nTotal after change     $110.00",
+		"later amount in a note":      "Total due   $330.00\n\n\nAs agreed, only $110.00 is needed now.",
+		"later credit note":           "Total due   $330.00\n\nCredit note 123 for $220.00 has been applied to this invoice.",
+		"later unknown labels":        "Total due    $330.00\nTrade-in     $220.00\nChangeover   $110.00",
+		"later smaller total":         "Total due   $330.00\nRevised total   $110.00",
+		"later larger amount":         "Total payable   $100.00\n\nPlus last month's unpaid $10.00 makes $110.00",
+		"balance since paid":          "Balance due   $950.00\n\nNew charges   $110.00\nPayment received, thank you   $950.00",
+		"prices that exclude GST":     "Total   $100.00\n\nAll prices exclude GST.",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text).Amount
@@ -183,4 +197,16 @@ func TestWrongAmountIsNeverTrusted(t *testing.T) {
 			assert.True(t, actual.Value == 11000 || actual.Confidence < reviewThreshold, "cents=%d confidence=%v", actual.Value, actual.Confidence)
 		})
 	}
+}
+
+func TestGSTIsReadFromATaxSummary(t *testing.T) {
+	actual := findInText("Code   Rate   GST      Sale Amount\nGST    10%    $10.00   $100.00\n\nTotal   $110.00").GST
+
+	assert.EqualValues(t, 1000, actual.Value)
+}
+
+func TestConditionalFeeDoesNotFlagTheAmount(t *testing.T) {
+	actual := findInText("Total due   $110.00\n\nA fee of $25.00 applies to each reminder.").Amount
+
+	assert.GreaterOrEqual(t, actual.Confidence, reviewThreshold)
 }

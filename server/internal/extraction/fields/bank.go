@@ -24,11 +24,15 @@ var (
 		newRule(1, `\bbank state branch( no| code)?$`),
 		newRule(0.85, `\b(branch|bank) (no|code)$|\bbsb (anz|nab|cba|westpac|boq)$`),
 		newRule(0, `\bbsb( no)?( \d+)+ account( no)?$`),
-		newRule(0.7, `\bbranch$|^bank$|\bbsb( \w+){1,6}$`),
+		newRule(0.7, `\bbranch$|^bank$|\brouting( no| code)?$|\bbsb( \w+){1,6}$`),
 		newRule(0, `\b(abn|acn|ph|phone|tel|fax|mob|mobile|call|biller code|ref|invoice( no)?|order( no)?|licen[cs]e( no)?|sort code)$`),
 	}
 	accountRules = []rule{
 		newRule(0, `\b(quot(e|ing)|customer|client|your|member|debtor|trade|trading|billing|supply|service|tenant) account( no| code)?$`),
+		newRule(1.1, `\bbank account( no)?$`),
+		newRule(1, `^(bsb|and|our|new|to|into|eft|cheque|savings|business|beneficiary|payee|deposit|office|trust|anz|nab|cba|westpac|boq) account( no)?$`),
+		// Any other qualifier may name the customer's account with the supplier.
+		newRule(0.6, `^[a-z]+ account( no)?$`),
 		newRule(1, `\baccount( no)?( no)?$`),
 		newRule(0, `\b(abn|acn|ph|phone|tel|fax|mob|mobile|call|code|ref|crn|invoice|order|licen[cs]e|bsb|payid|customer|job|quote|matter|policy|box)( no)?$`),
 		newRule(0.85, `^no$|\d no$`),
@@ -36,9 +40,9 @@ var (
 	}
 	trailingAccountLabelPattern = regexp.MustCompile(`(?i)^ \((acc|a/c)[^()]*\)`)
 	bsbShapePattern             = regexp.MustCompile(`^\d{3} ?[- ] ?\d{3}$`)
-	bankContextPattern          = regexp.MustCompile(`(?i)\b(bank\w*|eft|deposit|transfer|anz|nab|cba|commbank|commonwealth|westpac|macquarie|bendigo|suncorp|st\.? george|boq)\b`)
+	bankContextPattern          = regexp.MustCompile(`(?i)\b(bank\w*|eft|deposit|direct credit|transfer|anz|nab|cba|commbank|commonwealth|westpac|macquarie|bendigo|suncorp|st\.? george|boq)\b`)
 	// otherAccountPattern introduces bank details that this invoice must not be paid into.
-	otherAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|changed from|no longer|not (be )?(use|pay)|trust|retainer|bond|international|overseas)\b`)
+	otherAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|changed from|no longer|not (be )?(use|pay)|trust|retainer|bond|international|overseas|usd)\b`)
 	// payerAccountPattern introduces the account that a direct debit is drawn from.
 	payerAccountPattern   = regexp.MustCompile(`(?i)\b(debit(ed)?|deduct(ed)?|drawn?|withdrawn?)\b[^.]{0,40}\bfrom\b[^.]{0,50}$|\b(debit|nominated( bank)?) account\b[^.]{0,20}$`)
 	yourAccountPattern    = regexp.MustCompile(`(?i)\byour (bank(ing)? details|(bank )?account)\W{0,3}(bsb\W{0,2})?$`)

@@ -54,6 +54,9 @@ func TestDoubtfulBankDetailsAreFoundAndFlagged(t *testing.T) {
 		"changed from and to":            "Our details have changed from BSB 032-001 Acc 99887766 to BSB 062-184 Acc 00123456.",
 		"ahead of a closed account":      "BSB 032-001 Acc 99887766 is now closed.\n\n\n\nBSB 062-184 Acc 00123456",
 		"wrapped after a closed account": "Our previous account (BSB 032-001, account 99887766) is closed. Please pay to BSB 062-184, account\n00123456.",
+		"direct credit":                  "Direct credit to 062184-00123456",
+		"account for US dollars":         "USD payments: BSB 083-004 Account 99887766\n\nAUD payments: BSB 062-184 Account 00123456",
+		"bank account and account":       "Account no: 7086732\nBSB: 062-184\nBank account no: 00123456",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text)
@@ -133,6 +136,7 @@ func TestWrongAccountNumberIsNeverTrusted(t *testing.T) {
 		"refund account":               "Refunds will be paid to your account BSB 032-001 Acc 99887766",
 		"your bank details":            "Your bank details\nBSB 032-001\nAccount 99887766",
 		"BPAY column":                  "EFT                BPAY\nBSB 062-184        Account 7086732\nNo. 00123456       Biller code 2802",
+		"unknown kind of account":      "BSB 062-184\nRental account 7086732\nPay to 00123456",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text).AccountNumber
@@ -146,4 +150,11 @@ func TestSixDigitAccountIsNotASecondBSB(t *testing.T) {
 	actual := findInText("Our previous account (BSB 032-001, account 99887766) is closed. Please pay to BSB 062-184, account 744973.")
 
 	assert.Equal(t, []string{"062184", "744973"}, []string{actual.BSB.Value, actual.AccountNumber.Value})
+}
+
+func TestRoutingCodeIsAFlaggedBSB(t *testing.T) {
+	actual := findInText("Routing code: 062184\nAccount: 00123456").BSB
+
+	assert.Equal(t, "062184", actual.Value)
+	assert.Less(t, actual.Confidence, reviewThreshold)
 }

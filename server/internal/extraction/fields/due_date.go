@@ -18,23 +18,27 @@ const (
 var (
 	dueDateRules = []rule{
 		newRule(0, `\b(next|service|delivery|inspection|renewal|return|test|previous|last|was|2nd|3rd|4th|second|third|fourth)( \w+){0,2} due( date| on| by)?$|\b(paid|received|last payment)( on| date)?$`),
-		newRule(1, `\b(due date|date due|(pay|payment|payable|due) (by|before)( date)?|due( for payment)?( on| on or before)?|(^|payment )deadline|overdue after|last day (for payment|to pay))( for payment)?$`),
-		newRule(0.9, `\b(pay|paid|payment|payable|due|remit|settle\w*|transfer|funds|owing|debit\w*)\b.* (by|before|prior to|later than)( cob| close business| \d+ ?pm)?( on)?$|\b(debited|charged|deducted|payable|due)\b.* on( or (after|about))?$|\bdebit date$`),
-		newRule(0.6, `\b(payment( date)?|terms|due \w+|by|before|^when)$`),
+		newRule(1, `\b(due date|date (due|payable)|(pay|payment|payable|due) (by|before|until)( date)?|due( for payment)?( on| on or before)?|(^|payment )deadline|payment required|overdue after|last day (for payment|to pay))( for payment)?$`),
+		newRule(0.9, `\b(pay|paid|payment|payable|due|remit|settle\w*|transfer|funds|owing|debit\w*)\b.* (by|before|prior to|later than)( cob| close business| end day| \d+ ?pm)?( on)?$|\b(debited|charged|deducted|payable|due)\b.* on( or (after|about))?$|\bdebit date$`),
+		newRule(0.6, `\b(payment( date)?|(settlement|maturity) date|terms|due \w+|by|before|^when)$`),
 	}
 	issueDateRules = []rule{
+		// A docket may carry only the date of supply.
+		newRule(0.15, `^(date )?(delivery|delivered|despatch|dispatch|service|supply|job)( date| on)?$`),
 		newRule(0, `\b(due|order|delivery|delivered|ship|shipped|despatch|dispatch|service|start|end|job|work|supply|event|payment|paid|read|reading|po|completion|expiry|print|printed|from|to)( date| on)?$`),
 		newRule(1, `\b(invoice|issue|bill|billing|claim|tax|document|statement|notice) date$|\bdate (issue|issued|invoice|invoiced|notice)$|\b(issued|invoiced|dated)( on| date)?$`),
 		newRule(0.9, `\bdate$`),
 		newRule(0.7, `\b(created|sent|raised|tax point)( on)?$`),
 	}
 	weekdayPattern        = regexp.MustCompile(` ?\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?$`)
-	termsContextPattern   = regexp.MustCompile(`(?i)\b(terms?|pay\w*|paid|due|settle\w*|strictly|nett?|eom|remit\w*|account|funds|transfer|(invoice|total|amount|balance)\b.* within)\b`)
+	termsContextPattern   = regexp.MustCompile(`(?i)\b(terms?|pay\w*|paid|due|settle\w*|finalise|strictly|nett?|eom|remit\w*|account|funds|transfer|(invoice|total|amount|balance)\b.* within)\b`)
 	termsLabelPattern     = regexp.MustCompile(`(terms|due|due date|^settlement|^payment)$`)
 	paymentSubjectPattern = regexp.MustCompile(`(?i)\b(pay\w*|paid|invoice|bill|amount|balance|total|account|fees?|charges?|funds|remit\w*|settle\w*|transfer|debit\w*|owing|rent|levy|premium|instalment|deposit|terms|date)\b|\$`)
 	otherPeriodPattern    = regexp.MustCompile(`(?i)\b(claims?|claimed|errors?|discrepanc\w+|returns?|returned|warranty|disputes?|disputed|quer(y|ies)|valid|overdue|interest|discount|allow|notice|schedule|cancel\w*|refunds?|late|unpaid|not|review|assess\w*)\b`)
 	clauseStartPattern    = regexp.MustCompile(`^.*[.;!] `)
 	clauseEndPattern      = regexp.MustCompile(`[.;!,] .*$`)
+	bareDayCountPattern   = regexp.MustCompile(`(?i)(?:^|: )(\d\d?) ?d?$`)
+	dayCountLabelPattern  = regexp.MustCompile(`\bterms( days)?$`)
 	termsKeywordsPattern  = regexp.MustCompile(`(?i)\bn\d|day|week|fortnight|net|eom|e\.o\.m|month|receipt|c\.?o\.?d|deliver|immediate`)
 )
 
@@ -189,6 +193,9 @@ func deriveDueDate(layout *document.Layout, issue *date) Field[string] {
 func findPaymentTerms(layout *document.Layout) []*paymentTerms {
 	var candidates []*paymentTerms
 	for _, passage := range layout.Passages {
+		if found := readBareDayCount(layout, passage); found != nil {
+			candidates = append(candidates, found)
+		}
 		if !termsKeywordsPattern.MatchString(passage.Text) {
 			continue
 		}
@@ -204,6 +211,20 @@ func findPaymentTerms(layout *document.Layout) []*paymentTerms {
 		}
 	}
 	return candidates
+}
+
+// readBareDayCount returns terms printed without a unit, as in "Terms: 14", or nil.
+func readBareDayCount(layout *document.Layout, passage *document.Phrase) *paymentTerms {
+	match := bareDayCountPattern.FindStringSubmatchIndex(passage.Text)
+	if match == nil {
+		return nil
+	}
+	value := newSpan(passage, parse.Range{Start: match[2], End: match[3]})
+	if !slices.ContainsFunc(findLabels(layout, value), func(candidate label) bool { return dayCountLabelPattern.MatchString(candidate.text) }) {
+		return nil
+	}
+	parsed, _ := parse.FindTerms(value.getText() + " days")
+	return &paymentTerms{span: value, parsed: parsed, weight: 0.6}
 }
 
 // weighTerms tells payment terms from the other periods on an invoice, such as for claims or returns.

@@ -41,6 +41,16 @@ func TestDueDateIsFound(t *testing.T) {
 		"beside another deadline":           "Your annual safety statement is due on 21/04/2027.\n\nDue date: 04/03/2027",
 		"deadline":                          "Deadline : 2027-03-04",
 		"question":                          "How much?   When?\n$110.00     4 March 2027",
+		"terms from delivery":               "Delivered   18/02/27\nTerms   Nett 14 days",
+		"terms without a unit":              "Date 18/02/2027\nTerms (days)   14",
+		"abbreviated days":                  "Date 18/02/2027\nTerms: 14D",
+		"five days":                         "Date 27/02/2027\nPayment is due within five days.",
+		"finalise":                          "Date 18/02/2027\nPlease finalise within 14 days",
+		"date payable":                      "Date payable   04/03/2027",
+		"payable until":                     "Payable until 04/03/2027",
+		"settlement date":                   "Settlement date: 04/03/2027",
+		"required without by":               "Payment required: 04/03/2027",
+		"end of day":                        "Due by end of day 4 March 2027",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, "2027-03-04", findInText(text).DueDate.Value)

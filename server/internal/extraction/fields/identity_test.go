@@ -108,3 +108,28 @@ func TestMisreadLegalSuffixIsRepaired(t *testing.T) {
 func TestLabelledNumberIsNotASupplierName(t *testing.T) {
 	assert.False(t, findInText("Business Number 51 824 753 556").SupplierName.IsFound())
 }
+
+func TestInvoiceNumberIsFoundUnderUncommonLabels(t *testing.T) {
+	for _, text := range []string{"Invoice Nº 48213", "Invoice n°: 48213", "Billing document   48213", "Invoice 48213 for Harbour Lane Cafe"} {
+		assert.Equal(t, "48213", findInText(text).InvoiceNumber.Value, text)
+	}
+}
+
+func TestABNIsFoundUnderUncommonLabels(t *testing.T) {
+	for _, text := range []string{"GST Registration: 51824753556", "VAT No: AU51824753556", "Business Registration No. 51824753556"} {
+		assert.Equal(t, "51824753556", findInText(text).SupplierABN.Value, text)
+	}
+}
+
+func TestUnlabelledNumberThatPassesTheABNChecksumIsFlagged(t *testing.T) {
+	actual := findInText("Company ID   51824753556").SupplierABN
+
+	assert.Equal(t, "51824753556", actual.Value)
+	assert.Less(t, actual.Confidence, reviewThreshold)
+}
+
+func TestSupplierNameIsFoundUnderUncommonLabels(t *testing.T) {
+	for _, label := range []string{"Creditor", "Merchant", "Service provider"} {
+		assert.Equal(t, "Kestrel Plumbing", findInText("TAX INVOICE\n"+label+": Kestrel Plumbing").SupplierName.Value, label)
+	}
+}

@@ -22,7 +22,7 @@ var (
 		newRule(0, `\b(previous|original|last|prior|replaces|against|related|overdue|earlier|deposit|paid|received)( \w+)? invoice( no)?$`),
 		newRule(1, `\binvoice (no|ref|code|identifier)( no| date| and date)?$`),
 		newRule(0.9, `^(\w+ ){0,2}invoice$|\btax invoice$`),
-		newRule(0.85, `\binvoice statement( no)?$|\b(bill|document|doc|credit note|adjustment note|fee note|rcti) (no|ref)$|^(credit|adjustment) note$`),
+		newRule(0.85, `\binvoice statement( no)?$|\b(bill|document|doc|credit note|adjustment note|fee note|rcti) (no|ref)$|^(credit|adjustment) note$|^billing document$`),
 		newRule(0.7, `\binvoice$`),
 		newRule(0.6, `\b(statement|docket|receipt|notice|claim|transaction|sale|folio) no$|^(no|bill|receipt|docket)$`),
 		newRule(0, `\b(order|po|purchase|business|debtor|customer|client|account|job|quote|abn|acn|bsb|phone|ph|tel|fax|mob|mobile|code|licen[cs]e|lic|policy|matter|member|page|box|contract|project|your|rego|serial|item|part|bpay|date|total|due|unit|suite|level|shop|card|meter|nmi)( no| ref)?$`),
@@ -41,7 +41,7 @@ var (
 	labelWordPattern     = regexp.MustCompile(`^(NO|NUM|NR|ID|REF|TAX|ABN|ACN|BSB|PO|PH|BILL|DATE|IS|OF|FOR) $`)
 	spacedSuffixPattern  = regexp.MustCompile(`^( \d{2,})+$`)
 	invoicePrefixPattern = regexp.MustCompile(`^(?i:inv)[-/_ ]?[A-Z]*[-/]?\d`)
-	quantityPattern      = regexp.MustCompile(`^(?i: ?(%|days?\b|of \d|pages?\b|(\w+ ){1,2}(st|street|rd|road|ave|avenue|lane|drive|way|parade)\b))`)
+	quantityPattern      = regexp.MustCompile(`^(?i: ?(%|days?\b|of \d|pages?\b|(?-i:[A-Z\d]\w* ){1,2}(st|street|rd|road|ave|avenue|lane|drive|way|parade)\b))`)
 
 	misreadPrefixPattern = regexp.MustCompile(`^[1l|]([A-Z][A-Z\d-])|^([A-Z]+)l(\d|-)`)
 	misreadZeroPattern   = regexp.MustCompile(`^IN?V-?[Oo\d][OoS\d]*\d|(\d|-)[Oo]+\d`)

@@ -15,7 +15,7 @@ var (
 	// nameSeparatorPattern splits a letterhead line into its parts.
 	nameSeparatorPattern = regexp.MustCompile(`(?i) [|•·*«»/~-] |[|•·]|, |\(? ?\b(?:a\.? ?[bc]\.? ?n(?:[.: ]*\d[\d ]+|\b\.?)|bsb\b|ph(?:one)?[:.]|tel[:.]|afsl\b|lic(?:ence)?\b|(?:tax )?invoice\b)|\(?\b(?:t/as?|trading as|atf|a\.t\.f\.?|as trustees? (?:for|of)|as agents? for)\b:?`)
 	tradingAsPattern     = regexp.MustCompile(`(?i)\b(t/as?|trading as):? ?$`)
-	supplierLabelPattern = regexp.MustCompile(`(?i)^((bill |invoice |tax invoice )?from|supplier|vendor|seller|(issued|supplied|sold|billed|prepared) by|claimant|(sub)?contractor|biller|(business|company|trading) name)( name| details)? ?(:|$)|^( is )?(issued|supplied|sold|billed|prepared) by `)
+	supplierLabelPattern = regexp.MustCompile(`(?i)^((bill |invoice |tax invoice )?from|supplier|vendor|seller|creditor|merchant|service provider|(issued|supplied|sold|billed|prepared) by|claimant|(sub)?contractor|biller|(business|company|trading) name)( name| details)? ?(:|$)|^( is )?(issued|supplied|sold|billed|prepared) by `)
 	payeeLabelPattern    = regexp.MustCompile(`(?i)\b(payable to|(account|acct?|a/c)\.? (name|holder)|in the name of|payee|beneficiary( name)?|cheques? to|(remit|pay|payments?) to)\b ?:? ?`)
 	accountKindPattern   = regexp.MustCompile(`(?i)[ -]+((law practice|statutory|office|general|operating|business|rental|trust|trading) )+(account|acct?|a/c)$`)
 	// sentenceAfterNamePattern matches where a sentence resumes after a name.

@@ -9,6 +9,7 @@ import (
 var (
 	abbreviationPattern = regexp.MustCompile(`\b[a-z](?:\. ?[a-z]){2}\b|\b(?:a/c|[bc]/f)\b|\bp[./]o\b`)
 	tokenPattern        = regexp.MustCompile(`[\p{L}\d]+|#`)
+	numberSignReplacer  = strings.NewReplacer("a/n", "account no", "n°", "no ", "nº", "no ", "№", " no ")
 	separatorRemover    = strings.NewReplacer(".", "", " ", "", "/", "")
 )
 
@@ -53,7 +54,7 @@ func buildSynonyms(spellingsByWord map[string]string) map[string]string {
 
 // normaliseLabel reduces text to lower-case words in one spelling: "A/C Number:" becomes "account no".
 func normaliseLabel(text string) string {
-	text = abbreviationPattern.ReplaceAllStringFunc(strings.ReplaceAll(strings.ToLower(text), "a/n", "account no"), separatorRemover.Replace)
+	text = abbreviationPattern.ReplaceAllStringFunc(numberSignReplacer.Replace(strings.ToLower(text)), separatorRemover.Replace)
 	var words []string
 	for _, token := range tokenPattern.FindAllString(text, -1) {
 		for _, word := range splitJoinedWords(token) {

@@ -29,7 +29,7 @@ type Terms struct {
 }
 
 const (
-	countGroup    = `(\d{1,3}|seven|ten|fourteen|fifteen|twenty[- ]one|twenty[- ]eight|twenty|thirty|forty[- ]five|sixty|ninety)\)?`
+	countGroup    = `(\d{1,3}|three|five|seven|ten|fourteen|fifteen|twenty[- ]one|twenty[- ]eight|twenty|thirty|forty[- ]five|sixty|ninety)\)?`
 	monthEndGroup = `(?:e\.?o\.?m\b|(?:the )?end of (?:the )?(?:invoice )?month|month[- ]end|statement)`
 	nextMonth     = `(?:the )?(?:(?:following|next) month|month (?:following|after))`
 	daysPerMonth  = 30
@@ -37,7 +37,7 @@ const (
 )
 
 var dayCountsByWord = map[string]int{
-	"seven": 7, "ten": 10, "fourteen": 14, "fifteen": 15, "twenty": 20, "twenty one": 21, "twenty eight": 28,
+	"three": 3, "five": 5, "seven": 7, "ten": 10, "fourteen": 14, "fifteen": 15, "twenty": 20, "twenty one": 21, "twenty eight": 28,
 	"thirty": 30, "forty five": 45, "sixty": 60, "ninety": 90,
 }
 
