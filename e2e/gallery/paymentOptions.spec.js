@@ -45,7 +45,7 @@ captureScreen('payments/options-immediate', {
       payeeCheck: { status: 'same' },
     }),
   ),
-  expectedText: 'as soon as you confirm',
+  expectedText: 'as soon as the payment is confirmed',
 });
 captureScreen('payments/options-limit', {
   ...options,

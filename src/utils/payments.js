@@ -71,7 +71,7 @@ function getSectionTitle(payment, currentDate) {
 /** Says when the supplier is paid under `quote`, as the `tone` and `message` of a notice. */
 export function describeSupplierPayment(quote, { supplierName, dueDate }) {
   const day = quote.isDebitImmediate
-    ? 'as soon as you confirm'
+    ? 'as soon as the payment is confirmed'
     : `on ${formatCalendarDate(quote.firstDate)}`;
   const sentence = `${supplierName} is paid in full ${day}`;
   if (!dueDate) {
