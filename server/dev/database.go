@@ -37,11 +37,6 @@ func createDatabaseIfMissing(ctx context.Context, databaseURL string) (name stri
 }
 
 func dropDatabase(databaseURL, name string) error {
-	ctx := context.Background()
-	connection, err := database.ConnectToMaintenanceDatabase(ctx, databaseURL)
-	if err != nil {
-		return err
-	}
-	_, err = connection.Exec(ctx, "DROP DATABASE "+pgx.Identifier{name}.Sanitize()+" WITH (FORCE)")
-	return errors.Join(err, connection.Close(ctx))
+	_, err := database.ExecMaintenanceStatement(context.Background(), databaseURL, "DROP DATABASE "+pgx.Identifier{name}.Sanitize()+" WITH (FORCE)")
+	return err
 }

@@ -5,23 +5,17 @@ import (
 	"net/http"
 	"strings"
 
-	"github.com/jonboulle/clockwork"
 	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
+	"billwren/dev/control"
 	"billwren/internal/account"
 	"billwren/internal/app"
-	"billwren/internal/database"
-	"billwren/internal/wallet"
 )
 
 const (
 	// BusinessName and BusinessABN are those of the businesses that CreateBusiness makes.
 	BusinessName = "Corner Cafe Pty Ltd"
 	BusinessABN  = "51824753556"
-
-	// openingBalanceAgeDays keeps the opening balance out of this week's and this month's change.
-	openingBalanceAgeDays = 40
 )
 
 // CreateBusiness makes a business whose wallet received balanceCents 40 days ago, and returns its
@@ -36,14 +30,7 @@ func (h *Harness) CreateNamedBusiness(name, ownerEmail string, balanceCents int6
 	h.t.Helper()
 	business, owner, err := h.App.CreateBusiness(h.t.Context(), app.NewBusiness{Name: name, ABN: BusinessABN, OwnerEmail: ownerEmail})
 	require.NoError(h.t, err)
-	if balanceCents > 0 {
-		transfer := wallet.BankTransfer{ID: database.NewID(), AmountCents: balanceCents, PayerName: name, Reference: business.TransferReference}
-		pastWallets := wallet.NewService(h.App.DB, clockwork.NewFakeClockAt(h.Clock.Now().AddDate(0, 0, -openingBalanceAgeDays)))
-		require.NoError(h.t, h.App.DB.Transaction(func(tx *gorm.DB) error {
-			_, err := pastWallets.CreditBankTransfer(tx, business.ID, transfer)
-			return err
-		}))
-	}
+	require.NoError(h.t, control.CreditOpeningBalance(h.App.DB, h.Clock.Now(), business, balanceCents))
 	return h.createClient(business, owner, ownerEmail)
 }
 

@@ -131,13 +131,8 @@ func hashMigrations() (string, error) {
 }
 
 func execMaintenanceStatement(statement string) error {
-	ctx := context.Background()
-	connection, err := database.ConnectToMaintenanceDatabase(ctx, getServerURL())
-	if err != nil {
-		return err
-	}
-	_, err = connection.Exec(ctx, statement)
-	return errors.Join(err, connection.Close(ctx))
+	_, err := database.ExecMaintenanceStatement(context.Background(), getServerURL(), statement)
+	return err
 }
 
 func buildDatabaseURL(name string) (string, error) {
