@@ -2,10 +2,8 @@ package document
 
 import (
 	"cmp"
-	"regexp"
 	"slices"
 	"strings"
-	"unicode"
 	"unicode/utf8"
 )
 
@@ -41,8 +39,6 @@ func (p *Phrase) SelectWords(start, end int) []Word {
 	return selected
 }
 
-var leaderPattern = regexp.MustCompile(`[._]{3,}|…+|-{3,}|={3,}|\*{2,}`)
-
 // groupPhrases returns the phrases of one page in reading order.
 func groupPhrases(pageWords []Word, pageIndex int) []*Phrase {
 	var words []Word
@@ -53,40 +49,27 @@ func groupPhrases(pageWords []Word, pageIndex int) []*Phrase {
 	var chains [][]Word
 	for _, word := range words {
 		index := slices.IndexFunc(chains, func(chain []Word) bool { return continuesPhrase(chain[len(chain)-1], word) })
-		if index < 0 {
+		switch {
+		case index < 0:
 			chains = append(chains, []Word{word})
-		} else {
+		case !isOverprint(chains[index][len(chains[index])-1], word):
 			chains[index] = append(chains[index], word)
 		}
 	}
 	phrases := make([]*Phrase, len(chains))
 	for index, chain := range chains {
-		phrases[index] = newPhrase(pageIndex, joinSpacedLetters(chain))
+		phrases[index] = newPhrase(pageIndex, joinSpacedLetters(joinKernedFragments(chain)))
 	}
-	return sortIntoRows(phrases)
-}
-
-// splitAtLeaders removes the dots and underscores that fill a form's line, keeping the text between them.
-func splitAtLeaders(word Word) []Word {
-	var parts []Word
-	characterWidth := word.Box.Width() / float64(len(word.Text))
-	start := 0
-	for _, leader := range append(leaderPattern.FindAllStringIndex(word.Text, -1), []int{len(word.Text), len(word.Text)}) {
-		part := word
-		part.Text = strings.Trim(word.Text[start:leader[0]], "_")
-		part.Box.Left, part.Box.Right = word.Box.Left+float64(start)*characterWidth, word.Box.Left+float64(leader[0])*characterWidth
-		if part.Text != "" {
-			parts = append(parts, part)
-		}
-		start = leader[1]
-	}
-	return parts
+	return attachCurrencySymbols(sortIntoRows(phrases))
 }
 
 func continuesPhrase(previous, next Word) bool {
 	shorter, taller := min(previous.Box.Height(), next.Box.Height()), max(previous.Box.Height(), next.Box.Height())
 	if previous.Box.OverlapY(next.Box) < 0.6*shorter || taller > 1.45*shorter {
 		return false
+	}
+	if next.Text == "$" && figurePattern.MatchString(previous.Text) {
+		return false // The next cell of a spreadsheet starts here.
 	}
 	characterCount := utf8.RuneCountInString(previous.Text) + utf8.RuneCountInString(next.Text)
 	maxGap := max(0.65*shorter, 1.7*(previous.Box.Width()+next.Box.Width())/float64(characterCount))
@@ -97,37 +80,6 @@ func continuesPhrase(previous, next Word) bool {
 		maxGap = 1.8 * shorter // Forms print one digit in each box.
 	}
 	return next.Box.Left-previous.Box.Right <= maxGap
-}
-
-// joinSpacedLetters restores the words of a heading with wide letter spacing, such as "T A X  I N V O I C E".
-func joinSpacedLetters(words []Word) []Word {
-	fragmentCount := 0
-	for fragmentCount < len(words) && len(words[fragmentCount].Text) <= 3 && unicode.IsLetter(rune(words[fragmentCount].Text[0])) {
-		fragmentCount++
-	}
-	var gaps []float64
-	singleLetterCount := 0
-	for index, word := range words[:fragmentCount] {
-		if len(word.Text) == 1 {
-			singleLetterCount++
-		}
-		if index > 0 {
-			gaps = append(gaps, word.Box.Left-words[index-1].Box.Right)
-		}
-	}
-	if singleLetterCount < 3 {
-		return words
-	}
-	letterGap := slices.Sorted(slices.Values(gaps))[(len(gaps)-1)/2]
-	joined := []Word{words[0]}
-	for index, word := range words[1:fragmentCount] {
-		if last := &joined[len(joined)-1]; gaps[index] <= 1.5*letterGap {
-			last.Text, last.Box = last.Text+word.Text, last.Box.Union(word.Box)
-		} else {
-			joined = append(joined, word)
-		}
-	}
-	return append(joined, words[fragmentCount:]...)
 }
 
 // sortIntoRows orders phrases from top to bottom, and those of one row from left to right.

@@ -29,6 +29,8 @@ type payable struct {
 	// isSuperseded is true when a later amount follows from this one, and isDerived when this one follows from an earlier one.
 	isSuperseded, isDerived bool
 	isSum                   bool
+	// isComponent is true for the total of a section or an attachment, which a larger total with GST includes.
+	isComponent bool
 	// isInDescription is true for an amount that only a sentence ahead of the totals mentions.
 	isInDescription bool
 	labelledCount   int
@@ -36,7 +38,7 @@ type payable struct {
 
 func (p *payable) computeScore() float64 {
 	return max(p.weight, weighIf(p.isDerived, 0.45)) + weighIf(p.isDerived, 0.15) + weighIf(p.isSum, 0.12) +
-		0.06*float64(min(p.labelledCount, 3)) - weighIf(p.isSuperseded, 0.5) - weighIf(p.isInDescription, 0.3) -
+		0.06*float64(min(p.labelledCount, 3)) - weighIf(p.isSuperseded, 0.5) - weighIf(p.isInDescription || p.isComponent, 0.3) -
 		weighIf(p.parsed.IsIrregular, 0.05)
 }
 
@@ -79,7 +81,7 @@ func listPayables(amounts ledger) []*payable {
 	}
 	for index, total := range labelled {
 		for _, balance := range labelled[index:].selectRoles(roleDue) {
-			if total.role == roleTotal && total.weight >= minTrustedWeight && amounts.isPrintedPayment(total.cents-balance.cents, total, balance) {
+			if total.role == roleTotal && (total.weight >= minTrustedWeight || amounts.isSumWithGST(total.cents)) && amounts.isPrintedPayment(total.cents-balance.cents, total, balance) {
 				supersededValues[total.cents], derivedValues[balance.cents] = true, true
 			}
 		}
@@ -87,9 +89,11 @@ func listPayables(amounts ledger) []*payable {
 	candidates := make([]*payable, len(labelled))
 	for index, current := range labelled {
 		candidates[index] = &payable{
-			amount:        current,
-			isSuperseded:  supersededValues[current.cents] || current.role == roleSubtotal && amounts.hasSumWithGST(current.cents),
-			isDerived:     derivedValues[current.cents],
+			amount:       current,
+			isSuperseded: supersededValues[current.cents] || current.role == roleSubtotal && amounts.hasSumWithGST(current.cents),
+			isDerived:    derivedValues[current.cents],
+			isComponent: current.role == roleTotal && !derivedValues[current.cents] && !amounts.isSumWithGST(current.cents) &&
+				slices.ContainsFunc(labelled, func(total *amount) bool { return total.cents > current.cents && amounts.isSumWithGST(total.cents) }),
 			isSum:         amounts.isSumWithGST(current.cents) || amounts.isColumnSum(current),
 			labelledCount: labelled.countValue(current.cents),
 			isInDescription: current.isInSentence() && amounts.countValue(current.cents) == 1 && !derivedValues[current.cents] &&

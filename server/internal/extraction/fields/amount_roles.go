@@ -73,6 +73,7 @@ var roleRules = []roleRule{
 	{roleAccountBalance, newRule(accountBalanceWeight, `\b(account|statement) (balance|total|(now )?stands)\b|\b(balance|outstanding|owing) (on )?(your )?account\b|\ball (invoices|accounts|open)\b`)},
 	{roleDue, newRule(0.9, `\bif (you )?(paid|pay) (by|on|before|in full)\b`)},
 	{roleDue, newRule(1, `\b(amount|balance|total|payment|now|net|sum|invoice|deposit|instalment|claim)( \w+){0,2} `+dueWord+`\b|\b(outstanding|remaining|unpaid) (amount|balance|total)\b|\b(please (pay|remit)|pay this amount|you owe|(left|still|need) to pay|amount to (pay|transfer)|due now)\b|^`+dueWord+`( now| today|( for| on)? this \w+)?$`)},
+	{roleExcluded, newRule(0, `\b(2nd|3rd|4th|second|third|fourth) install?ment$`)},
 	{roleDue, newRule(0.6, `\b(instalment|installment|minimum payment)( \d| amount)?$`)},
 	{roleDeduction, newRule(0, `\b(paid|received|deposit|credits?|credited|applied|retention|discount|prepaid|prepayment|overpayment|rebate|refund|withheld|payments|part payment|payment made|thank you)\b|^payment( s| on .*| \d.*)?$`)},
 	{roleSubtotal, newRule(0.4, `\bsub ?total\b|`+netLabelPattern.String())},
@@ -89,10 +90,12 @@ var (
 	trailingRules = []roleRule{
 		{roleDue, newRule(0.9, `^(usd |incl gst )?(now )?(still )?(due|payable|owing|outstanding|remain\w*|left|to pay|to be paid|will be (direct )?(debited|charged|deducted))\b`)},
 		{roleGST, newRule(0.8, `^(in )?gst( includes)?$`)},
+		{roleExcluded, newRule(0, `^(\w+ )?(late|dishonour|admin\w*|reminder|processing|handling|cancellation|reconnection)( \w+)? (fee|charge)\b`)},
 		{roleDeduction, newRule(0, `^(deposit|credit|discount|(already |was |has been )?(paid|received))\b`)},
 	}
 	parenthesisPattern  = regexp.MustCompile(`\([^()]*\d[.,]\d\d[^()]*\)`)
 	gstQualifierPattern = regexp.MustCompile(`(?i)\([^()]*\b(gst|tax)\b[^()]*$|\binc\w*\.? (gst|tax) of $`)
+	gstOfPattern        = regexp.MustCompile(`(?i)\bof\W*$`)
 	sentenceRestPattern = regexp.MustCompile(`[.!?,;]( .*)?$`)
 	sentenceEndPattern  = regexp.MustCompile(`^.*[a-z]{5}[.!?] `)
 	warningPattern      = regexp.MustCompile(`(?i)\bto avoid\b[^()]*`)
@@ -113,8 +116,8 @@ func findAmounts(layout *document.Layout) []*amount {
 			amounts = append(amounts, found)
 		}
 	}
-	if len(amounts) == 0 {
-		return findWholeDollarTotals(layout)
+	if len(ledger(amounts).selectRoles(roleDue, roleTotal)) == 0 {
+		amounts = append(amounts, findUnpunctuatedTotals(layout)...)
 	}
 	for _, current := range amounts {
 		if current.role == roleUnknown {
@@ -124,7 +127,7 @@ func findAmounts(layout *document.Layout) []*amount {
 			continue
 		}
 		current.role, current.weight = roleTotal, 0.75
-		if slices.ContainsFunc(amounts, func(other *amount) bool {
+		if gstOfPattern.MatchString(current.label.rawText) || slices.ContainsFunc(amounts, func(other *amount) bool {
 			return other.cents*2 >= current.cents*21 && (other.isPayable() || isGSTOf(current.cents, other.cents))
 		}) {
 			current.role, current.weight = roleGST, 0.9

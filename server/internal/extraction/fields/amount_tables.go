@@ -1,6 +1,7 @@
 package fields
 
 import (
+	"cmp"
 	"regexp"
 	"strings"
 
@@ -51,6 +52,9 @@ func isItemCell(layout *document.Layout, value *amount) bool {
 	heading := value.label.phrase
 	below := layout.FindBelow(heading.PageIndex, value.box, 1.5*value.getLineHeight())
 	if isAmountCell(below) && hasAmount(below.Text) && isFigureCell(layout.FindLeft(heading.PageIndex, below.Box)) {
+		return true
+	}
+	if isAmountCell(below) && hasAmount(below.Text) && !strings.Contains(value.label.text, "total") && value.role != roleDue && layout.FindLeft(heading.PageIndex, value.phrase.Box) != nil {
 		return true
 	}
 	for left := layout.FindLeft(heading.PageIndex, heading.Box); left != nil; left = layout.FindLeft(left.PageIndex, left.Box) {
@@ -113,19 +117,31 @@ func (a *amount) assignRoleToColumnSum(layout *document.Layout, amounts ledger) 
 	}
 }
 
-var wholeDollarsPattern = regexp.MustCompile(`^(\d{1,3}(,\d{3})?|\d{4,5})$`)
+var (
+	wholeDollarsPattern = regexp.MustCompile(`^(\d{1,3}(?:,\d{3})?|\d{4,5})(?:[ -](\d\d))?$`)
+	centsPattern        = regexp.MustCompile(`^\d\d$`)
+)
 
-// findWholeDollarTotals handles a table whose figures have neither cents nor a currency. Such a figure could be
-// a quantity, so its weight stays below minTrustedWeight.
-func findWholeDollarTotals(layout *document.Layout) []*amount {
+// findUnpunctuatedTotals handles a table whose figures have no decimal point: whole dollars, or the dollar and
+// cent columns of an invoice book. Such a figure could be a quantity, so its weight stays below minTrustedWeight.
+func findUnpunctuatedTotals(layout *document.Layout) []*amount {
 	var totals []*amount
+	var centsCell *document.Phrase
 	for _, phrase := range layout.Phrases {
-		if !wholeDollarsPattern.MatchString(phrase.Text) {
+		if !wholeDollarsPattern.MatchString(phrase.Text) || phrase == centsCell {
 			continue
 		}
-		parsed := parse.FindAmounts("$" + phrase.Text)[0]
+		if right := layout.FindRight(phrase.PageIndex, phrase.Box); right != nil && centsPattern.MatchString(right.Text) && right.Box.Left-phrase.Box.Right < 5*phrase.Box.Height() {
+			phrase, centsCell = document.JoinPhrases(phrase, right), right
+		}
+		match := wholeDollarsPattern.FindStringSubmatch(phrase.Text)
+		if match == nil {
+			continue
+		}
+		parsed := parse.FindAmounts(match[1] + "." + cmp.Or(match[2], "00"))[0]
+		parsed.IsIrregular = true
 		found := &amount{span: newSpan(phrase, parse.Range{End: len(phrase.Text)}), parsed: parsed, cents: parsed.Cents}
-		if found.assignRole(layout); found.isPayable() {
+		if found.assignRole(layout); found.isPayable() || found.role == roleSubtotal || found.role == roleGST {
 			found.weight /= 2
 			totals = append(totals, found)
 		}

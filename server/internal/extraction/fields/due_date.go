@@ -19,24 +19,25 @@ var (
 	dueDateRules = []rule{
 		newRule(0, `\b(next|service|delivery|inspection|renewal|return|test|previous|last|was|2nd|3rd|4th|second|third|fourth)( \w+){0,2} due( date| on| by)?$|\b(paid|received|last payment)( on| date)?$`),
 		newRule(1, `\b(due date|date (due|payable)|(pay|payment|payable|due) (by|before|until)( date)?|due( for payment)?( on| on or before)?|(^|payment )deadline|payment required|overdue after|last day (for payment|to pay))( for payment)?$`),
-		newRule(0.9, `\b(pay|paid|payment|payable|due|remit|settle\w*|transfer|funds|owing|debit\w*)\b.* (by|before|prior to|later than)( cob| close business| end day| \d+ ?pm)?( on)?$|\b(debited|charged|deducted|payable|due)\b.* on( or (after|about))?$|\bdebit date$`),
-		newRule(0.6, `\b(payment( date)?|(settlement|maturity) date|terms|due \w+|by|before|^when)$`),
+		newRule(0.9, `\b(pay\w*|paid|due|remit\w*|settle\w*|transfer|funds|owing|debit\w*|terms)\b.* (by|before|prior to|later than|up to|until|till?)( cob| close business| end day| \d+ ?pm)?( on)?$|\b(debited|charged|deducted|drawn|collected|payable|due|will (\w+ )?(debit|charge|deduct|draw))\b.* on( or (after|about|around))?$|\b(debit|drawing|autopay) date$`),
+		newRule(0.6, `^up to$|\b(payment( date)?|(settlement|maturity) date|terms|due \w+|by|before|later than|^when)$`),
 	}
 	issueDateRules = []rule{
 		// A docket may carry only the date of supply.
 		newRule(0.15, `^(date )?(delivery|delivered|despatch|dispatch|service|supply|job)( date| on)?$`),
-		newRule(0, `\b(due|order|delivery|delivered|ship|shipped|despatch|dispatch|service|start|end|job|work|supply|event|payment|paid|read|reading|po|completion|expiry|print|printed|from|to)( date| on)?$`),
+		newRule(0, `\b(due|order|delivery|delivered|ship|shipped|despatch|dispatch|service|start|end|job|work|supply|event|payment|paid|read|reading|po|completion|commencement|expiry|renewal|request(ed)?|required|install(ation)?|hire|arrival|departure|function|birth|pickup|return|print|printed|from|to)( date| on)?$`),
 		newRule(1, `\b(invoice|issue|bill|billing|claim|tax|document|statement|notice) date$|\bdate (issue|issued|invoice|invoiced|notice)$|\b(issued|invoiced|dated)( on| date)?$`),
 		newRule(0.9, `\bdate$`),
 		newRule(0.7, `\b(created|sent|raised|tax point)( on)?$`),
 	}
 	weekdayPattern        = regexp.MustCompile(` ?\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?$`)
-	termsContextPattern   = regexp.MustCompile(`(?i)\b(terms?|pay\w*|paid|due|settle\w*|finalise|strictly|nett?|eom|remit\w*|account|funds|transfer|(invoice|total|amount|balance)\b.* within)\b`)
+	termsContextPattern   = regexp.MustCompile(`(?i)\b(terms?|pay\w*|paid|due|settle\w*|finalise|strictly|nett?|eom|remit\w*|account|funds|transfer|(from|of|after) (the )?(date|invoice|issue)|(invoice|total|amount|balance)\b.* within)\b`)
 	termsLabelPattern     = regexp.MustCompile(`(terms|due|due date|^settlement|^payment)$`)
 	paymentSubjectPattern = regexp.MustCompile(`(?i)\b(pay\w*|paid|invoice|bill|amount|balance|total|account|fees?|charges?|funds|remit\w*|settle\w*|transfer|debit\w*|owing|rent|levy|premium|instalment|deposit|terms|date)\b|\$`)
 	otherPeriodPattern    = regexp.MustCompile(`(?i)\b(claims?|claimed|errors?|discrepanc\w+|returns?|returned|warranty|disputes?|disputed|quer(y|ies)|valid|overdue|interest|discount|allow|notice|schedule|cancel\w*|refunds?|late|unpaid|not|review|assess\w*)\b`)
 	clauseStartPattern    = regexp.MustCompile(`^.*[.;!] `)
 	clauseEndPattern      = regexp.MustCompile(`[.;!,] .*$`)
+	courtesyPattern       = regexp.MustCompile(`(?i)^\W*(please|pls|thanks|thank you|only)?\W*$`)
 	bareDayCountPattern   = regexp.MustCompile(`(?i)(?:^|: )(\d\d?) ?d?$`)
 	dayCountLabelPattern  = regexp.MustCompile(`\bterms( days)?$`)
 	termsKeywordsPattern  = regexp.MustCompile(`(?i)\bn\d|day|week|fortnight|net|eom|e\.o\.m|month|receipt|c\.?o\.?d|deliver|immediate`)
@@ -184,7 +185,7 @@ func deriveDueDate(layout *document.Layout, issue *date) Field[string] {
 	hasRival := slices.ContainsFunc(candidates, func(other *paymentTerms) bool {
 		return other.parsed.DayCount != best.parsed.DayCount && other.weight >= best.weight
 	})
-	if hasRival || best.parsed.Kind != parse.CalendarDays || issue.issueWeight < 0.5 || verification == document.Disputed || ocrConfidence < 0.8 {
+	if hasRival || best.weight < 0.5 || best.parsed.Kind != parse.CalendarDays || issue.issueWeight < 0.5 || verification == document.Disputed || ocrConfidence < 0.8 {
 		confidence = min(confidence, confidenceDoubtful)
 	}
 	return newField(best.parsed.ComputeDueDate(issue.parsed.ConvertToTime()).Format(time.DateOnly), best.span, confidence)
@@ -238,5 +239,14 @@ func weighTerms(layout *document.Layout, terms *paymentTerms) float64 {
 	before := clauseStartPattern.ReplaceAllString(terms.getTextBefore(), "")
 	clause := before + terms.getText() + clauseEndPattern.ReplaceAllString(terms.getTextAfter(), "")
 	isAgeingPeriod := len(terms.phrase.Words) <= 3 && strings.Contains(strings.ToLower(terms.getTextAfter()), "due")
-	return weighIf(termsContextPattern.MatchString(clause) && !otherPeriodPattern.MatchString(before) && !isAgeingPeriod, 0.8-kindPenalty)
+	if otherPeriodPattern.MatchString(before) || isAgeingPeriod {
+		return 0
+	}
+	return max(weighIf(termsContextPattern.MatchString(clause), 0.8-kindPenalty), weighIf(isBareTerms(layout, terms), 0.4))
+}
+
+// isBareTerms reports whether terms stand alone, as "14 days please" does, and not in a table's row.
+func isBareTerms(layout *document.Layout, terms *paymentTerms) bool {
+	return terms.parsed.Kind != parse.OnReceipt && terms.parsed.DayCount >= 7 && terms.Start == 0 &&
+		courtesyPattern.MatchString(terms.getTextAfter()) && layout.CountPhrasesInRow(terms.phrase) <= 2
 }

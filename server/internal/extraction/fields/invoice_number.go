@@ -20,12 +20,13 @@ var (
 		newRule(0.6, `\bcommercial invoice( no)?$`),
 		newRule(0.55, `^deposit (tax )?invoice( no)?$`),
 		newRule(0, `\b(previous|original|last|prior|replaces|against|related|overdue|earlier|deposit|paid|received)( \w+)? invoice( no)?$`),
+		newRule(0, `\b(external|your|customer|delivery|order|sales order|transport) document( no)?$`),
 		newRule(1, `\binvoice (no|ref|code|identifier)( no| date| and date)?$`),
 		newRule(0.9, `^(\w+ ){0,2}invoice$|\btax invoice$`),
-		newRule(0.85, `\binvoice statement( no)?$|\b(bill|document|doc|credit note|adjustment note|fee note|rcti) (no|ref)$|^(credit|adjustment) note$|^billing document$`),
+		newRule(0.85, `\binvoice statement( no)?$|\b(bill|document|(credit|adjustment|debit|fee) note|rcti) (no|ref)( date)?$|^(credit|adjustment|debit|fee) note$|^(billing )?document$`),
 		newRule(0.7, `\binvoice$`),
-		newRule(0.6, `\b(statement|docket|receipt|notice|claim|transaction|sale|folio) no$|^(no|bill|receipt|docket)$`),
-		newRule(0, `\b(order|po|purchase|business|debtor|customer|client|account|job|quote|abn|acn|bsb|phone|ph|tel|fax|mob|mobile|code|licen[cs]e|lic|policy|matter|member|page|box|contract|project|your|rego|serial|item|part|bpay|date|total|due|unit|suite|level|shop|card|meter|nmi)( no| ref)?$`),
+		newRule(0.6, `\b(statement|docket|receipt|notice|claim|transaction|trans|txn|sale|folio|memo|memorandum) (no|ref)$|^(no|no date|bill|receipt|docket|statement|memo)$`),
+		newRule(0, `\b(order|po|purchase|business|debtor|customer|client|account|job|quote|abn|acn|bsb|phone|ph|tel|fax|mob|mobile|code|licen[cs]e|lic|policy|matter|member|page|box|contract|project|your|rego|serial|item|part|bpay|date|total|due|unit|suite|level|shop|card|meter|nmi|tax|gst|agent|reg|registration|provider|contact|vendor|supplier|delivery( note)?|con note|consignment|agreement|batch|lot|model)( no| ref)?$`),
 		newRule(0.85, `\binvoice (\w+ ){1,2}no$`),
 		newRule(0.5, `\b(our|payment) ref( no)?$|^ref no$`),
 		newRule(0.4, `\bref$|\bquote$|\bno$`),
@@ -41,7 +42,11 @@ var (
 	labelWordPattern     = regexp.MustCompile(`^(NO|NUM|NR|ID|REF|TAX|ABN|ACN|BSB|PO|PH|BILL|DATE|IS|OF|FOR) $`)
 	spacedSuffixPattern  = regexp.MustCompile(`^( \d{2,})+$`)
 	invoicePrefixPattern = regexp.MustCompile(`^(?i:inv)[-/_ ]?[A-Z]*[-/]?\d`)
-	quantityPattern      = regexp.MustCompile(`^(?i: ?(%|days?\b|of \d|pages?\b|(?-i:[A-Z\d]\w* ){1,2}(st|street|rd|road|ave|avenue|lane|drive|way|parade)\b))`)
+	// otherPrefixPattern matches the number of an order, a quote, a job or a customer.
+	otherPrefixPattern = regexp.MustCompile(`^(?i:po|so|wo|ord|qu?|qt|quo|job|cust?|acc)[-/ ]?\d`)
+	// cellEndPattern matches what can follow an invoice number in its cell: a document type, a date or a note.
+	cellEndPattern  = regexp.MustCompile(`^(.?| [A-Z]{1,3}| [/(|·•-].*)$`)
+	quantityPattern = regexp.MustCompile(`^(?i: ?(%|days?\b|of \d|pages?\b|(?-i:[A-Z\d]\w* ){1,2}(st|street|rd|road|ave|avenue|lane|drive|way|parade)\b))`)
 
 	misreadPrefixPattern = regexp.MustCompile(`^[1l|]([A-Z][A-Z\d-])|^([A-Z]+)l(\d|-)`)
 	misreadZeroPattern   = regexp.MustCompile(`^IN?V-?[Oo\d][OoS\d]*\d|(\d|-)[Oo]+\d`)
@@ -70,7 +75,7 @@ func findInvoiceNumber(layout *document.Layout, supplier Supplier) Field[string]
 	}
 	computeScore := func(candidate *invoiceNumberCandidate) float64 {
 		return candidate.weight + weighIf(invoicePrefixPattern.MatchString(candidate.code), 0.1) + weighIf(followsEarlierNumbers(candidate), 0.25) +
-			weighIf(len(candidate.code) > 2, 0.05*float64(min(occurrenceCounts[candidate.code], 3)))
+			weighIf(len(candidate.code) > 2, 0.05*float64(min(occurrenceCounts[candidate.code], 3))) - weighIf(otherPrefixPattern.MatchString(candidate.code), 0.15)
 	}
 	best := selectBest(candidates, computeScore)
 	if best == nil {
@@ -142,10 +147,10 @@ func weighInvoiceNumber(layout *document.Layout, candidate *invoiceNumberCandida
 	weight, matched, isLabelled := matchLabels(labels, invoiceNumberRules)
 	hasInvoicePrefix := invoicePrefixPattern.MatchString(candidate.code)
 	if decimalCodePattern.MatchString(candidate.code) {
-		return weighIf(weight == 1 || strings.HasSuffix(matched.text, "tax invoice"), 0.65)
+		return weighIf(weight == 1 || strings.HasSuffix(matched.text, "tax invoice") || matched.text == "invoice" && !strings.Contains(candidate.phrase.Text, "$"), 0.65)
 	}
 	if weight == 0 {
-		return max(weighIf(hasInvoicePrefix, 0.6-weighIf(isLabelled, 0.3)), weighIf(!isLabelled && standsBesideTitle(layout, candidate), 0.35))
+		return max(weighIf(hasInvoicePrefix, 0.6-weighIf(isLabelled, 0.3)), weighIf(!isLabelled && standsBesideTitle(layout, candidate), 0.45))
 	}
 	if matched.placement == placedInline {
 		// "No. 42" or "#42" is the invoice's own number when it stands with the title.
@@ -154,10 +159,10 @@ func weighInvoiceNumber(layout *document.Layout, candidate *invoiceNumberCandida
 		}
 		return weight
 	}
-	if matched.text == "no" && standsBesideTitle(layout, candidate) {
+	if (matched.text == "no" || matched.text == "no date") && standsBesideTitle(layout, candidate) {
 		return 0.8
 	}
-	isAloneInCell := len(candidate.getTextAfter()) <= 1 || strings.Contains(matched.text, " no")
+	isAloneInCell := cellEndPattern.MatchString(candidate.getTextAfter()) || strings.Contains(matched.text, " no")
 	if !isAloneInCell && !hasInvoicePrefix {
 		return 0
 	}
@@ -168,12 +173,12 @@ func weighInvoiceNumber(layout *document.Layout, candidate *invoiceNumberCandida
 
 // standsBesideTitle reports whether candidate is alone in its cell, within a few lines of the document's title.
 func standsBesideTitle(layout *document.Layout, candidate *invoiceNumberCandidate) bool {
-	if len(candidate.phrase.Words) > 1 || len(candidate.code) < 4 {
+	if candidate.Start > 1 || !cellEndPattern.MatchString(candidate.getTextAfter()) || len(candidate.code) < 3 {
 		return false
 	}
 	return slices.ContainsFunc(layout.Phrases, func(phrase *document.Phrase) bool {
 		return phrase.PageIndex == candidate.phrase.PageIndex && phrase.Box.OverlapY(candidate.box) > -3*phrase.Box.Height() &&
-			len(phrase.Words) <= 3 && ownTitlePattern.MatchString(phrase.Text)
+			len(phrase.Words) <= 4 && ownTitlePattern.MatchString(phrase.Text)
 	})
 }
 

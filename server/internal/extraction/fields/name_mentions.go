@@ -108,7 +108,7 @@ func readMention(layout *document.Layout, phrase *document.Phrase, bounds parse.
 	const edgePunctuation = ` ,;:-*|"'.`
 	text := phrase.Text[bounds.Start:bounds.End]
 	bounds.Start += len(text) - len(strings.TrimLeft(text, edgePunctuation))
-	name := accountKindPattern.ReplaceAllString(strings.Trim(text, edgePunctuation), "")
+	name := accountKindPattern.ReplaceAllString(aliasPattern.ReplaceAllString(strings.Trim(text, edgePunctuation), ""), "")
 	if !strings.Contains(name, "(") {
 		name = strings.TrimRight(name, ")")
 	}

@@ -14,6 +14,8 @@ var (
 	companyPattern = regexp.MustCompile(`(?:[\p{Lu}][\pL\d'.-]* )(?:(?:[\p{Lu}\d(][\pL\d'.()-]*|&|and) ){0,6}(?i:` + legalSuffix + `)`)
 	// nameSeparatorPattern splits a letterhead line into its parts.
 	nameSeparatorPattern = regexp.MustCompile(`(?i) [|•·*«»/~-] |[|•·]|, |\(? ?\b(?:a\.? ?[bc]\.? ?n(?:[.: ]*\d[\d ]+|\b\.?)|bsb\b|ph(?:one)?[:.]|tel[:.]|afsl\b|lic(?:ence)?\b|(?:tax )?invoice\b)|\(?\b(?:t/as?|trading as|atf|a\.t\.f\.?|as trustees? (?:for|of)|as agents? for)\b:?`)
+	// aliasPattern matches a second name in parentheses, and not the "(Aust)" of a company's name.
+	aliasPattern         = regexp.MustCompile(` \([^()]+ [^()]+\)$`)
 	tradingAsPattern     = regexp.MustCompile(`(?i)\b(t/as?|trading as):? ?$`)
 	supplierLabelPattern = regexp.MustCompile(`(?i)^((bill |invoice |tax invoice )?from|supplier|vendor|seller|creditor|merchant|service provider|(issued|supplied|sold|billed|prepared) by|claimant|(sub)?contractor|biller|(business|company|trading) name)( name| details)? ?(:|$)|^( is )?(issued|supplied|sold|billed|prepared) by `)
 	payeeLabelPattern    = regexp.MustCompile(`(?i)\b(payable to|(account|acct?|a/c)\.? (name|holder)|in the name of|payee|beneficiary( name)?|cheques? to|(remit|pay|payments?) to)\b ?:? ?`)
@@ -36,7 +38,7 @@ sold issue issued name address contact australia job service services period inc
 professional memorandum costs monthly electricity gas water internet online person transfer electronic funds recipient created pro forma proforma
 docket sales sale cash work works completed labour materials parts hours project site attention enquiries instalment now draft quote pty ltd
 office trust family trustee thank you regards kind cheers sincerely yours faithfully adjustment commercial booking guest matter disbursements
-deliverable activity product particulars value cost discount done share back close cancel inbox`)
+deliverable activity product particulars value cost discount done share back close cancel inbox sheet1 private confidential`)
 
 func buildWordSet(words string) map[string]bool {
 	set := map[string]bool{}

@@ -72,7 +72,35 @@ func findSupplierName(layout *document.Layout, customer customerBlock, abnNumber
 	if best == nil {
 		return Field[string]{}
 	}
+	if verification, _ := best.getVerification(); verification == document.Disputed && best.spellingCount == 1 {
+		return newField(respellLogo(layout, best.mention), best.span, confidenceLow)
+	}
 	return newField(best.name, best.span, rateName(best, candidates))
+}
+
+var letterRunPattern = regexp.MustCompile(`\pL{5,}`)
+
+// respellLogo replaces each word of a name that OCR could not settle, as in a logo, by a similar word that the
+// invoice prints at least twice.
+func respellLogo(layout *document.Layout, logo *mention) string {
+	var words []string
+	counts := map[string]int{}
+	for _, phrase := range layout.Phrases {
+		for _, word := range letterRunPattern.FindAllString(phrase.Text, -1) {
+			if counts[strings.ToLower(word)]++; counts[strings.ToLower(word)] == 1 {
+				words = append(words, word)
+			}
+		}
+	}
+	return letterRunPattern.ReplaceAllStringFunc(logo.name, func(misread string) string {
+		for _, word := range words {
+			key, misreadKey := strings.ToLower(word), strings.ToLower(misread)
+			if counts[misreadKey] < 2 && counts[key] >= 2 && !documentWords[key] && computeEditDistance(key, misreadKey) <= len(key)/3 {
+				return word
+			}
+		}
+		return misread
+	})
 }
 
 // poolSigns credits the candidate with its other mentions, and with a logo that abbreviates it.
@@ -138,8 +166,11 @@ func collectNameSigns(layout *document.Layout, found *mention, abnNumber *number
 	}), 0.12)
 	if abnNumber != nil && abnNumber.phrase.PageIndex == pageIndex {
 		isOnSameLine := found.phrase.Box.OverlapY(abnNumber.box) > height/3 && found.phrase.Box.OverlapX(abnNumber.phrase.Box) > -3*height
-		isAboveInBlock := found.Start == 0 && customerBlock(lines).containsSpan(abnNumber.span)
-		signs.nearABN = max(weighIf(isOnSameLine, 0.2+weighIf(found.box.Left < abnNumber.box.Left, 0.2)), weighIf(isAboveInBlock, 0.3))
+		isAboveInBlock := found.Start == 0 && slices.ContainsFunc(lines, func(line *document.Phrase) bool {
+			return line.Box.OverlapY(abnNumber.box) > height/2 && (line.Box.OverlapX(abnNumber.box) > 0 || normaliseLabel(line.Text) == "abn")
+		})
+		precedesABN := isOnSameLine && found.box.Left < abnNumber.box.Left
+		signs.nearABN = max(weighIf(isOnSameLine, 0.2), weighIf(precedesABN, 0.4+weighIf(signs.legalSuffix > 0, 0.25)), weighIf(isAboveInBlock, 0.3))
 	}
 	return signs
 }

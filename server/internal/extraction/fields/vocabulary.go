@@ -32,7 +32,9 @@ var synonyms = buildSynonyms(map[string]string{
 	"gst":      "g5t cst gsi 6st ost",
 	"abn":      "a8n aen abm",
 	"total":    "totals tot",
-	"date":     "dt",
+	"date":     "dt dte",
+	"docket":   "dkt dckt",
+	"document": "doc",
 	"":         "the a an is are of aud au",
 })
 
@@ -56,7 +58,7 @@ func buildSynonyms(spellingsByWord map[string]string) map[string]string {
 func normaliseLabel(text string) string {
 	text = abbreviationPattern.ReplaceAllStringFunc(numberSignReplacer.Replace(strings.ToLower(text)), separatorRemover.Replace)
 	var words []string
-	for _, token := range tokenPattern.FindAllString(text, -1) {
+	for _, token := range joinSplitWords(tokenPattern.FindAllString(text, -1)) {
 		for _, word := range splitJoinedWords(token) {
 			if _, isKnown := synonyms[word]; !isKnown {
 				word = correctSpelling(word)
@@ -75,6 +77,22 @@ func normaliseLabel(text string) string {
 // joinableWords are the label words that splitJoinedWords recognises.
 var joinableWords = buildWordSet(`tax invoice inv account acc acct due amount total balance issue bsb no number date gst name payable
 plus less paid claim this inc incl ex excl aud payment pay by to net sub terms bill abn our ref 10`)
+
+// joinSplitWords restores the label words that letter spacing or OCR breaks apart: "dat", "e" becomes "date".
+func joinSplitWords(tokens []string) []string {
+	const maxFragmentCount = 8
+	var words []string
+	for len(tokens) > 0 {
+		count := min(len(tokens), maxFragmentCount)
+		for ; count > 1; count-- {
+			if word := strings.Join(tokens[:count], ""); len(word) > 2 && (joinableWords[word] || slices.Contains(labelWords, word)) {
+				break
+			}
+		}
+		words, tokens = append(words, strings.Join(tokens[:count], "")), tokens[count:]
+	}
+	return words
+}
 
 // splitJoinedWords restores the spaces that OCR drops in tightly set labels: "totalgst" becomes "total", "gst".
 func splitJoinedWords(token string) []string {

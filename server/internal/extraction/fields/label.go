@@ -1,0 +1,180 @@
+package fields
+
+import (
+	"cmp"
+	"math"
+	"regexp"
+	"slices"
+	"strings"
+
+	"billwren/internal/extraction/document"
+)
+
+// placement is where a label stands in relation to its value.
+type placement int
+
+const (
+	placedInline placement = iota
+	placedLeft
+	placedAbove
+	placedBelow
+)
+
+// label is text that may name a value.
+type label struct {
+	placement placement
+	rawText   string
+	// text is the last words of rawText, normalised.
+	text string
+	// textBeforeNote is set when text ends in a note, as in "BSB (6 digits)".
+	textBeforeNote string
+	// phrase is nil for an inline label.
+	phrase *document.Phrase
+}
+
+const maxLabelLength = 120
+
+// fillerPattern matches what can stand between a label and its value.
+var fillerPattern = regexp.MustCompile(`^(?:[^\pL\d]|AUD?|A\$|USD|NZD|\d+(?:\.\d+)? ?%)*$`)
+
+var notePattern = regexp.MustCompile(`\([^()]*\)[: ]*$`)
+
+// continuationPattern matches a line that cannot be the first of a label.
+var continuationPattern = regexp.MustCompile(`^[a-z(]`)
+
+func newLabel(where placement, rawText string, phrase *document.Phrase) label {
+	if len(rawText) > maxLabelLength {
+		_, rawText, _ = strings.Cut(rawText[len(rawText)-maxLabelLength:], " ")
+	}
+	found := label{placement: where, rawText: rawText, text: normaliseLabel(rawText), phrase: phrase}
+	if note := notePattern.FindStringIndex(rawText); note != nil {
+		found.textBeforeNote = normaliseLabel(rawText[:note[0]])
+	}
+	return found
+}
+
+// findLabels returns the texts that may name value, the most likely first.
+func findLabels(layout *document.Layout, value span) []label {
+	before := value.getTextBefore()
+	var labels []label
+	if !fillerPattern.MatchString(before) {
+		labels = append(labels, newLabel(placedInline, before, nil))
+		if len(strings.Fields(before)) > 2 && !fillerPattern.MatchString(notePattern.ReplaceAllString(before, "")) {
+			return labels
+		}
+	}
+	inlineCount := len(labels)
+	pageIndex, box := value.phrase.PageIndex, value.phrase.Words[0].Box.Union(value.words[0].Box)
+	left := layout.FindLeft(pageIndex, box)
+	for skippedCount := 0; left != nil && skippedCount < 3 && fillerPattern.MatchString(left.Text); skippedCount++ {
+		box = box.Union(left.Box)
+		left = layout.FindLeft(pageIndex, left.Box)
+	}
+	if left != nil {
+		labels = append(labels, newLabel(placedLeft, left.Text+" "+before, left))
+	}
+	labels = append(labels, findColumnLabels(layout, value, box)...)
+	if wrapped, isWhole := findWrappedLabel(layout, pageIndex, box, left); isWhole {
+		labels = slices.Insert(labels, inlineCount, newLabel(placedLeft, wrapped.Text+" "+before, wrapped))
+	} else if wrapped != nil {
+		labels = append(labels, newLabel(placedLeft, wrapped.Text+" "+before, wrapped))
+	}
+	return labels
+}
+
+// findColumnLabels returns the texts above or below value that may name it.
+func findColumnLabels(layout *document.Layout, value span, leadingBox document.Box) []label {
+	var labels []label
+	before := value.getTextBefore()
+	above := findHeading(layout, value, leadingBox)
+	if above == nil {
+		// A headline figure can have a small caption under it.
+		if below := layout.FindBelow(value.phrase.PageIndex, value.box, value.getLineHeight()); below != nil && below.Box.Height() < 0.8*value.getLineHeight() && !hasDigit(below.Text) {
+			labels = append(labels, newLabel(placedBelow, below.Text+" "+before, below))
+		}
+		return labels
+	}
+	if upper := findFirstLineOfHeading(layout, above); upper != nil {
+		labels = append(labels, newLabel(placedAbove, upper.Text+" "+above.Text+" "+before, above))
+	}
+	return append(labels, newLabel(placedAbove, above.Text+" "+before, above))
+}
+
+// findWrappedLabel returns a label of two lines to the left of box, or nil. left is the phrase in the row of box,
+// or nil. isWhole is false when one of the lines could be a heading instead.
+func findWrappedLabel(layout *document.Layout, pageIndex int, box document.Box, left *document.Phrase) (wrapped *document.Phrase, isWhole bool) {
+	height := box.Height()
+	tallBox := document.Box{Left: box.Left, Top: box.Top - height/3, Right: box.Right, Bottom: box.Bottom + height/3}
+	line := cmp.Or(left, layout.FindLeft(pageIndex, tallBox))
+	if line == nil {
+		return nil, false
+	}
+	for _, pair := range [][2]*document.Phrase{
+		{layout.FindAbove(pageIndex, line.Box, 0.5*height), line},
+		{line, layout.FindBelow(pageIndex, line.Box, 0.5*height)},
+	} {
+		upper, lower := pair[0], pair[1]
+		if upper == nil || lower == nil || strings.HasSuffix(upper.Text, ":") || len(upper.Words)+len(lower.Words) > 10 {
+			continue
+		}
+		hasOwnValue := slices.ContainsFunc(pair[:], func(current *document.Phrase) bool {
+			right := layout.FindRight(pageIndex, current.Box)
+			return hasAmount(current.Text) || isAmountCell(current) || right != nil && right.Box.Left < box.Right && right.Box.OverlapY(box) < height/2
+		})
+		if !hasOwnValue && math.Abs(upper.Box.Height()-lower.Box.Height()) < 0.3*height {
+			isCentred := math.Abs(upper.Box.Union(lower.Box).CentreY()-box.CentreY()) < height/4
+			return document.JoinPhrases(upper, lower), isCentred || continuationPattern.MatchString(lower.Text)
+		}
+	}
+	return nil, false
+}
+
+// findFirstLineOfHeading returns the line from which a heading in a narrow column wraps, or nil.
+func findFirstLineOfHeading(layout *document.Layout, heading *document.Phrase) *document.Phrase {
+	height := heading.Box.Height()
+	upper := layout.FindAbove(heading.PageIndex, heading.Box, 0.5*height)
+	if upper == nil || len(heading.Words) > 2 || len(upper.Words) > 2 || hasDigit(upper.Text) || math.Abs(upper.Box.Height()-height) > 0.2*height {
+		return nil
+	}
+	return upper
+}
+
+// findHeading returns the phrase above value. A heading aligned to the other side of its cell need not
+// overlap the value, so the search widens while no neighbour in the row could own the result.
+func findHeading(layout *document.Layout, value span, leadingBox document.Box) *document.Phrase {
+	pageIndex, height := value.phrase.PageIndex, value.getLineHeight()
+	box := value.box
+	if leadingBox.Width() < 6*height {
+		box = box.Union(leadingBox)
+	}
+	if above := layout.FindAbove(pageIndex, box, 2.2*height); above != nil {
+		return above
+	}
+	widened := box
+	widened.Left, widened.Right = box.Left-5*height, box.Right+5*height
+	above := layout.FindAbove(pageIndex, widened, 1.5*height)
+	if above == nil || layout.FindBelow(pageIndex, above.Box, 1.5*height) != nil {
+		return nil
+	}
+	return above
+}
+
+// rule gives a weight to the labels that match pattern. A weight of 0 rejects them.
+type rule struct {
+	pattern *regexp.Regexp
+	weight  float64
+}
+
+func newRule(weight float64, pattern string) rule { return rule{regexp.MustCompile(pattern), weight} }
+
+// matchLabels returns the weight of the first rule that matches the first label that any rule matches.
+func matchLabels(labels []label, rules []rule) (weight float64, matched label, isMatched bool) {
+	for _, candidate := range labels {
+		for _, current := range rules {
+			if current.pattern.MatchString(candidate.text) || candidate.textBeforeNote != "" && current.pattern.MatchString(candidate.textBeforeNote) {
+				return current.weight, candidate, true
+			}
+		}
+	}
+	return 0, label{}, false
+}
