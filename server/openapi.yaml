@@ -454,7 +454,7 @@ paths:
     put:
       operationId: reviewInvoice
       description: |
-        Stores every value that the user saw and accepted, and makes the invoice `ready`. A later extraction result changes none of them.
+        Stores every value that the user saw and accepted, and makes the invoice `ready`. An extraction result changes only the `untouchedFields`.
         A draft payment follows the new values. Errors: `validation_failed` (422, with `fields`), `invoice_locked` (409).
       requestBody:
         required: true
@@ -952,6 +952,15 @@ components:
         amountCents: { type: integer, format: int64 }
         gstCents: { type: integer, format: int64, nullable: true }
         dueDate: { type: string, format: date, x-go-type: string, nullable: true }
+        untouchedFields:
+          type: array
+          description: |
+            The fields that the user did not edit and accepted before seeing the extraction result. Each takes the extracted value
+            and its confidence, whether extraction ends before or after this request, unless that value is invalid or is GST above
+            the amount. A value from an earlier review also stays. A manual entry ignores this list.
+          maxItems: 4
+          items: { $ref: '#/components/schemas/UntouchedField' }
+    UntouchedField: { type: string, enum: [supplierAbn, invoiceNumber, gstCents, dueDate] }
     InvoiceSummary:
       type: object
       required: [id, source, status, supplierName, invoiceNumber, amountCents, dueDate, isOverdue, paymentId, createdAt]
@@ -974,6 +983,7 @@ components:
           required:
             - version
             - isLocked
+            - isExtractionPending
             - supplierAbn
             - bsb
             - accountNumber
@@ -988,13 +998,18 @@ components:
           properties:
             version: { type: integer }
             isLocked: { type: boolean, description: True while a confirmed payment holds the invoice. }
+            isExtractionPending:
+              type: boolean
+              description: |
+                True until the file has been read, also after a review has made the invoice `ready`. The result can add values and
+                warnings, and then increases `version`, so wait for it before quoting a payment.
             supplierAbn: { type: string, nullable: true }
             bsb: { type: string, description: Empty when unknown. }
             accountNumber: { type: string, description: Empty when unknown. }
             gstCents: { type: integer, format: int64, nullable: true }
             fieldConfidence:
               type: object
-              description: From 0 to 1 by field name. A value below 0.8 is flagged. A reviewed field has 1.
+              description: From 0 to 1 by field name. A value below 0.8, or without an entry, is flagged. A reviewed field has 1.
               additionalProperties: { type: number, format: double }
             fieldLocations:
               type: object

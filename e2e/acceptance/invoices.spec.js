@@ -33,6 +33,36 @@ test('check 6, invoice review: prefills from a photo and refuses a 5-digit BSB',
   await expect(getButton(page, 'Continue')).toBeDisabled();
 });
 
+test('an offline review gains the extracted values and their warnings before Confirm', async ({
+  page,
+  context,
+  createSignedInBusiness,
+}) => {
+  const client = await createSignedInBusiness({ balanceCents: 500_000 });
+  await client.createInvoice({
+    supplierAbn: '12590990940',
+    invoiceNumber: 'INV-55015',
+    amountCents: 80_101,
+  });
+  await page.goto('/');
+  await expectText(page, 'A$5,000.00');
+  await context.setOffline(true);
+  await chooseInvoiceFile(page, /^Upload a file/, 'text-invoice.pdf');
+  await getField(page, 'Supplier').fill('The catering people');
+  await getField(page, 'Invoice number').fill('inv 55015');
+  await getField(page, 'BSB').fill('032 256');
+  await getField(page, 'Account number').fill('7135 7802');
+  await getField(page, 'Amount').fill('130');
+  await getButton(page, 'Continue').click();
+  await expectText(page, 'Your invoice is saved.');
+
+  await context.setOffline(false);
+
+  await expect(getButton(page, /^Confirm.*A\$130\.00/)).toBeEnabled(extractionWait);
+  await expectText(page, 'This may be a duplicate.');
+  await expectText(page, /^inv 55015 · due /);
+});
+
 test('main path: sign in, upload an invoice, put it on a plan, pay an instalment early', async ({
   page,
   backend,

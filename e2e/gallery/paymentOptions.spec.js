@@ -1,5 +1,5 @@
 import { TODAY } from '../../dev/fakes/server/common';
-import { buildInvoice } from '../../dev/fakes/server/invoices';
+import { buildFieldConfidence, buildInvoice } from '../../dev/fakes/server/invoices';
 import { extremePlan } from '../../dev/fakes/server/paymentExamples';
 import { buildFullQuote, buildPlanQuote } from '../../dev/fakes/server/payments';
 import { captureQueryStates, captureScreen } from './captureScreen';
@@ -9,6 +9,8 @@ const QUOTE_ROUTE = 'POST /payment-quotes';
 const options = { route: 'PaymentOptions', params: { invoiceId: buildInvoice().id } };
 
 const respondWithQuote = (quote) => (server) => server.setResponse(QUOTE_ROUTE, quote);
+const respondWithInvoice = (overrides) => (server) =>
+  server.setResponse('GET /invoices/{id}', buildInvoice({ status: 'ready', ...overrides }));
 const chooseTerm = (termDays) => async (page) => {
   await page.getByRole('tablist', { name: 'How to pay' }).getByText('Instalments').click();
   await page.getByRole('radio', { name: `${termDays} days` }).click();
@@ -65,6 +67,19 @@ captureScreen('payments/options-bank-change', {
     }),
   ),
   expectedText: 'I phoned the supplier',
+});
+captureScreen('payments/options-reading', {
+  ...options,
+  arrange: respondWithInvoice({ isExtractionPending: true }),
+  expectedText: 'still reading your invoice',
+});
+captureScreen('payments/options-late-result', {
+  ...options,
+  arrange: respondWithInvoice({
+    warnings: ['direct_debit'],
+    fieldConfidence: buildFieldConfidence({ supplierAbn: 0.7, dueDate: 0.5 }),
+  }),
+  expectedText: 'Total you pay',
 });
 captureScreen('payments/options-viewer', {
   ...options,

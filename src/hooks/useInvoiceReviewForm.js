@@ -7,6 +7,8 @@ import { getDraft, isFileRefused, saveDraft } from '../stores/invoiceDraftStore'
 import {
   INVOICE_FIELD_NAMES,
   formatFieldValue,
+  listFlaggedFields,
+  listUntouchedFields,
   normaliseFieldText,
   resolveFormValues,
   resolveReadings,
@@ -19,8 +21,8 @@ function getEdits(draftId) {
   return getDraft(draftId)?.edits ?? {};
 }
 
-function mapFields(getText) {
-  return Object.fromEntries(INVOICE_FIELD_NAMES.map((name) => [name, getText(name)]));
+function mapFields(names, getText) {
+  return Object.fromEntries(names.map((name) => [name, getText(name)]));
 }
 
 // The resolver is asynchronous, and would show an invalid reading as valid for one frame.
@@ -44,7 +46,7 @@ export function useInvoiceReviewForm(draft, invoice) {
   const readings = useMemo(() => resolveReadings(invoice, prefill), [invoice, prefill]);
   const [defaultValues] = useState(() => {
     const values = resolveFormValues(readings, getEdits(id));
-    return mapFields((name) => normaliseFieldText(name, values[name]));
+    return mapFields(INVOICE_FIELD_NAMES, (name) => normaliseFieldText(name, values[name]));
   });
   const form = useForm({ resolver, defaultValues, mode: 'onChange' });
 
@@ -67,13 +69,22 @@ export function useInvoiceReviewForm(draft, invoice) {
     fillField(form, name, text);
   }
 
-  /** Queues `reviewedFields` for the server, and returns the params of the payment options route. */
-  function acceptReview(reviewedFields) {
-    if (invoice?.status === 'ready' && Object.keys(getEdits(id)).length === 0) {
+  /**
+   * Queues `fields` for the server, and returns the params of the payment options route. Before the
+   * extraction result, the untouched fields do not become edits, so that the result can fill them.
+   */
+  function acceptReview(fields) {
+    const hasEdits = Object.keys(getEdits(id)).length > 0;
+    const hasFlags = listFlaggedFields(readings).length > 0;
+    if (invoice?.status === 'ready' && !hasEdits && !hasFlags) {
       return { invoiceId };
     }
-    const edits = mapFields((name) => formatFieldValue(name, reviewedFields[name]));
     const fileName = isFileRefused(draft) ? null : draft.fileName;
+    const isResultPending = Boolean(fileName) || invoice?.isExtractionPending;
+    const untouchedFields = isResultPending ? listUntouchedFields(invoice, getEdits(id)) : [];
+    const acceptedNames = INVOICE_FIELD_NAMES.filter((name) => !untouchedFields.includes(name));
+    const edits = mapFields(acceptedNames, (name) => formatFieldValue(name, fields[name]));
+    const reviewedFields = isResultPending ? { ...fields, untouchedFields } : fields;
     saveDraft({ id, businessId, invoiceId, edits, reviewedFields, fileName, failure: null });
     if (fileName !== draft.fileName) {
       invoiceFiles.deleteFile(draft.fileName);

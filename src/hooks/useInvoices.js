@@ -15,7 +15,7 @@ export function useInvoice(invoiceId) {
     params: { path: { id: invoiceId } },
     enabled: Boolean(invoiceId),
     refetchInterval: ({ state }) =>
-      state.data?.status === 'extracting' ? EXTRACTION_POLL_INTERVAL_MS : false,
+      state.data?.isExtractionPending ? EXTRACTION_POLL_INTERVAL_MS : false,
   });
 }
 

@@ -10,7 +10,7 @@ const DEFAULT_TERM_DAYS = 60;
 
 /**
  * The user's choices for an invoice, the server's quote for them, and the two ways to submit it.
- * `invoiceId` is null while the invoice exists only on the phone.
+ * `invoiceId` is null until the invoice can be quoted.
  */
 export function usePaymentOptions({ invoice, invoiceId, draftPayment, onSubmitted }) {
   const currentDate = useCurrentDate();

@@ -34,6 +34,9 @@ export const INVOICE_FIELDS = {
 
 export const INVOICE_FIELD_NAMES = Object.keys(INVOICE_FIELDS);
 
+// Continue needs an edit or a confirmation of every other field until the server has a result.
+const FILLABLE_FIELD_NAMES = ['supplierAbn', 'invoiceNumber', 'gstCents', 'dueDate'];
+
 /** Converts an API value to the text that the form shows. */
 export function formatFieldValue(name, value) {
   if (value === undefined || value === null || value === '') {
@@ -95,6 +98,17 @@ export function listReviewIssues(readings, edits) {
     }
     return [];
   });
+}
+
+/** Lists the fields that neither `edits` nor an earlier review of `invoice` has set. */
+export function listUntouchedFields(invoice, edits) {
+  return FILLABLE_FIELD_NAMES.filter(
+    (name) => edits[name] === undefined && invoice?.fieldConfidence[name] === undefined,
+  );
+}
+
+export function listFlaggedFields(readings) {
+  return INVOICE_FIELD_NAMES.filter((name) => readings[name].isFlagged);
 }
 
 const ISSUE_VERBS = { missing: 'Enter', invalid: 'Fix', flagged: 'Check' };

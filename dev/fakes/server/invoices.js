@@ -37,6 +37,7 @@ export function buildInvoice(overrides) {
     ...buildInvoiceSummary(),
     version: 1,
     isLocked: false,
+    isExtractionPending: false,
     supplierAbn: '56990417263',
     bsb: '062184',
     accountNumber: '10458832',
@@ -53,9 +54,10 @@ export function buildInvoice(overrides) {
 }
 
 /** An invoice that has a file and no extraction result. */
-export function buildUnreadInvoice(overrides) {
+export function buildUnreadInvoice({ status = 'extracting', ...overrides } = {}) {
   return buildInvoice({
-    status: 'extracting',
+    status,
+    isExtractionPending: status === 'extracting',
     supplierName: '',
     supplierAbn: null,
     invoiceNumber: '',

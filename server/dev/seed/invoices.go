@@ -40,7 +40,7 @@ func (r *replay) receiveInvoice(ctx context.Context, customer *customer, seedInv
 		return err
 	}
 	r.advanceClock()
-	reviewed, err := r.App.Payments.ReviewInvoice(ctx, customer.owner, uploaded.ID, fields)
+	reviewed, err := r.App.Payments.ReviewInvoice(ctx, customer.owner, uploaded.ID, invoice.Review{Fields: fields})
 	if err != nil {
 		return err
 	}

@@ -9,26 +9,27 @@ import (
 
 func (h *handlers) convertInvoice(stored invoice.Invoice) openapi.InvoiceJSONResponse {
 	converted := openapi.InvoiceJSONResponse{
-		Id:              stored.ID,
-		Source:          openapi.InvoiceSource(stored.Source),
-		Status:          openapi.InvoiceStatus(stored.Status),
-		Version:         stored.Version,
-		SupplierName:    stored.SupplierName,
-		SupplierAbn:     stored.SupplierABN,
-		Bsb:             stored.BSB,
-		AccountNumber:   stored.AccountNumber,
-		InvoiceNumber:   stored.InvoiceNumber,
-		AmountCents:     stored.AmountCents,
-		GstCents:        stored.GSTCents,
-		DueDate:         (*string)(stored.DueDate),
-		IsOverdue:       stored.IsOverdue(calendar.ConvertToDate(h.Clock.Now())),
-		PaymentId:       stored.PaymentID,
-		IsLocked:        stored.IsLocked,
-		SenderEmail:     stored.SenderEmail,
-		FailureReason:   stored.FailureReason,
-		CreatedAt:       stored.CreatedAt,
-		FieldConfidence: map[string]float64{},
-		FieldLocations:  map[string]openapi.FieldLocation{},
+		Id:                  stored.ID,
+		Source:              openapi.InvoiceSource(stored.Source),
+		Status:              openapi.InvoiceStatus(stored.Status),
+		Version:             stored.Version,
+		SupplierName:        stored.SupplierName,
+		SupplierAbn:         stored.SupplierABN,
+		Bsb:                 stored.BSB,
+		AccountNumber:       stored.AccountNumber,
+		InvoiceNumber:       stored.InvoiceNumber,
+		AmountCents:         stored.AmountCents,
+		GstCents:            stored.GSTCents,
+		DueDate:             (*string)(stored.DueDate),
+		IsOverdue:           stored.IsOverdue(calendar.ConvertToDate(h.Clock.Now())),
+		PaymentId:           stored.PaymentID,
+		IsLocked:            stored.IsLocked,
+		IsExtractionPending: stored.IsExtractionPending(),
+		SenderEmail:         stored.SenderEmail,
+		FailureReason:       stored.FailureReason,
+		CreatedAt:           stored.CreatedAt,
+		FieldConfidence:     map[string]float64{},
+		FieldLocations:      map[string]openapi.FieldLocation{},
 		Pages: convertSlice(stored.Pages, func(page invoice.PageSize) openapi.PageSize {
 			return openapi.PageSize{Width: page.Width, Height: page.Height}
 		}),
@@ -76,6 +77,15 @@ func convertPayeeCheck(check invoice.PayeeCheck) openapi.PayeeCheck {
 		converted.PreviousBsb, converted.PreviousAccountNumber = &check.PreviousBSB, &check.PreviousAccountNumber
 	}
 	return converted
+}
+
+func convertReview(fields openapi.InvoiceFields) invoice.Review {
+	return invoice.Review{
+		Fields: convertInvoiceFields(fields),
+		UntouchedFields: convertSlice(getValueOrZero(fields.UntouchedFields), func(field openapi.UntouchedField) extraction.Field {
+			return extraction.Field(field)
+		}),
+	}
 }
 
 // convertInvoiceFields relies on the request guard having validated the date.

@@ -96,7 +96,7 @@ func (h *handlers) GetInvoice(ctx context.Context, request openapi.GetInvoiceReq
 
 // ReviewInvoice goes through the payment service, which re-prices a draft payment in the same transaction.
 func (h *handlers) ReviewInvoice(ctx context.Context, request openapi.ReviewInvoiceRequestObject) (openapi.ReviewInvoiceResponseObject, error) {
-	reviewed, err := h.Payments.ReviewInvoice(ctx, getActor(ctx), request.Id, convertInvoiceFields(*request.Body))
+	reviewed, err := h.Payments.ReviewInvoice(ctx, getActor(ctx), request.Id, convertReview(*request.Body))
 	if err != nil {
 		return nil, err
 	}

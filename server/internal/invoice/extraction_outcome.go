@@ -25,26 +25,44 @@ type extractionOutcome struct {
 	pages         []PageSize
 }
 
-// applyOutcome records an extraction. An invoice that a user has already reviewed or closed keeps its
-// values and status, and gains only what describes its file.
+// applyOutcome records an extraction. An invoice that a user has already reviewed or closed keeps its status.
 func (i *Invoice) applyOutcome(now time.Time, outcome extractionOutcome) {
 	i.ExtractedAt = &now
 	i.Pages = outcome.pages
 	if outcome.result != nil {
-		i.FieldLocations = outcome.result.FieldLocations
-		i.Warnings = outcome.result.Warnings
+		i.applyResult(outcome.result)
 	}
 	if i.Status != StatusExtracting {
 		return
 	}
-	if outcome.result == nil {
+	switch {
+	case outcome.result == nil:
 		i.Status, i.FailureReason = StatusFailed, &outcome.failureReason
-		return
+	case i.needsReview():
+		i.Status = StatusNeedsReview
+	default:
+		i.Status = StatusReady
 	}
-	i.applyResult(outcome.result)
 }
 
+// applyResult stores the values that no review has set. An invoice that was marked as paid elsewhere
+// also takes them, so that the duplicate check can match it.
 func (i *Invoice) applyResult(result *extraction.Result) {
+	original := *i
+	i.FieldLocations, i.Warnings = result.FieldLocations, result.Warnings
+	if i.ReviewedAt == nil {
+		i.setExtractedFields(result)
+	} else {
+		var extracted Invoice
+		extracted.setExtractedFields(result)
+		i.fillUntouchedFields(extracted)
+	}
+	if !i.hasSameFields(original) || len(i.Warnings) > 0 {
+		i.Version++
+	}
+}
+
+func (i *Invoice) setExtractedFields(result *extraction.Result) {
 	fields := Fields{
 		SupplierName:  result.SupplierName,
 		SupplierABN:   &result.SupplierABN,
@@ -59,11 +77,6 @@ func (i *Invoice) applyResult(result *extraction.Result) {
 	i.setFields(fields.normalise())
 	i.AmountCents = result.AmountCents
 	i.FieldConfidence = result.FieldConfidence
-	i.Version++
-	i.Status = StatusReady
-	if i.needsReview() {
-		i.Status = StatusNeedsReview
-	}
 }
 
 // needsReview reports whether a person must see the extracted values. Anyone can send an email, so an

@@ -2,6 +2,7 @@ package invoice
 
 import (
 	"fmt"
+	"reflect"
 	"regexp"
 	"unicode/utf8"
 
@@ -135,6 +136,10 @@ func (i Invoice) getFields() Fields {
 		fields.AmountCents = *i.AmountCents
 	}
 	return fields
+}
+
+func (i Invoice) hasSameFields(other Invoice) bool {
+	return reflect.DeepEqual(i.getFields(), other.getFields())
 }
 
 // setFields stores normalised fields and the duplicate check's keys that derive from them.

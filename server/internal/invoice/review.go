@@ -1,7 +1,6 @@
 package invoice
 
 import (
-	"reflect"
 	"time"
 
 	"github.com/google/uuid"
@@ -11,9 +10,17 @@ import (
 	"billwren/internal/notification"
 )
 
+// Review is what a user accepted.
+type Review struct {
+	Fields Fields
+	// UntouchedFields lists the fields that the user did not edit and accepted before seeing the extraction
+	// result. That result, or an earlier review, takes precedence over their values in Fields.
+	UntouchedFields []extraction.Field
+}
+
 // ReviewInvoice stores the values that a user accepted and makes the invoice ready. The caller brings a
 // draft payment up to date in the same transaction.
-func ReviewInvoice(tx *gorm.DB, now time.Time, businessID, invoiceID uuid.UUID, fields Fields) (Invoice, error) {
+func ReviewInvoice(tx *gorm.DB, now time.Time, businessID, invoiceID uuid.UUID, review Review) (Invoice, error) {
 	invoice, err := LockInvoice(tx, businessID, invoiceID)
 	if err != nil {
 		return Invoice{}, err
@@ -21,14 +28,19 @@ func ReviewInvoice(tx *gorm.DB, now time.Time, businessID, invoiceID uuid.UUID, 
 	if err := invoice.requireEditable(); err != nil {
 		return Invoice{}, err
 	}
-	fields = fields.normalise()
+	fields := review.Fields.normalise()
 	if err := fields.validate(); err != nil {
 		return Invoice{}, err
 	}
-	if !reflect.DeepEqual(fields, invoice.getFields()) {
+	original := invoice
+	invoice.applyReview(now, fields)
+	for _, field := range review.UntouchedFields {
+		delete(invoice.FieldConfidence, field)
+	}
+	invoice.fillUntouchedFields(original)
+	if !invoice.hasSameFields(original) {
 		invoice.Version++
 	}
-	invoice.applyReview(now, fields)
 	if err := updateInvoice(tx, &invoice); err != nil {
 		return Invoice{}, err
 	}

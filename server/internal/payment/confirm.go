@@ -165,7 +165,7 @@ func (p *Payment) describeConfirmation() string {
 
 // ReviewInvoice stores the reviewed fields of an invoice, and re-prices its draft payment if it has one.
 // It is in this package because both must change in one transaction, under the wallet lock.
-func (s *Service) ReviewInvoice(ctx context.Context, actor account.Actor, invoiceID uuid.UUID, fields invoice.Fields) (invoice.Invoice, error) {
+func (s *Service) ReviewInvoice(ctx context.Context, actor account.Actor, invoiceID uuid.UUID, review invoice.Review) (invoice.Invoice, error) {
 	var reviewed invoice.Invoice
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		lockedWallet, err := s.wallets.LockWallet(tx, actor.BusinessID)
@@ -176,7 +176,7 @@ func (s *Service) ReviewInvoice(ctx context.Context, actor account.Actor, invoic
 		if err != nil {
 			return err
 		}
-		reviewed, err = invoice.ReviewInvoice(tx, lockedWallet.Now, actor.BusinessID, invoiceID, fields)
+		reviewed, err = invoice.ReviewInvoice(tx, lockedWallet.Now, actor.BusinessID, invoiceID, review)
 		if err != nil || reviewed.PaymentID == nil || reviewed.Version == original.Version {
 			return err
 		}

@@ -43,7 +43,7 @@ function UploadedFile({ invoice, initialPageNumber, onShare }) {
       />
     );
   }
-  if (invoice.status === 'extracting') {
+  if (invoice.isExtractionPending) {
     return (
       <LoadingState>
         <PageSkeleton />

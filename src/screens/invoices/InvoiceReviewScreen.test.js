@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { buildBusiness } from '../../../dev/fakes/server/account';
 import { createId } from '../../../dev/fakes/server/common';
 import {
   buildFieldConfidence,
@@ -14,6 +15,7 @@ import {
 } from '../../../dev/testing/invoiceReview';
 import { restartUserStores } from '../../../dev/testing/restartUserStores';
 import { TextField } from '../../components/TextField';
+import { saveDraft } from '../../stores/invoiceDraftStore';
 import { suspendSession } from '../../stores/sessionStore';
 
 jest.mock('../../components/TextField', () => ({
@@ -262,6 +264,17 @@ describe('Continue', () => {
     });
   });
 
+  test('saves a ready invoice whose flagged value the user has now seen', async () => {
+    const { user, server } = await renderInvoiceReview({
+      ...buildFlaggedInvoice('gstCents'),
+      status: 'ready',
+    });
+
+    await user.press(getContinueButton());
+
+    expect((await getSavedFields(server)).gstCents).toBe(42000);
+  });
+
   test("passes the invoice's draft payment to the payment options", async () => {
     const paymentId = createId(1000);
     const { user, getCurrentRoute } = await renderInvoiceReview(
@@ -287,5 +300,59 @@ describe('Continue', () => {
       name: 'PaymentOptions',
       params: { draftId: expect.any(String) },
     });
+  });
+});
+
+describe('Continue before the extraction result', () => {
+  async function enterRequiredFields(user) {
+    await user.paste(getField('Supplier'), 'Coolabah Dairy');
+    await user.paste(getField('Invoice number'), 'CD-10877');
+    await user.paste(getField('BSB'), '062184');
+    await user.paste(getField('Account number'), '10458832');
+    await user.paste(getField('Amount'), '130');
+  }
+
+  test('leaves the untouched fields, and not a cleared one, to the result', async () => {
+    const { user, server } = await renderInvoiceReview(buildUnreadInvoice());
+    await enterRequiredFields(user);
+    await user.paste(getField('GST included'), '5');
+    await user.clear(getField('GST included'));
+
+    await user.press(getContinueButton());
+
+    expect((await getSavedFields(server)).untouchedFields).toEqual(['supplierAbn', 'dueDate']);
+  });
+
+  test('leaves an untouched prefill to the result after two offline reviews', async () => {
+    const draftId = createId(290);
+    const { user, server, services, navigationRef, setOnline } = await renderManualEntry({
+      isOnline: false,
+    });
+    await services.invoiceFiles.saveFile('file:///cache/invoice.pdf', 'invoice.pdf');
+    const capture = { fileName: 'invoice.pdf', source: 'camera', prefill: { invoiceNumber: '7' } };
+    await act(() => saveDraft({ id: draftId, businessId: buildBusiness().id, ...capture }));
+    await user.paste(getField('Supplier'), 'Coolabah Dairy');
+    await user.paste(getField('BSB'), '062184');
+    await user.paste(getField('Account number'), '10458832');
+    await user.paste(getField('Amount'), '130');
+    await user.press(getContinueButton());
+    await act(() => navigationRef.goBack());
+    await user.press(getContinueButton());
+
+    await setOnline(true);
+
+    expect(await getSavedFields(server)).toMatchObject({
+      invoiceNumber: '7',
+      untouchedFields: ['supplierAbn', 'invoiceNumber', 'gstCents', 'dueDate'],
+    });
+  });
+
+  test('leaves nothing to an extraction that has failed', async () => {
+    const { user, server } = await renderInvoiceReview(buildUnreadInvoice({ status: 'failed' }));
+    await enterRequiredFields(user);
+
+    await user.press(getContinueButton());
+
+    expect(await getSavedFields(server)).not.toHaveProperty('untouchedFields');
   });
 });

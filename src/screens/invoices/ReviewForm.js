@@ -33,7 +33,7 @@ export function ReviewForm({ draft, query }) {
   const isOnline = useIsOnline();
   const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const isUploading = Boolean(draft.fileName) && !draft.failure;
-  const isReading = isOnline && (isUploading || invoice?.status === 'extracting');
+  const isReading = isOnline && (isUploading || Boolean(invoice?.isExtractionPending));
   const review = { ...useInvoiceReviewForm(draft, invoice), isReading };
   // It outlasts the blur, so that the field's panel is still there when a tap on it ends.
   const [selectedName, setSelectedName] = useState(null);

@@ -4,10 +4,10 @@ import { LoadingState } from '../../components/LoadingState';
 import { Notice } from '../../components/Notice';
 import { SkeletonList } from '../../components/SkeletonList';
 
-/** Says why there is no quote: offline, an unsaved invoice, an error, or still loading. */
+/** Says why there is no quote: offline, an unsaved or unread invoice, an error, or still loading. */
 export function MissingQuote({ form, reviewedInvoice, isOnline }) {
   const navigation = useNavigation();
-  const { saveFailure, retrySave } = reviewedInvoice;
+  const { saveFailure, retrySave, isExtractionPending } = reviewedInvoice;
   const { error, refetch } = form.quoteQuery;
 
   if (!isOnline) {
@@ -44,9 +44,18 @@ export function MissingQuote({ form, reviewedInvoice, isOnline }) {
     );
   }
   return (
-    <LoadingState>
-      <SkeletonList rowCount={1} />
-      <SkeletonList rowCount={2} />
-    </LoadingState>
+    <>
+      {isExtractionPending && (
+        <Notice
+          icon="scan"
+          title="We're still reading your invoice."
+          message="You can confirm once we've checked it for anything you should know. Your details are saved."
+        />
+      )}
+      <LoadingState>
+        <SkeletonList rowCount={1} />
+        <SkeletonList rowCount={2} />
+      </LoadingState>
+    </>
   );
 }

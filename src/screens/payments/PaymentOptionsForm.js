@@ -8,6 +8,7 @@ import { usePaymentOptions } from '../../hooks/usePaymentOptions';
 import { useSession } from '../../hooks/useSession';
 import { formatMoney } from '../../utils/money';
 import { BankChangeAcknowledgement } from './BankChangeAcknowledgement';
+import { FlaggedFieldsNotice } from './FlaggedFieldsNotice';
 import { MissingQuote } from './MissingQuote';
 import { PayeeCard } from './PayeeCard';
 import { getConfirmBlocker, PaymentOptionsFooter, SaveDraftButton } from './PaymentOptionsFooter';
@@ -56,6 +57,7 @@ export function PaymentOptionsForm({ header, reviewedInvoice, draftPayment, onSu
       )}
       <DuplicateNotice duplicateOf={quote?.duplicateOf} />
       <InvoiceWarningNotices warnings={invoice.warnings} />
+      {invoiceId !== null && <FlaggedFieldsNotice invoice={invoice} />}
       <SegmentedControl
         label="How to pay"
         options={MODE_OPTIONS}

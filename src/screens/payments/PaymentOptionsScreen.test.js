@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServer } from '../../../dev/fakes/server/createFakeServer';
-import { buildInvoice } from '../../../dev/fakes/server/invoices';
+import { buildFieldConfidence, buildInvoice } from '../../../dev/fakes/server/invoices';
 import { draftPayment, scheduledPlan } from '../../../dev/fakes/server/paymentExamples';
 import { buildFullQuote, buildPlanQuote } from '../../../dev/fakes/server/payments';
 import { addReviewedDraft, withDraftSync } from '../../../dev/testing/invoiceDrafts';
@@ -216,6 +216,50 @@ describe('changed bank details', () => {
     await act(() => queryClient.invalidateQueries());
 
     expect(await screen.findByRole('checkbox', { checked: false })).toBeOnTheScreen();
+  });
+});
+
+describe('an invoice that was accepted before its extraction result', () => {
+  async function renderUnreadInvoice() {
+    const server = createFakeServer();
+    const invoice = buildInvoice({ status: 'ready', isExtractionPending: true });
+    server.setResponse('GET /invoices/{id}', invoice);
+    const context = await renderScreen(PaymentOptionsScreen, { server, params: { invoiceId } });
+    await screen.findByText("We're still reading your invoice.");
+
+    async function deliverResult(overrides) {
+      server.setResponse('GET /invoices/{id}', buildInvoice({ status: 'ready', ...overrides }));
+      await act(() => context.queryClient.invalidateQueries());
+      await screen.findByText('Total you pay');
+    }
+
+    return { ...context, deliverResult };
+  }
+
+  test('cannot be confirmed until the file is read', async () => {
+    const { server } = await renderUnreadInvoice();
+
+    expect(getConfirmButton()).toBeDisabled();
+    expect(server.getRequests(QUOTE_ROUTE)).toEqual([]);
+  });
+
+  test("shows the result's warning with the quote", async () => {
+    const { deliverResult } = await renderUnreadInvoice();
+
+    await deliverResult({ warnings: ['already_paid'] });
+
+    expect(screen.getByText('This invoice says it has been paid.')).toBeOnTheScreen();
+    expect(getConfirmButton()).toBeEnabled();
+  });
+
+  test('offers a review of the doubtful values that the result filled', async () => {
+    const { user, deliverResult, getCurrentRoute } = await renderUnreadInvoice();
+    await deliverResult({ fieldConfidence: buildFieldConfidence({ gstCents: 0.5, dueDate: 0.7 }) });
+    expect(screen.getByText('Check the GST and due date.')).toBeOnTheScreen();
+
+    await pressButtons(user, 'Review the invoice');
+
+    expect(getCurrentRoute()).toEqual({ name: 'InvoiceReview', params: { invoiceId } });
   });
 });
 
