@@ -74,3 +74,17 @@ func hasUncertainEnds(layout *document.Layout, account *number) bool {
 			(fragmentPattern.MatchString(neighbour.Text) || neighbour.Box.Top < account.box.Top && unfinishedNumberPattern.MatchString(neighbour.Text))
 	})
 }
+
+// findAccountBesideInvalidBSB returns, flagged, the account number of a BSB that is misprinted or misread.
+func findAccountBesideInvalidBSB(numbers []*number) Field[string] {
+	for _, candidate := range numbers {
+		weight, _, _ := matchLabels(candidate.labels, bsbRules)
+		if lengthError := len(candidate.digits) - bsbLength; weight < 1 || lengthError != 1 && lengthError != -1 {
+			continue
+		}
+		if account, _ := findAccountNumber(candidate, numbers); account != nil {
+			return newField(account.digits, account.span, confidenceLow)
+		}
+	}
+	return Field[string]{}
+}

@@ -74,7 +74,7 @@ func findBankDetails(layout *document.Layout, numbers []*number, supplier Suppli
 		return 1 + candidate.bsbWeight + candidate.accountWeight + candidate.preference
 	})
 	if best == nil {
-		return bsb, account
+		return bsb, findAccountBesideInvalidBSB(numbers)
 	}
 	// A second set of details is a trust account, a superseded account, a misreading or a forgery.
 	ceiling := confidenceCertain

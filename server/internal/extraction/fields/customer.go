@@ -31,15 +31,21 @@ func findCustomerBlock(layout *document.Layout, payerName string) customerBlock 
 		start := phrase
 		if right := layout.FindRight(phrase.PageIndex, phrase.Box); isLabel && right != nil && isValueOfLabel(phrase, right) {
 			start = right
+		} else if below := layout.FindBelow(phrase.PageIndex, phrase.Box, 1.6*phrase.Box.Height()); isLabel && below != nil && isBareLabel(phrase) && !supplierLabelPattern.MatchString(below.Text) {
+			start = below
 		}
 		block = append(append(block, phrase), listAddressLines(layout, start)...)
 	}
 	return block
 }
 
-func isValueOfLabel(labelPhrase, right *document.Phrase) bool {
+func isBareLabel(labelPhrase *document.Phrase) bool {
 	_, inlineValue, _ := strings.Cut(labelPhrase.Text, ":")
-	return inlineValue == "" && right.Box.Left-labelPhrase.Box.Right < 7*labelPhrase.Box.Height() && !supplierLabelPattern.MatchString(right.Text)
+	return inlineValue == ""
+}
+
+func isValueOfLabel(labelPhrase, right *document.Phrase) bool {
+	return isBareLabel(labelPhrase) && right.Box.Left-labelPhrase.Box.Right < 7*labelPhrase.Box.Height() && !supplierLabelPattern.MatchString(right.Text)
 }
 
 // listAddressLines returns first and the lines that follow it closely with the same alignment.

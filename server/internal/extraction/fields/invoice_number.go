@@ -37,7 +37,7 @@ var (
 	// dollarCodePattern matches a phrase that ends in a code whose leading S OCR read as $.
 	dollarCodePattern = regexp.MustCompile(`\$\d{4,}$`)
 	// attachedLabelPattern matches a label printed without a space before its value.
-	attachedLabelPattern = regexp.MustCompile(`^(?i:(inv(oice)?\.?)?no\.|invoice ?-? ?|number ?- ?|no ?- ?)`)
+	attachedLabelPattern = regexp.MustCompile(`(?i)^((?:inv(?:oice)?\.?)?no\.|invoice ?-? ?|number ?- ?|no ?- ?)[a-z\d]`)
 	spacedPrefixPattern  = regexp.MustCompile(`(^|[:#.] ?|(?i:invoice|number|no) )([A-Z]{1,4} )$`)
 	labelWordPattern     = regexp.MustCompile(`^(NO|NUM|NR|ID|REF|TAX|ABN|ACN|BSB|PO|PH|BILL|DATE|IS|OF|FOR) $`)
 	spacedSuffixPattern  = regexp.MustCompile(`^( \d{2,})+$`)
@@ -112,7 +112,10 @@ func findCodes(passage *document.Phrase) []span {
 	}
 	var codes []span
 	for _, match := range codePattern.FindAllStringIndex(text, -1) {
-		bounds := parse.Range{Start: match[0] + len(attachedLabelPattern.FindString(text[match[0]:match[1]])), End: match[1]}
+		bounds := parse.Range{Start: match[0], End: match[1]}
+		if attached := attachedLabelPattern.FindStringSubmatch(text[match[0]:match[1]]); attached != nil {
+			bounds.Start += len(attached[1])
+		}
 		isOtherValue := slices.ContainsFunc(otherValues, func(other parse.Range) bool { return other.Start <= bounds.Start && other.End >= bounds.End })
 		code, after := text[bounds.Start:bounds.End], text[bounds.End:]
 		if isOtherValue || !hasDigit(code) || len(code) > maxInvoiceNumberLength || quantityPattern.MatchString(after) {
@@ -168,7 +171,7 @@ func weighInvoiceNumber(layout *document.Layout, candidate *invoiceNumberCandida
 	}
 	isColumnOfInvoices := matched.placement == placedAbove && startsColumnOfCodes(layout, candidate)
 	isBareTitle := strings.HasSuffix(matched.text, "invoice") && !hasInvoicePrefix
-	return weight - weighIf(isColumnOfInvoices, 0.45) - weighIf(isBareTitle, 0.1) - weighIf(len(candidate.code) < 3, 0.2)
+	return weight - weighIf(isColumnOfInvoices, 0.45) - weighIf(isBareTitle, 0.1) - weighIf(len(candidate.code) < 3 && weight < 1, 0.2)
 }
 
 // standsBesideTitle reports whether candidate is alone in its cell, within a few lines of the document's title.

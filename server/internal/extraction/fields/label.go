@@ -87,17 +87,19 @@ func findColumnLabels(layout *document.Layout, value span, leadingBox document.B
 	var labels []label
 	before := value.getTextBefore()
 	above := findHeading(layout, value, leadingBox)
-	if above == nil {
-		// A headline figure can have a small caption under it.
-		if below := layout.FindBelow(value.phrase.PageIndex, value.box, value.getLineHeight()); below != nil && below.Box.Height() < 0.8*value.getLineHeight() && !hasDigit(below.Text) {
-			labels = append(labels, newLabel(placedBelow, below.Text+" "+before, below))
+	if above != nil {
+		if upper := findFirstLineOfHeading(layout, above); upper != nil {
+			labels = append(labels, newLabel(placedAbove, upper.Text+" "+above.Text+" "+before, above))
 		}
-		return labels
+		labels = append(labels, newLabel(placedAbove, above.Text+" "+before, above))
 	}
-	if upper := findFirstLineOfHeading(layout, above); upper != nil {
-		labels = append(labels, newLabel(placedAbove, upper.Text+" "+above.Text+" "+before, above))
+	// A headline figure can have a small caption under it.
+	height := value.getLineHeight()
+	below := layout.FindBelow(value.phrase.PageIndex, value.box, height)
+	if below != nil && below.Box.Height() < 0.8*height && !hasDigit(below.Text) && (above == nil || value.box.Top-above.Box.Bottom > height) {
+		labels = append(labels, newLabel(placedBelow, below.Text+" "+before, below))
 	}
-	return append(labels, newLabel(placedAbove, above.Text+" "+before, above))
+	return labels
 }
 
 // findWrappedLabel returns a label of two lines to the left of box, or nil. left is the phrase in the row of box,
@@ -147,7 +149,7 @@ func findHeading(layout *document.Layout, value span, leadingBox document.Box) *
 	if leadingBox.Width() < 6*height {
 		box = box.Union(leadingBox)
 	}
-	if above := layout.FindAbove(pageIndex, box, 2.2*height); above != nil {
+	if above := layout.FindAbove(pageIndex, box, 2.8*height); above != nil {
 		return above
 	}
 	widened := box

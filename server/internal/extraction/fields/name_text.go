@@ -38,7 +38,8 @@ sold issue issued name address contact australia job service services period inc
 professional memorandum costs monthly electricity gas water internet online person transfer electronic funds recipient created pro forma proforma
 docket sales sale cash work works completed labour materials parts hours project site attention enquiries instalment now draft quote pty ltd
 office trust family trustee thank you regards kind cheers sincerely yours faithfully adjustment commercial booking guest matter disbursements
-deliverable activity product particulars value cost discount done share back close cancel inbox sheet1 private confidential`)
+deliverable activity product particulars value cost discount done share back close cancel inbox sheet1 private confidential
+accounts receivable department sample example specimen print`)
 
 func buildWordSet(words string) map[string]bool {
 	set := map[string]bool{}
@@ -69,6 +70,9 @@ func mentionsName(text, name string) bool {
 // looksLikeName reports whether text could be the name of a business or a sole trader.
 func looksLikeName(text string) bool {
 	words := strings.Fields(text)
+	if legalSuffixPattern.MatchString(text) && isCapitalised(text) {
+		text = strings.TrimPrefix(text, "Your ")
+	}
 	if len(words) > 9 || nonNamePattern.MatchString(text) || addressPattern.MatchString(text) || bankNamePattern.MatchString(text) {
 		return false
 	}
@@ -94,6 +98,7 @@ func isCapitalised(text string) bool {
 var (
 	misreadCapitalIPattern = regexp.MustCompile(`(^| )[l1|]([b-df-hj-np-tv-xz]\pL)`)
 	misreadSuffixPattern   = regexp.MustCompile(` ?P[a-z1]y\.? ?[LlI1]\S?[dg]$| P[I1l]L$`)
+	misreadLtdPattern      = regexp.MustCompile(` [I1|]td$`)
 	misreadSmallLPattern   = regexp.MustCompile(`(\pL)[I|](\p{Ll}{2})`)
 )
 
@@ -101,6 +106,7 @@ var (
 // and its misreadings of Pty Ltd.
 func repairName(name string) string {
 	name = misreadSuffixPattern.ReplaceAllString(name, " Pty Ltd")
+	name = misreadLtdPattern.ReplaceAllString(name, " Ltd")
 	name = misreadCapitalIPattern.ReplaceAllString(name, "${1}I${2}")
 	return misreadSmallLPattern.ReplaceAllString(name, "${1}l${2}")
 }

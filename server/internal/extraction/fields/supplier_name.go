@@ -16,6 +16,8 @@ const (
 	maxMentionCount = 60
 )
 
+var postcodeEndPattern = regexp.MustCompile(`\pL,? \d{4}$`)
+
 var domainPattern = regexp.MustCompile(`(?i)(?:@|www\.)([a-z\d-]{4,})\.|\b([a-z\d-]{4,})\.(?:com|net|org|gov|example)\b`)
 
 // nameSigns is the evidence that a name is the supplier's. Each member is a weight.
@@ -156,7 +158,7 @@ func collectNameSigns(layout *document.Layout, found *mention, abnNumber *number
 	if sizeRatio := height / layout.BodyHeight; isLetterhead && sizeRatio > 1.15 {
 		signs.prominence = min(0.5, 0.15+0.45*(sizeRatio-1.15)) * min(1, float64(len(found.key))/6)
 	}
-	if !isCapitalised(found.name) && signs.prominence < 0.3 && signs.legalSuffix == 0 {
+	if signs.prominence < 0.3 && signs.legalSuffix == 0 && (!isCapitalised(found.name) || signs.label+signs.domain <= 0 && followsStreet(layout, found)) {
 		return nameSigns{payee: signs.payee / 2}
 	}
 	signs.position = weighIf(isLetterhead, 0.2-0.4*min(relativeTop, 0.3))
@@ -173,6 +175,12 @@ func collectNameSigns(layout *document.Layout, found *mention, abnNumber *number
 		signs.nearABN = max(weighIf(isOnSameLine, 0.2), weighIf(precedesABN, 0.4+weighIf(signs.legalSuffix > 0, 0.25)), weighIf(isAboveInBlock, 0.3))
 	}
 	return signs
+}
+
+// followsStreet reports whether a mention continues an address, as a suburb or a country does.
+func followsStreet(layout *document.Layout, found *mention) bool {
+	above := layout.FindAbove(found.phrase.PageIndex, found.phrase.Box, 0.6*found.getLineHeight())
+	return above != nil && !found.isPayee && len(found.phrase.Words) <= 5 && addressPattern.MatchString(above.Text) && !postcodeEndPattern.MatchString(above.Text)
 }
 
 func findDomains(layout *document.Layout) []string {
