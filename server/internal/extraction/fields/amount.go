@@ -37,7 +37,7 @@ type payable struct {
 }
 
 func (p *payable) computeScore() float64 {
-	return max(p.weight, weighIf(p.isDerived, 0.45)) + weighIf(p.isDerived, 0.15) + weighIf(p.isSum, 0.12) +
+	return max(p.weight, weighIf(p.isDerived, 0.45)) + weighIf(p.isDerived, 0.15) + weighIf(p.isSum, 0.12) + weighIf(p.isHeadline, 0.2) +
 		0.06*float64(min(p.labelledCount, 3)) - weighIf(p.isSuperseded, 0.5) - weighIf(p.isInDescription || p.isComponent, 0.3) -
 		weighIf(p.parsed.IsIrregular, 0.05)
 }
@@ -79,8 +79,8 @@ func listPayables(amounts ledger) []*payable {
 			labelled = append(labelled, successor)
 		}
 	}
-	for index, total := range labelled {
-		for _, balance := range labelled[index:].selectRoles(roleDue) {
+	for _, total := range labelled {
+		for _, balance := range labelled.selectRoles(roleDue) {
 			if total.role == roleTotal && (total.weight >= minTrustedWeight || amounts.isSumWithGST(total.cents)) && amounts.isPrintedPayment(total.cents-balance.cents, total, balance) {
 				supersededValues[total.cents], derivedValues[balance.cents] = true, true
 			}
@@ -116,10 +116,24 @@ func rateChoice(best *payable, candidates []*payable, amounts ledger) float64 {
 	if best.role != roleDue && hasUnappliedAdjustment(best, amounts) || failsToAddUp(best, amounts) || hasLargerPrintedRival(best, amounts) {
 		return confidenceDoubtful
 	}
+	if isUncorroborated(best, amounts) {
+		return confidenceDoubtful
+	}
 	if excludesGST(best, amounts) || hasIgnoredPayment(best, amounts) || hasLaterAdjustment(best, amounts) {
 		return confidenceDoubtful
 	}
 	return confidenceCertain
+}
+
+// isUncorroborated reports whether only its label speaks for due, while a larger amount is printed.
+func isUncorroborated(due *payable, amounts ledger) bool {
+	if due.isSum || due.isDerived || amounts.isElevenTimesGST(due.cents) || amounts.countValue(due.cents) > 1 {
+		return false
+	}
+	larger := slices.DeleteFunc(slices.Clone(amounts), func(other *amount) bool { return other.role == roleExcluded || other.cents <= due.cents })
+	return len(larger) > 0 && !slices.ContainsFunc(larger[:min(len(larger), maxLabelledAmountCount)], func(other *amount) bool {
+		return other.isPayable() && amounts.explainsDifference(other.cents, due.cents)
+	})
 }
 
 // excludesGST reports whether GST is still to be added to total.

@@ -31,11 +31,12 @@ const (
 // amount is a printed sum of money with its meaning. weight is the strength of the label, from 0 to 1.
 type amount struct {
 	span
-	parsed parse.Amount
-	cents  int64
-	role   role
-	weight float64
-	label  label
+	parsed     parse.Amount
+	cents      int64
+	role       role
+	weight     float64
+	label      label
+	isHeadline bool
 }
 
 type roleRule struct {
@@ -48,7 +49,7 @@ const (
 	accountBalanceWeight = 0.6
 
 	taxWord = `(gst|tax|vat)`
-	dueWord = `(due|payable|owing|owed|outstanding|to pay|to remit|to be (paid|remitted)|required|remaining|unpaid)`
+	dueWord = `(due|payable|owing|owed|outstanding|to pay|to remit|to be (paid|remitted)|required|requested|remaining|unpaid)`
 )
 
 // roleRules is ordered: the first match wins.
@@ -56,23 +57,23 @@ var roleRules = []roleRule{
 	{roleDeduction, newRule(0, `^(less|minus|deduct)\b`)},
 	{roleDue, newRule(0.9, `\b(total|amount|balance)( \w+)? `+dueWord+` incl (\w+ )?(late|interest|overdue|previous|arrears)`)},
 	{roleDue, newRule(0.45, `^(total|balance) (with|incl) (interest|late)\b`)},
-	{roleExcluded, newRule(0, `\b(if|when) (you )?(paid|pay|paying|received) (after|late|(by|with|via|using) (credit |debit )?card)|\bafter (due date|\d)|\b(late|dishonour|surcharge|limit|interest|savings?|saved|points|estimated?|insured|tendered)\b|^change\b|\b(handling|admin\w*|cancellation|processing|reconnection) (fee|charge)$|\w (over|under|above|below|exceeding|up to)$`)},
-	{roleExcluded, newRule(0, `\b(page total|carried forward|cf|to date|ytd|contract (sum|value|price|total|amount)|on (completion|installation|handover)|not yet due|due later|next (bill|invoice|payment|instalment)|(total|payment|amount|pay) (by|with) (credit )?card|total (qty|quantity|hours|weight|units|kg|cartons|boxes|litres)|(held in|remaining in) trust|trust balance|per (day|week|month|annum|year|hour)|\d+ days( overdue)?)$|\b(quoted?|contract)( total| value| amount| sum| price)|\b(remaining|balance) (on |to )?(contract|complete|claim)`)},
+	{roleExcluded, newRule(0, `\b(if|when) (you )?(paid|pay|paying|received) (after|late|(by|with|via|using) (credit |debit )?card)|\bafter (due date|\d)|\b(late|dishonour|surcharge|limit|interest|savings?|saved|points|estimated?|insured|tendered)\b|^change\b|\b(handling|admin\w*|cancellation|processing|reconnection) (fee|charge)$|(\bpay|\borders?|\bspend|\bpurchases?|\bamounts?|\binvoices?|\bpayments?|\bdelivery) (over|under|above|below|exceeding)$|\bup to$`)},
+	{roleExcluded, newRule(0, `\b(page total|carried forward|cf|to date|ytd|contract (sum|value|price|total|amount)|(on|upon|after|at) (completion|installation|handover)|not yet due|due later|next (bill|invoice|payment|instalment)|(total|payment|amount|pay) (by|with) (credit )?card|total (qty|quantity|hours|weight|units|kg|cartons|boxes|litres)|(held in|remaining in) trust|trust balance|per (day|week|month|annum|year|hour)|\d+ days( overdue)?)$|\b(quoted?|contract)( total| value| amount| sum| price)|\b(remaining|balance) (on |to )?(contract|complete|claim)`)},
 	{roleExcluded, newRule(0, `\b(contract|loan|lease|finance|prepaid) balance\b|\b(total|amount|due|payable|be paid) (by|with|via|using) ((credit |debit )?card|amex|visa|mastercard|paypal)$|\b(month|year) to date\b|\brrp$`)},
 	{roleSubtotal, newRule(0.4, `\b(excl|before|pre|without|net) `+taxWord+`\b|\b`+taxWord+` excl\b`)},
 	{roleTotal, newRule(0.5, `^total `+taxWord+` (free|exempt)$`)},
 	{roleExcluded, newRule(0, `\b`+taxWord+` (free|exempt)\b|^((total|non) )?taxable|\b(subject to `+taxWord+`|no `+taxWord+`)\b`)},
-	{rolePrevious, newRule(0, `\b(previous|previously|prior|opening|brought|forward|bf|fwd|last (bill|invoice|statement|account|month|quarter)|arrears)\b|^(amount |balance |total )?(overdue|past due)`)},
+	{rolePrevious, newRule(0, `\b(previous|previously|prior|opening|brought|(balance|amount|b|carried) forward|bf|fwd|last (bill|invoice|statement|account|month|quarter)|arrears)\b|^(amount |balance |total )?(overdue|past due)`)},
 	{roleGSTOrTotal, newRule(0.9, `\bincludes( \w+){0,2} `+taxWord+`\b|\b`+taxWord+`( \w+){0,2} includes\b|^incl( 10)? `+taxWord+`|^`+taxWord+` incl\b`)},
 	{roleDue, newRule(1, `\b`+dueWord+`\b.* (incl|with|plus)( 10)? `+taxWord+`|\b`+dueWord+` `+taxWord+` incl`)},
 	{roleTotal, newRule(0.8, `\b(total|amount|invoice|claim|price)\b.* (incl|with|after|plus|and)( 10)? `+taxWord+`|\b(total|amount|price)\b.* `+taxWord+` incl\b`)},
 	{roleTotal, newRule(0.5, `\bincl( 10)? `+taxWord+`|\b`+taxWord+` incl\b`)},
 	{roleGST, newRule(1, `\btotal( \w+)? `+taxWord+`\b|\b`+taxWord+`( 10)? total\b`)},
 	{roleGST, newRule(0.9, `^(plus |add |\d+ |\d+ \d+ |sales |australia |australian )?(`+taxWord+`|goods (and )?services tax)\b`)},
-	{roleGST, newRule(0.6, `\b`+taxWord+`( 10| amount| component| charged| payable)?$`)},
+	{roleGST, newRule(0.6, `\b`+taxWord+`( 10| amount| component| content| portion| charged| payable| comes to)?$`)},
 	{roleAccountBalance, newRule(accountBalanceWeight, `\b(account|statement) (balance|total|(now )?stands)\b|\b(balance|outstanding|owing) (on )?(your )?account\b|\ball (invoices|accounts|open)\b`)},
-	{roleDue, newRule(0.9, `\bif (you )?(paid|pay) (by|on|before|in full)\b`)},
-	{roleDue, newRule(1, `\b(amount|balance|total|payment|now|net|sum|invoice|deposit|instalment|claim)( \w+){0,2} `+dueWord+`\b|\b(outstanding|remaining|unpaid) (amount|balance|total)\b|\b(please (pay|remit)|pay this amount|you owe|(left|still|need) to pay|amount to (pay|transfer)|due now)\b|^`+dueWord+`( now| today|( for| on)? this \w+)?$`)},
+	{roleDue, newRule(0.9, `\bif (you )?(paid|pay) (by|on|before|in full)\b|^with .*\bdiscount$|^how much$`)},
+	{roleDue, newRule(1, `\b(amount|balance|total|payment|now|net|sum|invoice|deposit|instalment|claim)( \w+){0,2} `+dueWord+`\b|\b(outstanding|remaining|unpaid) (amount|balance|total)\b|\b((please|kindly) (pay|remit)|pay (this|last)( amount)?|you owe|(left|still|need) to pay|(amount|total) to (pay|transfer|forward|send|settle|be (debited|charged|transferred))|due now)\b|^`+dueWord+`( now| today| to (us|me)| by you| from you|( for| on)? this \w+)?$`)},
 	{roleExcluded, newRule(0, `\b(2nd|3rd|4th|second|third|fourth) install?ment$`)},
 	{roleDue, newRule(0.6, `\b(instalment|installment|minimum payment)( \d| amount)?$`)},
 	{roleDeduction, newRule(0, `\b(paid|received|deposit|credits?|credited|applied|retention|discount|prepaid|prepayment|overpayment|rebate|refund|withheld|payments|part payment|payment made|thank you)\b|^payment( s| on .*| \d.*)?$`)},
@@ -89,7 +90,9 @@ var (
 	// trailingRules match the words after an amount in a sentence: "$120.00 due 4 March".
 	trailingRules = []roleRule{
 		{roleDue, newRule(0.9, `^(usd |incl gst )?(now )?(still )?(due|payable|owing|outstanding|remain\w*|left|to pay|to be paid|will be (direct )?(debited|charged|deducted))\b`)},
-		{roleGST, newRule(0.8, `^(in )?gst( includes)?$`)},
+		{roleGST, newRule(0.8, `^(in |it |which )?gst( includes| component)?$`)},
+		{roleTotal, newRule(0.6, `^(all up|altogether|in (all|total))$`)},
+		{roleExcluded, newRule(0, `^if (you )?(paid|pay) (after|late)\b`)},
 		{roleExcluded, newRule(0, `^(\w+ )?(late|dishonour|admin\w*|reminder|processing|handling|cancellation|reconnection)( \w+)? (fee|charge)\b`)},
 		{roleDeduction, newRule(0, `^(deposit|credit|discount|(already |was |has been )?(paid|received))\b`)},
 	}
@@ -97,7 +100,7 @@ var (
 	gstQualifierPattern = regexp.MustCompile(`(?i)\([^()]*\b(gst|tax)\b[^()]*$|\binc\w*\.? (gst|tax) of $`)
 	gstOfPattern        = regexp.MustCompile(`(?i)\bof\W*$`)
 	sentenceRestPattern = regexp.MustCompile(`[.!?,;]( .*)?$`)
-	sentenceEndPattern  = regexp.MustCompile(`^.*[a-z]{5}[.!?] `)
+	sentenceEndPattern  = regexp.MustCompile(`^.*([a-z]{5}[.!?] |[.!?] (?:The|We|Our|You|Your|Please|This|That|It) )`)
 	warningPattern      = regexp.MustCompile(`(?i)\bto avoid\b[^()]*`)
 	taxInvoiceRemover   = strings.NewReplacer("tax invoice", "invoice")
 )
@@ -128,12 +131,13 @@ func findAmounts(layout *document.Layout) []*amount {
 		}
 		current.role, current.weight = roleTotal, 0.75
 		if gstOfPattern.MatchString(current.label.rawText) || slices.ContainsFunc(amounts, func(other *amount) bool {
-			return other.cents*2 >= current.cents*21 && (other.isPayable() || isGSTOf(current.cents, other.cents))
+			return other.cents*2 >= current.cents*21 && (other.isPayable() || isGSTOf(current.cents, other.cents) || strings.HasPrefix(current.label.text, "gst"))
 		}) {
 			current.role, current.weight = roleGST, 0.9
 		}
 	}
 	ledger(amounts).assignRoleToSums()
+	ledger(amounts).assignRoleToHeadline(layout)
 	return amounts
 }
 
@@ -146,13 +150,18 @@ func (a *amount) assignRole(layout *document.Layout) {
 	if a.applyRules(trailingRules, label{text: normaliseLabel(after)}) && a.role != roleDue && !strings.HasPrefix(after, " +") {
 		return
 	}
+	isLabelled := false
 	for _, candidate := range findLabels(layout, a.span) {
+		if isLabelled && candidate.phrase != a.label.phrase {
+			break
+		}
 		if candidate.placement == placedAbove && hasAmount(candidate.phrase.Text) {
 			continue
 		}
 		candidate.text = cleanAmountLabel(candidate)
-		if a.applyRules(roleRules, candidate) {
-			break
+		// The last line of a heading alone may be a stronger label than both of its lines.
+		if reading := (&amount{}); reading.applyRules(roleRules, candidate) && (!isLabelled || reading.role == a.role && reading.weight > a.weight) {
+			a.role, a.weight, a.label, isLabelled = reading.role, reading.weight, reading.label, true
 		}
 	}
 	switch {

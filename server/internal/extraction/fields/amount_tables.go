@@ -50,7 +50,7 @@ func isInInvoiceList(layout *document.Layout, heading *document.Phrase) bool {
 // isItemCell reports whether an amount under a heading is the first line item, not a summary.
 func isItemCell(layout *document.Layout, value *amount) bool {
 	heading := value.label.phrase
-	below := layout.FindBelow(heading.PageIndex, value.box, 1.5*value.getLineHeight())
+	below := layout.FindBelow(heading.PageIndex, value.box, 3*value.getLineHeight())
 	if isAmountCell(below) && hasAmount(below.Text) && isFigureCell(layout.FindLeft(heading.PageIndex, below.Box)) {
 		return true
 	}
@@ -86,7 +86,7 @@ func (a *amount) assignRoleInTotalsRow(layout *document.Layout) {
 		// A tax summary names GST in both the row and the column.
 	case column.role == roleSubtotal && a.isPayable():
 		a.role, a.weight = roleSubtotal, column.weight
-	case !isLastColumn:
+	case !isLastColumn, column.role == roleDeduction && a.role == roleTotal:
 		a.role, a.weight = roleUnknown, 0
 	}
 }

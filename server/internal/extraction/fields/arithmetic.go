@@ -4,6 +4,8 @@ import (
 	"math"
 	"regexp"
 	"slices"
+
+	"billwren/internal/extraction/document"
 )
 
 const (
@@ -112,13 +114,29 @@ func (l ledger) isSumWithGST(cents int64) bool {
 // assignRoleToSums makes a total of each amount under an unknown label that follows the GST and includes it.
 func (l ledger) assignRoleToSums() {
 	for _, gst := range l.selectRoles(roleGST) {
+		rest := l[slices.Index(l, gst)+1:]
 		following := l.listColumnBelow(gst)
-		if rest := l[slices.Index(l, gst)+1:]; len(rest) > 0 && rest[0].phrase == gst.phrase {
+		if len(rest) > 0 && (rest[0].phrase == gst.phrase || isGSTOf(gst.cents, rest[0].cents)) {
 			following = rest
 		}
-		if len(following) > 0 && following[0].role == roleUnknown && l.isSumWithGST(following[0].cents) {
+		if len(following) > 0 && following[0].role == roleUnknown && (l.isSumWithGST(following[0].cents) || isGSTOf(gst.cents, following[0].cents)) {
 			following[0].role, following[0].weight = roleTotal, minTrustedWeight-0.05
 		}
+	}
+}
+
+// assignRoleToHeadline marks the one amount that is printed much larger than the rest. Without a known label, it
+// becomes a total that is never trusted.
+func (l ledger) assignRoleToHeadline(layout *document.Layout) {
+	headline := selectBest(l, (*amount).getLineHeight)
+	if headline == nil || headline.getLineHeight() < 1.4*layout.BodyHeight || slices.ContainsFunc(l, func(other *amount) bool {
+		return other.cents != headline.cents && 1.25*other.getLineHeight() > headline.getLineHeight()
+	}) {
+		return
+	}
+	headline.isHeadline = true
+	if headline.role == roleUnknown {
+		headline.role, headline.weight = roleTotal, 0.4
 	}
 }
 

@@ -40,7 +40,7 @@ var (
 	}
 	trailingAccountLabelPattern = regexp.MustCompile(`(?i)^ \((acc|a/c)[^()]*\)`)
 	bsbShapePattern             = regexp.MustCompile(`^\d{3} ?[- ] ?\d{3}$`)
-	bankContextPattern          = regexp.MustCompile(`(?i)\b(bank\w*|eft|deposit|direct credit|transfer|anz|nab|cba|commbank|commonwealth|westpac|macquarie|bendigo|suncorp|st\.? george|boq)\b`)
+	bankContextPattern          = regexp.MustCompile(`(?i)\b(bank\w*|bsb|eft|deposit|d/dep|direct credit|transfer|anz|nab|cba|commbank|commonwealth|westpac|macquarie|bendigo|suncorp|st\.? george|boq)\b`)
 	// otherAccountPattern introduces bank details that this invoice must not be paid into.
 	otherAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|changed from|no longer|not (be )?(use|pay)|trust|retainer|bond|international|overseas|usd)\b`)
 	// payerAccountPattern introduces the account that a direct debit is drawn from.

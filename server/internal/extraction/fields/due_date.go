@@ -20,7 +20,7 @@ var (
 		newRule(0, `\b(next|service|delivery|inspection|renewal|return|test|previous|last|was|2nd|3rd|4th|second|third|fourth)( \w+){0,2} due( date| on| by)?$|\b(paid|received|last payment)( on| date)?$`),
 		newRule(1, `\b(due date|date (due|payable)|(pay|payment|payable|due) (by|before|until)( date)?|due( for payment)?( on| on or before)?|(^|payment )deadline|payment required|overdue after|last day (for payment|to pay))( for payment)?$`),
 		newRule(0.9, `\b(pay\w*|paid|due|remit\w*|settle\w*|transfer|funds|owing|debit\w*|terms)\b.* (by|before|prior to|later than|up to|until|till?)( cob| close business| end day| \d+ ?pm)?( on)?$|\b(debited|charged|deducted|drawn|collected|payable|due|will (\w+ )?(debit|charge|deduct|draw))\b.* on( or (after|about|around))?$|\b(debit|drawing|autopay) date$`),
-		newRule(0.6, `^up to$|\b(payment( date)?|(settlement|maturity) date|terms|due \w+|by|before|later than|^when)$`),
+		newRule(0.6, `^(up to|until|when it due|prompt date)$|\b(payment( date)?|(settlement|maturity) date|terms|due \w+|by|before|later than|^when)$`),
 	}
 	issueDateRules = []rule{
 		// A docket may carry only the date of supply.
@@ -37,6 +37,7 @@ var (
 	otherPeriodPattern    = regexp.MustCompile(`(?i)\b(claims?|claimed|errors?|discrepanc\w+|returns?|returned|warranty|disputes?|disputed|quer(y|ies)|valid|overdue|interest|discount|allow|notice|schedule|cancel\w*|refunds?|late|unpaid|not|review|assess\w*)\b`)
 	clauseStartPattern    = regexp.MustCompile(`^.*[.;!] `)
 	clauseEndPattern      = regexp.MustCompile(`[.;!,] .*$`)
+	discountPattern       = regexp.MustCompile(`(?i)\bdisc(ount)?\b`)
 	courtesyPattern       = regexp.MustCompile(`(?i)^\W*(please|pls|thanks|thank you|only)?\W*$`)
 	bareDayCountPattern   = regexp.MustCompile(`(?i)(?:^|: )(\d\d?) ?d?$`)
 	dayCountLabelPattern  = regexp.MustCompile(`\bterms( days)?$`)
@@ -47,6 +48,8 @@ type date struct {
 	span
 	parsed                 parse.Date
 	dueWeight, issueWeight float64
+	// isForDiscount is true for the last day of an early-payment discount.
+	isForDiscount bool
 }
 
 // findDueDate returns the printed due date, or else the one that follows from the issue date and the terms.
@@ -63,13 +66,13 @@ func findDueDate(layout *document.Layout, due *amount, isForeign bool) Field[str
 		return period >= 0 && period <= maxCreditPeriod
 	}
 	computeScore := func(candidate *date) float64 {
-		return weighIf(candidate.parsed.Year > 0 && candidate.dueWeight > 0, candidate.dueWeight-weighIf(!isPlausible(candidate) || candidate.followsOtherAmount(due), 0.45))
+		return weighIf(candidate.parsed.Year > 0 && candidate.dueWeight > 0, candidate.dueWeight-weighIf(!isPlausible(candidate) || candidate.isForDiscount || candidate.followsOtherAmount(due), 0.45))
 	}
 	best := selectBest(dates, computeScore)
 	if best == nil {
 		return deriveDueDate(layout, issue)
 	}
-	if derived := deriveDueDate(layout, issue); derived.IsFound() && best.followsOtherAmount(due) {
+	if derived := deriveDueDate(layout, issue); derived.IsFound() && (best.isForDiscount || best.followsOtherAmount(due)) {
 		derived.Confidence = min(derived.Confidence, confidenceDoubtful)
 		return derived
 	}
@@ -117,7 +120,9 @@ func (d *date) assignWeights(layout *document.Layout) {
 		dueWeight, _, isDueLabel := matchLabels([]label{candidate}, dueDateRules)
 		issueWeight, _, isIssueLabel := matchLabels([]label{candidate}, issueDateRules)
 		if isDueLabel {
-			d.dueWeight = dueWeight - weighIf(dueWeight > 0 && d.hasOtherSubject(), 0.45)
+			isInTable := candidate.placement == placedAbove && d.isInColumnOfDates(layout)
+			d.dueWeight = dueWeight - weighIf(dueWeight > 0 && (d.hasOtherSubject() || isInTable), 0.45)
+			d.isForDiscount = discountPattern.MatchString(clauseStartPattern.ReplaceAllString(candidate.rawText, ""))
 			return
 		}
 		if isIssueLabel {
@@ -248,5 +253,5 @@ func weighTerms(layout *document.Layout, terms *paymentTerms) float64 {
 // isBareTerms reports whether terms stand alone, as "14 days please" does, and not in a table's row.
 func isBareTerms(layout *document.Layout, terms *paymentTerms) bool {
 	return terms.parsed.Kind != parse.OnReceipt && terms.parsed.DayCount >= 7 && terms.Start == 0 &&
-		courtesyPattern.MatchString(terms.getTextAfter()) && layout.CountPhrasesInRow(terms.phrase) <= 2
+		courtesyPattern.MatchString(clauseEndPattern.ReplaceAllString(terms.getTextAfter(), "")) && layout.CountPhrasesInRow(terms.phrase) <= 2
 }

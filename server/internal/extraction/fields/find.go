@@ -17,10 +17,16 @@ func Find(pages []document.Page, hints Hints) Invoice {
 
 	var invoice Invoice
 	var abnNumber *number
-	invoice.SupplierABN, abnNumber = findSupplierABN(numbers, customer, plaintext.RemoveSeparators(hints.PayerABN))
+	payerABN := plaintext.RemoveSeparators(hints.PayerABN)
+	invoice.SupplierABN, abnNumber = findSupplierABN(numbers, customer, payerABN)
 	invoice.SupplierName = findSupplierName(layout, customer, abnNumber, hints.PayerName)
 	supplier := applyKnownSupplier(&invoice, hints.Suppliers)
 	invoice.BSB, invoice.AccountNumber = findBankDetails(layout, numbers, supplier)
+
+	// Bank details come from every page, since a financier's notice of assignment is an attachment too.
+	ownLayout := removeAttachments(layout, numbers, abnNumber, payerABN)
+	hasAttachments := ownLayout != layout
+	layout = ownLayout
 	invoice.InvoiceNumber = findInvoiceNumber(layout, supplier)
 
 	amounts := ledger(findAmounts(layout))
@@ -31,7 +37,7 @@ func Find(pages []document.Page, hints Hints) Invoice {
 	if invoice.Notices.IsCredit && invoice.Amount.IsFound() {
 		invoice.Amount.Value = 0
 	}
-	if invoice.Notices.IsCredit || invoice.Notices.IsForeignCurrency || invoice.Notices.IsPaid && invoice.Amount.Value > 0 {
+	if hasAttachments || invoice.Notices.IsCredit || invoice.Notices.IsForeignCurrency || invoice.Notices.IsPaid && invoice.Amount.Value > 0 {
 		invoice.Amount.Confidence = min(invoice.Amount.Confidence, confidenceDoubtful)
 	}
 	invoice.DueDate = findDueDate(layout, due, invoice.Notices.IsForeignCurrency)

@@ -21,12 +21,13 @@ var (
 		newRule(0.55, `^deposit (tax )?invoice( no)?$`),
 		newRule(0, `\b(previous|original|last|prior|replaces|against|related|overdue|earlier|deposit|paid|received)( \w+)? invoice( no)?$`),
 		newRule(0, `\b(external|your|customer|delivery|order|sales order|transport) document( no)?$`),
-		newRule(1, `\binvoice (no|ref|code|identifier)( no| date| and date)?$`),
+		newRule(1, `\binvoice (no|ref|code|identifier)( no| date| and( date)?)?$`),
 		newRule(0.9, `^(\w+ ){0,2}invoice$|\btax invoice$`),
 		newRule(0.85, `\binvoice statement( no)?$|\b(bill|document|(credit|adjustment|debit|fee) note|rcti) (no|ref)( date)?$|^(credit|adjustment|debit|fee) note$|^(billing )?document$`),
 		newRule(0.7, `\binvoice$`),
 		newRule(0.6, `\b(statement|docket|receipt|notice|claim|transaction|trans|txn|sale|folio|memo|memorandum) (no|ref)$|^(no|no date|bill|receipt|docket|statement|memo)$`),
-		newRule(0, `\b(order|po|purchase|business|debtor|customer|client|account|job|quote|abn|acn|bsb|phone|ph|tel|fax|mob|mobile|code|licen[cs]e|lic|policy|matter|member|page|box|contract|project|your|rego|serial|item|part|bpay|date|total|due|unit|suite|level|shop|card|meter|nmi|tax|gst|agent|reg|registration|provider|contact|vendor|supplier|delivery( note)?|con note|consignment|agreement|batch|lot|model)( no| ref)?$`),
+		newRule(0, `\b(order|po|purchase|business|debtor|customer|client|account|job|quote|abn|acn|bsb|phone|ph|tel|fax|mob|mobile|code|licen[cs]e|lic|policy|matter|member|page|box|contract|project|your|rego|serial|item|part|bpay|date|total|due|unit|suite|level|shop|card|meter|nmi|tax|gst|agent|reg|registration|provider|contact|vendor|supplier|delivery( note)?|con note|consignment|agreement|batch|lot|model|assessment|deft|property)( no| ref)?$`),
+		newRule(0, `^(payment|bpay|biller|bank) no$`),
 		newRule(0.85, `\binvoice (\w+ ){1,2}no$`),
 		newRule(0.5, `\b(our|payment) ref( no)?$|^ref no$`),
 		newRule(0.4, `\bref$|\bquote$|\bno$`),
@@ -44,6 +45,8 @@ var (
 	invoicePrefixPattern = regexp.MustCompile(`^(?i:inv)[-/_ ]?[A-Z]*[-/]?\d`)
 	// otherPrefixPattern matches the number of an order, a quote, a job or a customer.
 	otherPrefixPattern = regexp.MustCompile(`^(?i:po|so|wo|ord|qu?|qt|quo|job|cust?|acc)[-/ ]?\d`)
+	// billerReferencePattern matches a BPAY reference, which is the same on every bill of a customer.
+	billerReferencePattern = regexp.MustCompile(`^(\d ?){8,}$`)
 	// cellEndPattern matches what can follow an invoice number in its cell: a document type, a date or a note.
 	cellEndPattern  = regexp.MustCompile(`^(.?| [A-Z]{1,3}| [/(|·•-].*)$`)
 	quantityPattern = regexp.MustCompile(`^(?i: ?(%|days?\b|of \d|pages?\b|(?-i:[A-Z\d]\w* ){1,2}(st|street|rd|road|ave|avenue|lane|drive|way|parade)\b))`)
@@ -155,6 +158,9 @@ func weighInvoiceNumber(layout *document.Layout, candidate *invoiceNumberCandida
 	if weight == 0 {
 		return max(weighIf(hasInvoicePrefix, 0.6-weighIf(isLabelled, 0.3)), weighIf(!isLabelled && standsBesideTitle(layout, candidate), 0.45))
 	}
+	if weight <= 0.4 && billerReferencePattern.MatchString(candidate.code) && containsPattern(layout.Passages, bpayPattern) {
+		return 0
+	}
 	if matched.placement == placedInline {
 		// "No. 42" or "#42" is the invoice's own number when it stands with the title.
 		if matched.text == "no" && slices.ContainsFunc(labels, func(other label) bool { return strings.Contains(other.text, "invoice") }) {
@@ -176,7 +182,7 @@ func weighInvoiceNumber(layout *document.Layout, candidate *invoiceNumberCandida
 
 // standsBesideTitle reports whether candidate is alone in its cell, within a few lines of the document's title.
 func standsBesideTitle(layout *document.Layout, candidate *invoiceNumberCandidate) bool {
-	if candidate.Start > 1 || !cellEndPattern.MatchString(candidate.getTextAfter()) || len(candidate.code) < 3 {
+	if candidate.Start > 1 || !cellEndPattern.MatchString(candidate.getTextAfter()) || len(candidate.code) < 2 {
 		return false
 	}
 	return slices.ContainsFunc(layout.Phrases, func(phrase *document.Phrase) bool {

@@ -96,8 +96,9 @@ func findColumnLabels(layout *document.Layout, value span, leadingBox document.B
 	// A headline figure can have a small caption under it.
 	height := value.getLineHeight()
 	below := layout.FindBelow(value.phrase.PageIndex, value.box, height)
-	if below != nil && below.Box.Height() < 0.8*height && !hasDigit(below.Text) && (above == nil || value.box.Top-above.Box.Bottom > height) {
-		labels = append(labels, newLabel(placedBelow, below.Text+" "+before, below))
+	isNearer := below != nil && (above == nil || value.box.Top-above.Box.Bottom > below.Box.Top-value.box.Bottom+height/4)
+	if isNearer && below.Box.Height() < 0.8*height && !hasDigit(below.Text) {
+		labels = slices.Insert(labels, 0, newLabel(placedBelow, below.Text+" "+before, below))
 	}
 	return labels
 }
@@ -121,7 +122,7 @@ func findWrappedLabel(layout *document.Layout, pageIndex int, box document.Box, 
 		}
 		hasOwnValue := slices.ContainsFunc(pair[:], func(current *document.Phrase) bool {
 			right := layout.FindRight(pageIndex, current.Box)
-			return hasAmount(current.Text) || isAmountCell(current) || right != nil && right.Box.Left < box.Right && right.Box.OverlapY(box) < height/2
+			return hasAmount(current.Text) || isAmountCell(current) || right != nil && (right.Box.Left < box.Right || isAmountCell(right)) && right.Box.OverlapY(box) < height/2
 		})
 		if !hasOwnValue && math.Abs(upper.Box.Height()-lower.Box.Height()) < 0.3*height {
 			isCentred := math.Abs(upper.Box.Union(lower.Box).CentreY()-box.CentreY()) < height/4

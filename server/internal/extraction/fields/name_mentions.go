@@ -79,6 +79,9 @@ func countOccurrences(layout *document.Layout, key string) int {
 
 // splitIntoNames returns the parts of a line that could each be a name.
 func splitIntoNames(text string) []parse.Range {
+	if name := ownersCorporationPattern.FindString(text); name != "" {
+		return []parse.Range{{End: len(name)}}
+	}
 	var parts []parse.Range
 	start := 0
 	for _, separator := range append(nameSeparatorPattern.FindAllStringIndex(text, -1), []int{len(text), len(text)}) {

@@ -13,7 +13,9 @@ var (
 	// companyPattern finds a company's name inside a sentence.
 	companyPattern = regexp.MustCompile(`(?:[\p{Lu}][\pL\d'.-]* )(?:(?:[\p{Lu}\d(][\pL\d'.()-]*|&|and) ){0,6}(?i:` + legalSuffix + `)`)
 	// nameSeparatorPattern splits a letterhead line into its parts.
-	nameSeparatorPattern = regexp.MustCompile(`(?i) [|•·*«»/~-] |[|•·]|, |\(? ?\b(?:a\.? ?[bc]\.? ?n(?:[.: ]*\d[\d ]+|\b\.?)|bsb\b|ph(?:one)?[:.]|tel[:.]|afsl\b|lic(?:ence)?\b|(?:tax )?invoice\b)|\(?\b(?:t/as?|trading as|atf|a\.t\.f\.?|as trustees? (?:for|of)|as agents? for)\b:?`)
+	nameSeparatorPattern = regexp.MustCompile(`(?i) [|•·*«»/~-] |[|•·]|, |\. (?-i:[A-Z][a-z]+) (?:lic\w*|no)\b|\(? ?\b(?:a\.? ?[bc]\.? ?n(?:[.: ]*\d[\d ]+|\b\.?)|bsb\b|ph(?:one)?[:.]|tel[:.]|afsl\b|lic(?:ence)?\b|(?:tax )?invoice\b)|\(?\b(?:t/as?|trading as|atf|a\.t\.f\.?|as trustees? (?:for|of)|as agents? for)\b:?`)
+	// ownersCorporationPattern matches the name of a strata scheme, which holds a dash and a plan number.
+	ownersCorporationPattern = regexp.MustCompile(`(?i)^(the )?(owners|owners corporation|body corporate)\b.{0,40}\b(plan|sp|ps|cts)( no\.?)? ?\d+[a-z]?\b`)
 	// aliasPattern matches a second name in parentheses, and not the "(Aust)" of a company's name.
 	aliasPattern         = regexp.MustCompile(` \([^()]+ [^()]+\)$`)
 	tradingAsPattern     = regexp.MustCompile(`(?i)\b(t/as?|trading as):? ?$`)
@@ -22,7 +24,7 @@ var (
 	accountKindPattern   = regexp.MustCompile(`(?i)[ -]+((law practice|statutory|office|general|operating|business|rental|trust|trading) )+(account|acct?|a/c)$`)
 	// sentenceAfterNamePattern matches where a sentence resumes after a name.
 	sentenceAfterNamePattern = regexp.MustCompile(` (within|by|at|before|via|using|quoting|and (post|send|mail)|or)\b.*| \(.*`)
-	namePrefixPattern        = regexp.MustCompile(`(?i)^ ?((©|\(c\)|copyright) ?(20\d\d)? ?|(to|name|for and on behalf of|on behalf of|thank you for choosing|from):? )`)
+	namePrefixPattern        = regexp.MustCompile(`(?i)^ ?((©|\(c\)|copyright) ?(20\d\d)? ?|(to|name|for and on behalf of|on behalf of|for|thank you for choosing|from):? )`)
 	addressPattern           = regexp.MustCompile(`(?i)\b(g?po box|locked bag|(level|suite|unit|shop|lot) \d)|\b\d+[a-z]?,? (\S+ ){1,3}(st|street|rd|road|ave|avenue|dr|drive|lane|ln|pde|parade|hwy|highway|cl|close|ct|court|cres|crescent|way|pl|place|tce|terrace|blvd|boulevard|circuit|cct|esplanade|square)\b|\b(nsw|vic|qld|wa|sa|tas|act|nt|victoria|queensland),? \d{4}\b`)
 	nonNamePattern           = regexp.MustCompile(`(?i)[@$%:#=?]|www\.|https?|\.com|\d{4}|\d{3} \d{3}|\d[/.-]\d|^\d+ |^(dear|hi|hello|please|thank|thanks|your|we|this|all|re|attn|page|mr|mrs|ms)\b|\b(is|are|will|must|has|have|was|you)\b`)
 	bankNamePattern          = regexp.MustCompile(`(?i)^(anz|nab|cba|boq|ing|westpac|commbank|commonwealth|macquarie|bankwest|suncorp|bendigo|st\.? george|bpay|visa|mastercard|paypal|australia post|post billpay)( pty ltd)?$|\bbank(ing)?\b|\bcredit union\b`)
@@ -72,6 +74,9 @@ func looksLikeName(text string) bool {
 	words := strings.Fields(text)
 	if legalSuffixPattern.MatchString(text) && isCapitalised(text) {
 		text = strings.TrimPrefix(text, "Your ")
+	}
+	if ownersCorporationPattern.MatchString(text) {
+		return true
 	}
 	if len(words) > 9 || nonNamePattern.MatchString(text) || addressPattern.MatchString(text) || bankNamePattern.MatchString(text) {
 		return false

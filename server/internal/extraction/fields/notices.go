@@ -9,7 +9,7 @@ import (
 )
 
 var (
-	creditPattern          = regexp.MustCompile(`(?i)^(tax )?(credit|adjustment) (note|memo)\b|\baccount is in credit\b`)
+	creditPattern          = regexp.MustCompile(`(?i)^(tax )?(credit|adjustment) (note|memo)\b( ?/ ?[a-z ]+| \([a-z ]+\))?( (no|number))?[ .:#-]*(\S*\d\S*)?$|\baccount is in credit\b`)
 	foreignCurrencyPattern = regexp.MustCompile(`\b(USD|NZD|EUR|GBP|SGD|CAD|JPY|CNY|HKD)\b|\b(US|NZ)\$|[£€¥] ?\d|(?i:\b(US|New Zealand) dollars\b)`)
 	localCurrencyPattern   = regexp.MustCompile(`\bAUD\b|\bAU?\$`)
 	paidPattern            = regexp.MustCompile(`(?i)^\W*(status:? )?paid( in full| with thanks)?\W*$|\b(invoice|account|bill) (has( already)? been|was) paid( in full)?\W*$|\bno (further )?payment (is )?(required|due|needed)\b|^paid in full\b`)

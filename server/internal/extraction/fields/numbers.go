@@ -21,7 +21,7 @@ const minNumberLength = 5
 // codePrefixPattern matches the start of a code such as INV-20431 or an amount, whose digits are not a number.
 var (
 	codePrefixPattern  = regexp.MustCompile(`(\pL-?|\$ ?|\d,)$`)
-	labelPrefixPattern = regexp.MustCompile(`(?i)(bsb|abn|acct?|a/c|account|no|number)-?$|\bAU$`)
+	labelPrefixPattern = regexp.MustCompile(`(?i)(bsb|abn|\bac|acct?|a/c|account|no|number)-?$|\bAU$`)
 )
 
 func findNumbers(layout *document.Layout) []*number {

@@ -46,11 +46,15 @@ type nameCandidate struct {
 
 // findSupplierName weighs every name on the invoice. abnNumber is the supplier's ABN, or nil.
 func findSupplierName(layout *document.Layout, customer customerBlock, abnNumber *number, payerName string) Field[string] {
-	domains := findDomains(layout)
+	domains, payerKey := findDomains(layout), computeNameKey(payerName)
 	var candidates []*nameCandidate
 	for _, found := range findMentions(layout) {
-		isPayer := mentionsName(found.name, payerName) || len(found.key) >= 8 && strings.HasPrefix(computeNameKey(payerName), found.key)
-		if isPayer || customer.containsSpan(found.span) && !found.isSupplier && !found.isPayee {
+		isPayer := mentionsName(found.name, payerName) || len(found.key) >= 8 && strings.HasPrefix(payerKey, found.key) ||
+			legalSuffixPattern.MatchString(found.name) && strings.HasSuffix(payerKey, found.key) && found.Start == 0
+		right := layout.FindRight(found.phrase.PageIndex, found.phrase.Box)
+		isPayerLabel := len(found.phrase.Words) == 1 && right != nil && right.Box.Left-found.box.Right < 7*found.getLineHeight() &&
+			found.getLineHeight() < 1.15*layout.BodyHeight && mentionsName(right.Text, payerName)
+		if isPayer || isPayerLabel || customer.containsSpan(found.span) && !found.isSupplier && !found.isPayee {
 			continue
 		}
 		if signs := collectNameSigns(layout, found, abnNumber, domains); signs.sumWeights() > 0 {
@@ -136,7 +140,9 @@ func rateName(best *nameCandidate, candidates []*nameCandidate) float64 {
 			other.signs.nearABN > 0 && best.signs.nearABN > 0
 		return !isRelated && other.score > best.score-0.1
 	})
-	if hasRival || best.score < minReliableNameScore {
+	// The customer's block has an address and an email domain too.
+	hasOnlySharedSigns := best.score <= best.signs.position+best.signs.address+best.signs.domain+0.01
+	if hasRival || hasOnlySharedSigns || best.score < minReliableNameScore {
 		return min(confidence, confidenceDoubtful)
 	}
 	return confidence
@@ -153,13 +159,13 @@ func collectNameSigns(layout *document.Layout, found *mention, abnNumber *number
 		legalSuffix: weighIf(legalSuffixPattern.MatchString(found.name), 0.35),
 		domain: weighIf(slices.ContainsFunc(domains, func(domain string) bool {
 			return len(found.key) >= 5 && strings.HasPrefix(domain, found.key) || strings.HasPrefix(found.key, domain)
-		}), 0.2),
+		}), 0.2) + weighIf(slices.Contains(domains, found.key), 0.15),
 	}
 	if sizeRatio := height / layout.BodyHeight; isLetterhead && sizeRatio > 1.15 {
 		signs.prominence = min(0.5, 0.15+0.45*(sizeRatio-1.15)) * min(1, float64(len(found.key))/6)
 	}
-	if signs.prominence < 0.3 && signs.legalSuffix == 0 && (!isCapitalised(found.name) || signs.label+signs.domain <= 0 && followsStreet(layout, found)) {
-		return nameSigns{payee: signs.payee / 2}
+	if signs.prominence < 0.3 && signs.legalSuffix == 0 && (!isCapitalised(found.name) || signs.label+signs.domain <= 0 && (followsStreet(layout, found) || found.name == strings.ToLower(found.name) && signs.payee == 0)) {
+		return nameSigns{payee: signs.payee / 2, domain: signs.domain}
 	}
 	signs.position = weighIf(isLetterhead, 0.2-0.4*min(relativeTop, 0.3))
 	lines := listAddressLines(layout, found.phrase)

@@ -25,9 +25,9 @@ const maxDollarDigits = 10
 
 var (
 	amountPattern = regexp.MustCompile(`(\(|-)?((?:\b(?:AUD?|A|USD?|NZD?|EUR|GBP) ?)?[$£€] ?|\b(?:AUD|USD|NZD|EUR|GBP) ?)?(-)?` +
-		`(\d{1,3}(?:, ?\d{3})+|\d{1,3}(?:[ .]\d{3})+|\d+)(?:( ?\. ?|,)(\d\d))?(\)|-| ?(?i:cr)\b)?`)
+		`(\d{1,3}(?:, ?\d{3})+|\d{1,3}(?:[ .]\d{3})+|\d+)(?:( ?\. ?|,)(\d\d|-{1,2}))?(\)|-| ?(?i:cr)\b)?`)
 	// amountSuffixPattern matches what follows a number that is a date, a rate or a quantity.
-	amountSuffixPattern = regexp.MustCompile(`^(\d|[.,/]\d| ?%|(?i: ?(kg|km|kwh|hrs?|hours|am|pm|days|m2|m3)\b))`)
+	amountSuffixPattern = regexp.MustCompile(`^(\d|[.,/]\d| \. \d| ?%|c\b|(?i: ?(kg|km|kwh|kl|hrs?|hours|am|pm|days|m2|m3|tonnes?)\b))`)
 	nonDigitPattern     = regexp.MustCompile(`\D`)
 )
 
@@ -48,7 +48,7 @@ func FindAmounts(text string) []Amount {
 		}
 		amounts = append(amounts, Amount{
 			Range:       Range{start, end},
-			Cents:       int64(parseInteger(digits))*100 + int64(parseInteger(cents)),
+			Cents:       int64(parseInteger(digits))*100 + int64(parseInteger(KeepDigits(cents))),
 			IsNegative:  opening == "-" && !isAttached || minus != "" || opening == "(" && closing == ")" || closing != "" && closing != ")",
 			IsIrregular: separator != "." || strings.ContainsAny(dollars, " ."),
 		})
