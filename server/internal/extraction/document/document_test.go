@@ -56,3 +56,24 @@ func TestParseTSVKeepsQuotationMarks(t *testing.T) {
 
 	assert.Equal(t, []string{`12"`, "pizza"}, []string{actual[0].Text, actual[1].Text})
 }
+
+func TestOverprintedWordsAreReadOnce(t *testing.T) {
+	page := buildLine("Coolabah Dairy")
+	for _, word := range page.Words {
+		word.Box.Left, word.Box.Right = word.Box.Left+0.5, word.Box.Right+0.5
+		page.Words = append(page.Words, word)
+	}
+
+	assert.Equal(t, "Coolabah Dairy", document.NewLayout([]document.Page{page}).Phrases[0].Text)
+}
+
+func TestFragmentsCloserThanASpaceAreOneWord(t *testing.T) {
+	page := buildLine("Coola bah Dairy")
+	page.Words[0].Box.Right++
+
+	assert.Equal(t, "Coolabah Dairy", document.NewLayout([]document.Page{page}).Phrases[0].Text)
+}
+
+func TestDollarSignJoinsTheFigureOfItsCell(t *testing.T) {
+	assert.Equal(t, []string{"$ 100.00", "$ 10.00"}, listPhrases("$        100.00 $        10.00"))
+}

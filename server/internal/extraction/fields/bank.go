@@ -88,7 +88,7 @@ func findBankDetails(layout *document.Layout, numbers []*number, supplier Suppli
 	if best.account == nil {
 		return bsb, account
 	}
-	account = newField(best.account.digits, best.account.span, min(ceiling, rateBankNumber(best.account, best.accountWeight, supplier.AccountNumber)))
+	account = newField(best.account.digits, best.account.span, min(ceiling, rateBankNumber(best.account, min(best.accountWeight, best.bsbWeight), supplier.AccountNumber)))
 	if len(account.Value) < minAccountLength || len(account.Value) > maxAccountLength || hasUncertainEnds(layout, best.account) {
 		account.Confidence = min(account.Confidence, confidenceLow)
 	}

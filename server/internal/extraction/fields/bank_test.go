@@ -32,6 +32,7 @@ func TestBankDetailsAreFoundByTheirLabels(t *testing.T) {
 		"dotted BSB":                       "B.S.B: 062.184\nA/C No: 0012-3456",
 		"account with bank name":           "BSB 062-184\nCBA account no 00123456",
 		"your-account heading":             "Your account number   7086732\n\nBSB   062-184\nBank account   00123456",
+		"labels without spaces":            "BSB062184 AC00123456",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text)
@@ -57,6 +58,7 @@ func TestDoubtfulBankDetailsAreFoundAndFlagged(t *testing.T) {
 		"direct credit":                  "Direct credit to 062184-00123456",
 		"account for US dollars":         "USD payments: BSB 083-004 Account 99887766\n\nAUD payments: BSB 062-184 Account 00123456",
 		"bank account and account":       "Account no: 7086732\nBSB: 062-184\nBank account no: 00123456",
+		"labels after both values":       "Send to 062-184 / 00123456 (BSB / account)",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text)
@@ -157,4 +159,11 @@ func TestRoutingCodeIsAFlaggedBSB(t *testing.T) {
 
 	assert.Equal(t, "062184", actual.Value)
 	assert.Less(t, actual.Confidence, reviewThreshold)
+}
+
+func TestAccountBesideAMisprintedBSBIsFlagged(t *testing.T) {
+	actual := findInText("BSB 0621 845\nAccount 00123456")
+
+	assert.Equal(t, []string{"", "00123456"}, []string{actual.BSB.Value, actual.AccountNumber.Value})
+	assert.Less(t, actual.AccountNumber.Confidence, reviewThreshold)
 }

@@ -51,6 +51,14 @@ func TestDueDateIsFound(t *testing.T) {
 		"settlement date":                   "Settlement date: 04/03/2027",
 		"required without by":               "Payment required: 04/03/2027",
 		"end of day":                        "Due by end of day 4 March 2027",
+		"up to":                             "Terms of payment: Up to 04.03.2027 without deduction",
+		"day of a debit":                    "We will debit $110.00 from your nominated account ending in 753 on 4 Mar 2027.",
+		"terms from invoice":                "Date 18/02/2027\n\n14 DAYS FROM INVOICE",
+		"bare terms":                        "Date 18/02/2027\n\n14 days please",
+		"beside a commencement date":        "18 February 2027\n\nCommencement date: 25/02/2027\n\nTerms: 14 days",
+		"beside a discount's last day":      "Date: 18/02/2027\nTerms: 14 days\n\nA discount may be deducted where payment reaches us by 25/02/2027.",
+		"label split by letter spacing":     "DUE DAT E :   04.03.2027",
+		"spaced digits and a short year":    "Due date   04 03 27",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, "2027-03-04", findInText(text).DueDate.Value)

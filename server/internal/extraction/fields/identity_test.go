@@ -27,6 +27,11 @@ func TestSupplierNameIsFound(t *testing.T) {
 		"division":              "Coolabah Dairy Co\nA division of Brandt Group\nABN 51 824 753 556",
 		"issued by":             "Tax invoice\n\nThis invoice is issued by Coolabah Dairy Co, ABN 51 824 753 556.",
 		"remit to":              "Tax invoice\n\nRemit to:\nCoolabah Dairy Co\nPO Box 4",
+		"before an alias":       "From:\nCoolabah Dairy Co (The Milk Bar)\nABN 51 824 753 556",
+		"above a suburb":        "Coolabah Dairy Co\n2 King St\nMid Valley City\n59 Depot Road",
+		"above a distant ABN":   "        Sheet1\nCoolabah Dairy Co\nABN                     51 824 753 556",
+		"before a licence":      "TAX INVOICE\n\nBrandt Holdings t/a Coolabah Dairy Co. Contractor licence 523490C",
+		"beside a department":   "Coolabah Dairy Co\nABN 51 824 753 556\n\nFrom: Accounts Receivable",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, "Coolabah Dairy Co", findInText(text).SupplierName.Value)
@@ -69,19 +74,24 @@ func TestABNThatFailsTheChecksumIsShownAndFlagged(t *testing.T) {
 
 func TestInvoiceNumberIsFound(t *testing.T) {
 	for name, text := range map[string]string{
-		"beside its label":      "Order no     88120\nInvoice no   A-0042",
-		"under its heading":     "PO number   Invoice number   Date\n88120       A-0042           04/03/2027",
-		"in the title":          "TAX INVOICE A-0042",
-		"after a hash":          "Invoice#A-0042",
-		"under the title":       "TAX INVOICE\nNo. A-0042",
-		"under a bare title":    "TAX INVOICE\nA-0042",
-		"in a sentence":         "Please find invoice A-0042 for the work on 4 March.",
-		"as a reference":        "Tax Invoice\n\nAccount: 70867323\nOur ref: A-0042",
-		"beside an old one":     "Replaces invoice A-0017\n\nInvoice No.: A-0042",
-		"with a date label":     "Invoice No / Date   A-0042 / 04.03.2027",
-		"abbreviated":           "Inv.No.A-0042",
-		"deposit invoice":       "Deposit Invoice A-0042",
-		"beside a double title": "TAX INVOICE / STATEMENT        A-0042",
+		"beside its label":                "Order no     88120\nInvoice no   A-0042",
+		"under its heading":               "PO number   Invoice number   Date\n88120       A-0042           04/03/2027",
+		"in the title":                    "TAX INVOICE A-0042",
+		"after a hash":                    "Invoice#A-0042",
+		"under the title":                 "TAX INVOICE\nNo. A-0042",
+		"under a bare title":              "TAX INVOICE\nA-0042",
+		"in a sentence":                   "Please find invoice A-0042 for the work on 4 March.",
+		"as a reference":                  "Tax Invoice\n\nAccount: 70867323\nOur ref: A-0042",
+		"beside an old one":               "Replaces invoice A-0017\n\nInvoice No.: A-0042",
+		"with a date label":               "Invoice No / Date   A-0042 / 04.03.2027",
+		"abbreviated":                     "Inv.No.A-0042",
+		"deposit invoice":                 "Deposit Invoice A-0042",
+		"beside a double title":           "TAX INVOICE / STATEMENT        A-0042",
+		"fee note":                        "Fee Note   A-0042\n\nTax Agent No. 67361099",
+		"docket":                          "Dkt A-0042\nAcct 31801593",
+		"number and date under the title": "Tax Invoice\nNumber/Date\nA-0042 / 21.01.2027",
+		"before a document type":          "Invoice . . . .   A-0042 RI",
+		"beside an external document":     "Tax Invoice\nA-0042\n\n\n\n\nExternal Document No.   57370",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, "A-0042", findInText(text).InvoiceNumber.Value)
@@ -132,4 +142,20 @@ func TestSupplierNameIsFoundUnderUncommonLabels(t *testing.T) {
 	for _, label := range []string{"Creditor", "Merchant", "Service provider"} {
 		assert.Equal(t, "Kestrel Plumbing", findInText("TAX INVOICE\n"+label+": Kestrel Plumbing").SupplierName.Value, label)
 	}
+}
+
+func TestOwnersCorporationKeepsItsPlanNumber(t *testing.T) {
+	actual := findInText("The Owners - Strata Plan 85259\nABN 51 824 753 556").SupplierName
+
+	assert.Equal(t, "The Owners - Strata Plan 85259", actual.Value)
+}
+
+func TestDisputedLogoTakesTheSpellingOfTheText(t *testing.T) {
+	actual := findInOCR("Kcstrcl\nABN 51 824 753 556\n\nEmail kestrel@mail.test\nAsk for kestrel at the gate", document.Disputed).SupplierName
+
+	assert.Equal(t, "kestrel", actual.Value)
+}
+
+func TestBPAYReferenceIsNotAnInvoiceNumber(t *testing.T) {
+	assert.False(t, findInText("Rates notice\n\nBiller code: 16631\nRef: 4192928203").InvoiceNumber.IsFound())
 }
