@@ -43,6 +43,8 @@ func TestEmailedPDFIsImportedHoweverItIsAttached(t *testing.T) {
 		"in a forwarded message":      "Content-Type: message/rfc822\r\n\r\n" + forwardedMessage,
 		"forwarded twice":             "Content-Type: message/rfc822\r\n\r\n" + buildMessage("Content-Type: message/rfc822\r\n\r\n"+forwardedMessage),
 		"in an .eml file":             buildFilePart("application/octet-stream", `attachment; filename="mail.eml"`, []byte(forwardedMessage)),
+		"in an .eml file that starts with an uncommon header": buildFilePart("application/octet-stream", `attachment; filename="mail.eml"`,
+			[]byte("Thread-Topic: Invoice\r\n"+forwardedMessage)),
 	}
 	for name, part := range partsByName {
 		t.Run(name, func(t *testing.T) {

@@ -3,6 +3,7 @@ package inboundmail
 import (
 	"bytes"
 	"fmt"
+	"net/mail"
 	"regexp"
 	"slices"
 	"strings"
@@ -96,7 +97,7 @@ func normaliseFileName(fileName string) string {
 
 // parseForwardedMessage returns nil unless part holds a readable message within the depth limit.
 func parseForwardedMessage(part *enmime.Part, forwardingDepth int) *enmime.Part {
-	isMessage := part.ContentType == contentTypeMessage || mimetype.Detect(part.Content).Is(contentTypeMessage)
+	isMessage := part.ContentType == contentTypeMessage || mimetype.Detect(part.Content).Is(contentTypeMessage) || hasMIMEHeader(part.Content)
 	if !isMessage || forwardingDepth >= maxForwardingDepth {
 		return nil
 	}
@@ -105,6 +106,13 @@ func parseForwardedMessage(part *enmime.Part, forwardingDepth int) *enmime.Part 
 		return nil
 	}
 	return root
+}
+
+// hasMIMEHeader recognises the saved messages that mimetype misses because of their first header, such as
+// MIME-Version or one of Exchange's.
+func hasMIMEHeader(content []byte) bool {
+	message, err := mail.ReadMessage(bytes.NewReader(content))
+	return err == nil && message.Header.Get("Content-Type") != ""
 }
 
 // getSender prefers the From address, which people recognise, to the envelope's, which is often a bounce
