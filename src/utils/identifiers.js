@@ -1,8 +1,10 @@
+import { stripInvisibleCharacters } from './text';
+
 // These formatters accept partial input and drop only separators, so that validation still sees
 // a surplus digit or a stray letter.
 
 export function stripSeparators(text) {
-  return text.replace(/[\s\-\u2010-\u2015]/g, '');
+  return stripInvisibleCharacters(text).replace(/[\s\-\u2010-\u2015\u2212]/g, '');
 }
 
 function joinGroups(text, groupStarts, separator) {

@@ -31,6 +31,10 @@ test.each([
   ['gstCents', '', null],
   ['dueDate', '04/03/2027', '2027-03-04'],
   ['dueDate', '', null],
+  ['bsb', '\u202D062\u2212184\u202C', '062184'],
+  ['accountNumber', '1045\u200B8832', '10458832'],
+  ['amountCents', '\u202A$1,024.10\u202C', 102410],
+  ['dueDate', '\u200E4/\u200E03/\u200E2027', '2027-03-04'],
 ])('converts %s %p to %p', (name, text, expected) => {
   const actual = invoiceSchema.parse({ ...VALID_TEXT, [name]: text });
 

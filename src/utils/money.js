@@ -1,6 +1,8 @@
 import { Decimal } from 'decimal.js';
 import { z } from 'zod';
 
+import { stripInvisibleCharacters } from './text';
+
 const MINUS_SIGN = '−';
 const MAX_DOLLAR_DIGITS = 12;
 const CURRENCY_MARKS = /^\s*(?:AUD\s*\$?|AU?\s*\$|\$)\s*|\s*AUD\s*$/gi;
@@ -45,7 +47,7 @@ function describeInvalidAmount(amountText) {
 
 /** Parses typed or pasted dollars. Returns `{ cents }`, or `{ error }` in the user's words. */
 export function parseAmount(text) {
-  const amountText = text.replace(CURRENCY_MARKS, '').trim();
+  const amountText = stripInvisibleCharacters(text).replace(CURRENCY_MARKS, '').trim();
   if (amountText === '') {
     return { error: 'Enter an amount.' };
   }
@@ -96,7 +98,7 @@ function findAddedCharacter(shorterText, longerText) {
  * '45,50' reaches parseAmount unchanged instead of becoming '4,550'.
  */
 export function formatTypedAmount(nextText, previousText) {
-  const text = nextText.replace(CURRENCY_MARKS, '');
+  const text = stripInvisibleCharacters(nextText).replace(CURRENCY_MARKS, '');
   if (!/^[\d,]*\.?\d*$/.test(text)) {
     return text;
   }

@@ -9,6 +9,11 @@ export function getInitials(name) {
     .toUpperCase();
 }
 
+/** Removes the direction marks and zero-width characters that text copied from mail or a PDF carries. */
+export function stripInvisibleCharacters(text) {
+  return text.replace(/\p{Cf}/gu, '');
+}
+
 export function formatCount(count, noun) {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }

@@ -2,6 +2,7 @@ import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 
 import { toCalendarDate } from './calendarDate';
+import { stripInvisibleCharacters } from './text';
 
 const MIN_YEAR = 2000;
 const MAX_YEAR = 2099;
@@ -45,7 +46,7 @@ export function parseTypedDate(text) {
 
 /** Reduces text to day, month and year tokens that single spaces separate. */
 function normaliseDateText(text) {
-  return text
+  return stripInvisibleCharacters(text)
     .toLowerCase()
     .replace(/(\d)(st|nd|rd|th)\b/g, '$1')
     .replace(/(\d)([a-z])/g, '$1 $2')
