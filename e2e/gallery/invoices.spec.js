@@ -18,6 +18,7 @@ const PDF_FILE = {
 const PAGE = { width: 1000, height: 1414 };
 
 const capture = { route: 'InvoiceCapture' };
+const waiting = { route: 'WaitingInvoices' };
 const review = { route: 'InvoiceReview', params: { invoiceId: createId(200) } };
 const viewer = { route: 'InvoiceDocument', params: { invoiceId: createId(200) } };
 
@@ -43,8 +44,20 @@ captureScreen('invoices/capture-empty', {
   expectedText: "You're all caught up",
 });
 
+captureQueryStates('invoices/waiting', {
+  ...waiting,
+  request: 'GET /invoices',
+  expectedText: 'Banksia Greens',
+});
+
+captureScreen('invoices/waiting-empty', {
+  ...waiting,
+  arrange: (server) => server.setResponse('GET /invoices', buildWaitingInvoices([])),
+  expectedText: "You're all caught up",
+});
+
 captureScreen('invoices/waiting-list', {
-  route: 'WaitingInvoices',
+  ...waiting,
   arrange: (server) =>
     server.setResponse(
       'GET /invoices',
@@ -124,6 +137,18 @@ captureScreen('invoices/review-edited-amount', {
   ...review,
   act: (page) => getField(page, 'Amount').fill('4260'),
   expectedText: 'Use this',
+});
+
+captureScreen('invoices/review-saved-earlier', {
+  ...review,
+  arrange: serveInvoice(
+    buildInvoice({
+      status: 'ready',
+      fieldConfidence: buildFieldConfidence({ bsb: 1, accountNumber: 1, amountCents: 1 }),
+    }),
+  ),
+  act: (page) => getField(page, 'Amount').fill('4260'),
+  expectedText: 'Saved earlier as',
 });
 
 captureScreen('invoices/review-flagged-bsb', {

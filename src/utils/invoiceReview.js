@@ -4,6 +4,7 @@ import { invoiceSchema } from './invoiceSchema';
 import { formatAmountInput } from './money';
 
 const REVIEW_THRESHOLD = 0.8;
+const REVIEWED_CONFIDENCE = 1;
 
 // On-device OCR reports no confidence, so its values are always flagged.
 const PREFILL_CONFIDENCE = 0.5;
@@ -105,6 +106,11 @@ export function listUntouchedFields(invoice, edits) {
   return FILLABLE_FIELD_NAMES.filter(
     (name) => edits[name] === undefined && invoice?.fieldConfidence[name] === undefined,
   );
+}
+
+/** Reports whether a review stored the field's value, which can then differ from what was read. */
+export function isFieldReviewed(invoice, name) {
+  return invoice?.fieldConfidence[name] === REVIEWED_CONFIDENCE;
 }
 
 export function listFlaggedFields(readings) {

@@ -7,6 +7,11 @@ import { INVOICE_FIELDS } from '../../utils/invoiceReview';
 const MARKERS = {
   flagged: { description: 'needs checking', icon: 'alert-circle', color: 'warningBorder' },
   user: { description: 'set by you', icon: 'checkmark-circle-outline', color: 'textSecondary' },
+  reviewed: {
+    description: 'saved earlier',
+    icon: 'checkmark-circle-outline',
+    color: 'textSecondary',
+  },
   confident: { description: 'read clearly', icon: 'checkmark-circle', color: 'success' },
 };
 
@@ -22,9 +27,18 @@ const MAX_LENGTH_BESIDE_BADGE = {
   dueDate: 22,
 };
 
-export function ConfidenceMarker({ name, text, isFlagged, isUserValue }) {
-  const unflaggedMarker = isUserValue ? MARKERS.user : MARKERS.confident;
-  const { description, icon, color } = isFlagged ? MARKERS.flagged : unflaggedMarker;
+function getMarker({ isFlagged, isEdited, isReviewed }) {
+  if (isFlagged) {
+    return MARKERS.flagged;
+  }
+  if (isEdited) {
+    return MARKERS.user;
+  }
+  return isReviewed ? MARKERS.reviewed : MARKERS.confident;
+}
+
+export function ConfidenceMarker({ name, text, isFlagged, isEdited, isReviewed }) {
+  const { description, icon, color } = getMarker({ isFlagged, isEdited, isReviewed });
   return (
     <View accessible role="img" aria-label={`${INVOICE_FIELDS[name].label} ${description}`}>
       {isFlagged && text.length <= MAX_LENGTH_BESIDE_BADGE[name] ? (

@@ -64,6 +64,24 @@ describe('readings', () => {
     expect(screen.getAllByLabelText(/read clearly$/)).toHaveLength(7);
   });
 
+  test('does not mark a value from an earlier review as read from the invoice', async () => {
+    await renderInvoiceReview(
+      buildInvoice({ fieldConfidence: buildFieldConfidence({ accountNumber: 1 }) }),
+    );
+
+    expect(screen.getByLabelText('Account number saved earlier')).toBeOnTheScreen();
+  });
+
+  test('does not quote a value from an earlier review as a reading', async () => {
+    const { user } = await renderInvoiceReview(
+      buildInvoice({ fieldConfidence: buildFieldConfidence({ amountCents: 1 }) }),
+    );
+
+    await replaceFieldText(user, 'Amount', '4260');
+
+    expect(screen.getByText('Saved earlier as A$4,620.00')).toBeOnTheScreen();
+  });
+
   test('keeps a typed 130.00 when a late result says 180.00, and fills the other fields', async () => {
     const { user, updateInvoice } = await renderInvoiceReview(buildUnreadInvoice());
     await user.type(getField('Amount'), '130.00');

@@ -6,7 +6,12 @@ import { TextField } from '../../components/TextField';
 import { useIsFieldEdited } from '../../hooks/useInvoiceDraft';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatAbn, formatBsb } from '../../utils/identifiers';
-import { INVOICE_FIELDS, INVOICE_FIELD_NAMES, normaliseFieldText } from '../../utils/invoiceReview';
+import {
+  INVOICE_FIELDS,
+  INVOICE_FIELD_NAMES,
+  isFieldReviewed,
+  normaliseFieldText,
+} from '../../utils/invoiceReview';
 import { ConfidenceMarker } from './ConfidenceMarker';
 
 // No identifier has a `maxLength`: it would shorten a pasted value into a different, valid one.
@@ -72,7 +77,8 @@ export function ReviewField({ name, review, onSelect }) {
       name={name}
       text={value}
       isFlagged={isFlagged}
-      isUserValue={isEdited || invoice?.source === 'manual'}
+      isEdited={isEdited}
+      isReviewed={isFieldReviewed(invoice, name)}
     />
   );
 

@@ -9,6 +9,7 @@ import { playSelectionHaptic } from '../../utils/haptics';
 import {
   INVOICE_FIELDS,
   describeFieldText,
+  isFieldReviewed,
   listReviewIssues,
   normaliseFieldText,
 } from '../../utils/invoiceReview';
@@ -22,13 +23,14 @@ function contradictsReading(name, reading, editedText) {
   );
 }
 
-function getPrompt({ name, reading, editedText, isFlagged }) {
+function getPrompt({ name, reading, editedText, isFlagged, isReviewed }) {
   const { noun } = INVOICE_FIELDS[name];
   if (isFlagged) {
     return { text: `Does the ${noun} match?`, actionLabel: 'Yes, it matches' };
   }
+  const origin = isReviewed ? 'Saved earlier as' : 'We read';
   return contradictsReading(name, reading, editedText)
-    ? { text: `We read ${describeFieldText(name, reading.text)}`, actionLabel: 'Use this' }
+    ? { text: `${origin} ${describeFieldText(name, reading.text)}`, actionLabel: 'Use this' }
     : { text: `The ${noun} on the invoice` };
 }
 
@@ -41,7 +43,8 @@ function SourcePanel({ name, review, editedText, isFlagged, onResolved }) {
   if (!isFlagged && !(hasCrop && reading.text)) {
     return null;
   }
-  const prompt = getPrompt({ name, reading, editedText, isFlagged });
+  const isReviewed = isFieldReviewed(invoice, name);
+  const prompt = getPrompt({ name, reading, editedText, isFlagged, isReviewed });
 
   function acceptReading() {
     playSelectionHaptic();
