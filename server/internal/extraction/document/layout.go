@@ -1,9 +1,12 @@
 package document
 
 import (
+	"cmp"
 	"math"
+	"regexp"
 	"slices"
 	"strings"
+	"unicode"
 )
 
 // These limits bound the searches, which are quadratic and cannot be cancelled.
@@ -15,6 +18,8 @@ const (
 	// maxPhraseCount is about eight pages of dense tables.
 	maxPhraseCount = 3000
 )
+
+var amountEndPattern = regexp.MustCompile(`(\d\.\d\d|\$\d+)\)?( ?CR)?$`)
 
 // Layout is the phrases of a document, with searches for their neighbours.
 type Layout struct {
@@ -88,11 +93,19 @@ func (l *Layout) findContinuation(line *Phrase) *Phrase {
 	if next == nil || math.Abs(next.Box.Height()-height) > 0.2*height {
 		return nil
 	}
+	// A row of a table ends in a figure, and the next row starts with a capital.
+	if unicode.IsUpper(rune(next.Text[0])) && l.endsInFigure(line) {
+		return nil
+	}
 	isAligned := math.Abs(next.Box.Left-line.Box.Left) < height || math.Abs(next.Box.CentreX()-line.Box.CentreX()) < height
 	if !isAligned || next.Box.Width() > line.Box.Width()+next.Words[0].Box.Width()+height {
 		return nil
 	}
 	return next
+}
+
+func (l *Layout) endsInFigure(line *Phrase) bool {
+	return amountEndPattern.MatchString(cmp.Or(l.FindRight(line.PageIndex, line.Box), line).Text)
 }
 
 // FindLeft returns the nearest phrase to the left of box in the same row, or nil.

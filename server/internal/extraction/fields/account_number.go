@@ -25,7 +25,7 @@ func findAccountNumber(bsb *number, numbers []*number) (*number, float64) {
 			continue
 		}
 		weight, _, isLabelled := matchLabels(candidate.labels, accountRules)
-		followsBSB := candidate.phrase == bsb.phrase && candidate.Start > bsb.End && candidate.Start-bsb.End <= len(" / ")
+		followsBSB := followsDirectly(candidate, bsb)
 		switch {
 		case followsBSB:
 			weight = 1
@@ -48,6 +48,10 @@ func findAccountNumber(bsb *number, numbers []*number) (*number, float64) {
 		return best, min(weights[best], 0.6)
 	}
 	return best, weights[best]
+}
+
+func followsDirectly(account, bsb *number) bool {
+	return account.phrase == bsb.phrase && account.Start > bsb.End && (account.Start-bsb.End <= len(" / ") || bsb.phrase.Text[bsb.End:account.Start] == " and ")
 }
 
 func isInEarlierSentence(account, bsb *number) bool {

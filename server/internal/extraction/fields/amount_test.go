@@ -170,6 +170,7 @@ func TestTotalIsPreferredToAnUnrelatedAmount(t *testing.T) {
 		"late price after its figure":   "$110.00 due 4 March\n\nPay $125.00 if paid after this date",
 		"credits column":                "Item    Charges   Credits\nRoom    330.00\nCard              220.00\nTotal   330.00    220.00\n\n\n\n\n\n\n\nBalance   110.00",
 		"sum after the GST in a letter": "The GST comes to $10.00, making $110.00 altogether.",
+		"under a long row":              "Total of this bill                $330.00\nLess monies applied from trust   ($220.00)\nBALANCE DUE AND OWING $110.00",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.EqualValues(t, 11000, findInText(text).Amount.Value)

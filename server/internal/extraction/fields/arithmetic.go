@@ -116,7 +116,9 @@ func (l ledger) assignRoleToSums() {
 	for _, gst := range l.selectRoles(roleGST) {
 		rest := l[slices.Index(l, gst)+1:]
 		following := l.listColumnBelow(gst)
-		if len(rest) > 0 && (rest[0].phrase == gst.phrase || isGSTOf(gst.cents, rest[0].cents)) {
+		if index := slices.IndexFunc(rest[:min(len(rest), 3)], func(next *amount) bool { return isGSTOf(gst.cents, next.cents) }); index >= 0 {
+			following = rest[index:]
+		} else if len(rest) > 0 && rest[0].phrase == gst.phrase {
 			following = rest
 		}
 		if len(following) > 0 && following[0].role == roleUnknown && (l.isSumWithGST(following[0].cents) || isGSTOf(gst.cents, following[0].cents)) {

@@ -3,6 +3,7 @@ package fields
 import (
 	"regexp"
 	"slices"
+	"strings"
 
 	"billwren/internal/extraction/document"
 )
@@ -42,14 +43,14 @@ var (
 	bsbShapePattern             = regexp.MustCompile(`^\d{3} ?[- ] ?\d{3}$`)
 	bankContextPattern          = regexp.MustCompile(`(?i)\b(bank\w*|bsb|eft|deposit|d/dep|direct credit|transfer|anz|nab|cba|commbank|commonwealth|westpac|macquarie|bendigo|suncorp|st\.? george|boq)\b`)
 	// otherAccountPattern introduces bank details that this invoice must not be paid into.
-	otherAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|changed from|no longer|not (be )?(use|pay)|trust|retainer|bond|international|overseas|usd)\b`)
+	otherAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|changed from|no longer|not (be )?(use|pay)|trust|retainer|bond|international|overseas|foreign|usd|nzd|eur|gbp)\b`)
 	// payerAccountPattern introduces the account that a direct debit is drawn from.
 	payerAccountPattern   = regexp.MustCompile(`(?i)\b(debit(ed)?|deduct(ed)?|drawn?|withdrawn?)\b[^.]{0,40}\bfrom\b[^.]{0,50}$|\b(debit|nominated( bank)?) account\b[^.]{0,20}$`)
 	yourAccountPattern    = regexp.MustCompile(`(?i)\byour (bank(ing)? details|(bank )?account)\W{0,3}(bsb\W{0,2})?$`)
 	retiredAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|no longer|not (be )?(use|pay))\b[^.]{0,50}$`)
 	// closureNoticePattern matches the rest of a sentence that retires the details before it.
 	closureNoticePattern = regexp.MustCompile(`(?i)^[^.]{0,40}\b(is|has|was)( now| been)* (closed|no longer)\b`)
-	ownAccountPattern    = regexp.MustCompile(`(?i)\b(new|updated|office|operating|general|this invoice|instead|please (pay|use|remit))\b|\d to\b`)
+	ownAccountPattern    = regexp.MustCompile(`(?i)\b(new|updated|office|operating|general|this (invoice|bill)|current|aud|australian|domestic|instead|please (pay|use|remit))\b|\d to\b`)
 	// bsbPrefixPattern matches the institution codes in common use.
 	bsbPrefixPattern = regexp.MustCompile(`^(0[1-9]|1[0-9]|2[1-6]|3[0-5]|4[0-8]|5[1-7]|6[1-7]|7[0-8]|8[0-8]|9[0-8])`)
 )
@@ -97,7 +98,8 @@ func findBankDetails(layout *document.Layout, numbers []*number, supplier Suppli
 
 func (d *bankDetails) conflictsWith(other *bankDetails) bool {
 	hasOtherAccount := d.account != nil && other.account != nil && d.account.digits != other.account.digits
-	return other.bsbWeight >= reliableWeight && (d.bsb.digits != other.bsb.digits || hasOtherAccount)
+	isPlausible := other.bsbWeight >= reliableWeight || other.account != nil && other.account.digits != d.bsb.digits && (d.account == nil || other.bsb.digits != d.account.digits && other.account != d.account)
+	return isPlausible && (d.bsb.digits != other.bsb.digits || hasOtherAccount)
 }
 
 // rateBankNumber uses knownDigits, from the supplier's earlier invoices, to rate a number but never to correct it.
@@ -128,7 +130,8 @@ func readBankDetails(layout *document.Layout, candidate *number, numbers []*numb
 		isWholeAccountNumber := accountWeight >= reliableWeight && len(candidate.digits) <= maxAccountLength
 		hasBSBShape := bsbShapePattern.MatchString(details.bsb.getText()) || len(leading) == 1 && bsbPrefixPattern.MatchString(details.bsb.digits)
 		hasBankContext := bankContextPattern.MatchString(readContext(layout, candidate.span) + candidate.getTextAfter())
-		if !isWholeAccountNumber && hasBSBShape && (hasBankContext || precedesAccountNumber(candidate, numbers)) {
+		isPair := bsbShapePattern.MatchString(candidate.getText()) && slices.ContainsFunc(numbers, func(next *number) bool { return followsDirectly(next, candidate) })
+		if (isPair || !isWholeAccountNumber) && hasBSBShape && (hasBankContext || precedesAccountNumber(candidate, numbers)) {
 			details.bsbWeight = 0.5
 		}
 	}
@@ -151,9 +154,9 @@ func readBankDetails(layout *document.Layout, candidate *number, numbers []*numb
 		return nil
 	}
 	isClosed := closureNoticePattern.MatchString(candidate.getTextAfter())
-	details.preference = measurePreference(context) - weighIf(isClosed, 0.4)
 	details.isDoubtful = details.account == nil || isClosed || payerAccountPattern.MatchString(context) ||
 		yourAccountPattern.MatchString(context) || retiredAccountPattern.MatchString(context)
+	details.preference = measurePreference(context) - weighIf(details.isDoubtful, 0.4)
 	return details
 }
 
@@ -189,13 +192,22 @@ func measurePreference(context string) float64 {
 	return weighIf(ownIndex > otherIndex, 0.2) - weighIf(otherIndex > ownIndex, 0.4)
 }
 
-// readContext returns the few lines that lead up to value in its column, ending with its own.
+// readContext returns the lines that lead up to value in its column, ending with its own row.
 func readContext(layout *document.Layout, value span) string {
+	const maxLineCount = 6
 	context, pageIndex, box := value.getTextBefore(), value.phrase.PageIndex, value.phrase.Box
-	if left := layout.FindLeft(pageIndex, box); left != nil && value.Start == 0 {
-		context, box = left.Text, box.Union(left.Box)
+	if left := layout.FindLeft(pageIndex, box); left != nil && value.Start == 0 && !isNumberCell(left) {
+		context = left.Text
+		if strings.Contains(normaliseLabel(left.Text), "bsb") {
+			box = box.Union(left.Box)
+		} else if isNumberCell(value.phrase) {
+			// The first cell of a table's row tells what the account is for.
+			for cell := layout.FindLeft(pageIndex, left.Box); cell != nil; cell = layout.FindLeft(pageIndex, cell.Box) {
+				context = cell.Text + " " + context
+			}
+		}
 	}
-	for range 3 {
+	for range maxLineCount {
 		above := layout.FindAbove(pageIndex, box, 1.5*value.getLineHeight())
 		if above == nil {
 			break

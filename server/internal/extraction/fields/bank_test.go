@@ -33,6 +33,7 @@ func TestBankDetailsAreFoundByTheirLabels(t *testing.T) {
 		"account with bank name":           "BSB 062-184\nCBA account no 00123456",
 		"your-account heading":             "Your account number   7086732\n\nBSB   062-184\nBank account   00123456",
 		"labels without spaces":            "BSB062184 AC00123456",
+		"respectively":                     "Our BSB and account number are 062-184 and 00123456 respectively.",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text)
@@ -59,6 +60,11 @@ func TestDoubtfulBankDetailsAreFoundAndFlagged(t *testing.T) {
 		"account for US dollars":         "USD payments: BSB 083-004 Account 99887766\n\nAUD payments: BSB 062-184 Account 00123456",
 		"bank account and account":       "Account no: 7086732\nBSB: 062-184\nBank account no: 00123456",
 		"labels after both values":       "Send to 062-184 / 00123456 (BSB / account)",
+		"columns that share labels":      "          Trust account   Office account\nBank      Macquarie       CBA\nBSB       182-222         062-184\nAccount   99887766        00123456",
+		"previous and current columns":   "       Previous   Current\nBSB    484 799    062 184\nAcct   99887766   00123456",
+		"rows by currency":               "Ccy   Bank   BSB       Account\nUSD   HSBC   342-011   99887766\nAUD   CBA    062-184   00123456",
+		"BSB in parentheses":             "Bendigo Bank\nA/c (062-184) 00123456",
+		"after the payer's account":      "Our drawing on your nominated account (BSB 032-001, Account 99887766) failed.\n\n\nOur BSB 062-184\nOur Account 00123456",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text)

@@ -59,6 +59,7 @@ func TestDueDateIsFound(t *testing.T) {
 		"beside a discount's last day":      "Date: 18/02/2027\nTerms: 14 days\n\nA discount may be deducted where payment reaches us by 25/02/2027.",
 		"label split by letter spacing":     "DUE DAT E :   04.03.2027",
 		"spaced digits and a short year":    "Due date   04 03 27",
+		"beside a proposal's date":          "Our proposal Q61 dated 27 Jan 2027\nDate of issue   18 Feb 2027\nTerms: 14 days",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, "2027-03-04", findInText(text).DueDate.Value)

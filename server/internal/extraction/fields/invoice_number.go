@@ -32,7 +32,7 @@ var (
 		newRule(0.5, `\b(our|payment) ref( no)?$|^ref no$`),
 		newRule(0.4, `\bref$|\bquote$|\bno$`),
 	}
-	codePattern = regexp.MustCompile(`[A-Za-z\d]+(?:(?:[-/_.]|- | -)[A-Za-z\d]+)*`)
+	codePattern = regexp.MustCompile(`[A-Za-z\d]+(?:(?:[-/_.¥]|- | -)[A-Za-z\d]+)*`)
 	// decimalCodePattern matches a phrase that ends in a job and stage number, which looks like an amount.
 	decimalCodePattern = regexp.MustCompile(`(^|[ #:])\d{3,}\.\d\d$`)
 	// dollarCodePattern matches a phrase that ends in a code whose leading S OCR read as $.
@@ -135,7 +135,7 @@ func findCodes(passage *document.Phrase) []span {
 	return codes
 }
 
-// readCode undoes the usual OCR confusions: $ for S and 1 or l for I in a prefix, and O or S for 0 or 5 among digits.
+// readCode undoes the usual OCR confusions: ¥ for V, $ for S and 1 or l for I in a prefix, and O or S for 0 or 5 among digits.
 func readCode(value span) string {
 	code := strings.NewReplacer("- ", "-", " -", "-").Replace(value.getText())
 	if value.isExact() {
@@ -144,7 +144,7 @@ func readCode(value span) string {
 	if strings.HasSuffix(value.getTextBefore(), "$") {
 		code = "S" + code
 	}
-	code = misreadPrefixPattern.ReplaceAllString(code, "${2}I${1}${3}")
+	code = misreadPrefixPattern.ReplaceAllString(strings.ReplaceAll(code, "¥", "V"), "${2}I${1}${3}")
 	return misreadZeroPattern.ReplaceAllStringFunc(code, strings.NewReplacer("O", "0", "o", "0", "S", "5").Replace)
 }
 

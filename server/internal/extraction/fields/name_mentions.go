@@ -112,6 +112,7 @@ func readMention(layout *document.Layout, phrase *document.Phrase, bounds parse.
 	text := phrase.Text[bounds.Start:bounds.End]
 	bounds.Start += len(text) - len(strings.TrimLeft(text, edgePunctuation))
 	name := accountKindPattern.ReplaceAllString(aliasPattern.ReplaceAllString(strings.Trim(text, edgePunctuation), ""), "")
+	name = qualificationsPattern.ReplaceAllString(name, "")
 	if !strings.Contains(name, "(") {
 		name = strings.TrimRight(name, ")")
 	}

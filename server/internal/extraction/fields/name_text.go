@@ -16,6 +16,7 @@ var (
 	nameSeparatorPattern = regexp.MustCompile(`(?i) [|•·*«»/~-] |[|•·]|, |\. (?-i:[A-Z][a-z]+) (?:lic\w*|no)\b|\(? ?\b(?:a\.? ?[bc]\.? ?n(?:[.: ]*\d[\d ]+|\b\.?)|bsb\b|ph(?:one)?[:.]|tel[:.]|afsl\b|lic(?:ence)?\b|(?:tax )?invoice\b)|\(?\b(?:t/as?|trading as|atf|a\.t\.f\.?|as trustees? (?:for|of)|as agents? for)\b:?`)
 	// ownersCorporationPattern matches the name of a strata scheme, which holds a dash and a plan number.
 	ownersCorporationPattern = regexp.MustCompile(`(?i)^(the )?(owners|owners corporation|body corporate)\b.{0,40}\b(plan|sp|ps|cts)( no\.?)? ?\d+[a-z]?\b`)
+	qualificationsPattern    = regexp.MustCompile(`( (MBBS|FRAC[A-Z]+|BDSc?|PhD|LLB|F?CPA|CA|JP))+$`)
 	// aliasPattern matches a second name in parentheses, and not the "(Aust)" of a company's name.
 	aliasPattern         = regexp.MustCompile(` \([^()]+ [^()]+\)$`)
 	tradingAsPattern     = regexp.MustCompile(`(?i)\b(t/as?|trading as):? ?$`)
@@ -26,7 +27,7 @@ var (
 	sentenceAfterNamePattern = regexp.MustCompile(` (within|by|at|before|via|using|quoting|and (post|send|mail)|or)\b.*| \(.*`)
 	namePrefixPattern        = regexp.MustCompile(`(?i)^ ?((©|\(c\)|copyright) ?(20\d\d)? ?|(to|name|for and on behalf of|on behalf of|for|thank you for choosing|from):? )`)
 	addressPattern           = regexp.MustCompile(`(?i)\b(g?po box|locked bag|(level|suite|unit|shop|lot) \d)|\b\d+[a-z]?,? (\S+ ){1,3}(st|street|rd|road|ave|avenue|dr|drive|lane|ln|pde|parade|hwy|highway|cl|close|ct|court|cres|crescent|way|pl|place|tce|terrace|blvd|boulevard|circuit|cct|esplanade|square)\b|\b(nsw|vic|qld|wa|sa|tas|act|nt|victoria|queensland),? \d{4}\b`)
-	nonNamePattern           = regexp.MustCompile(`(?i)[@$%:#=?]|www\.|https?|\.com|\d{4}|\d{3} \d{3}|\d[/.-]\d|^\d+ |^(dear|hi|hello|please|thank|thanks|your|we|this|all|re|attn|page|mr|mrs|ms)\b|\b(is|are|will|must|has|have|was|you)\b`)
+	nonNamePattern           = regexp.MustCompile(`(?i)[@$%:#=?]|www\.|https?|\w\.(com|net|org|au|example)\b|\d{4}|\d{3} \d{3}|\d[/.-]\d|^\d+ |^(dear|hi|hello|please|thank|thanks|your|we|this|all|re|attn|page|mr|mrs|ms)\b|\b(is|are|will|must|has|have|was|you)\b`)
 	bankNamePattern          = regexp.MustCompile(`(?i)^(anz|nab|cba|boq|ing|westpac|commbank|commonwealth|macquarie|bankwest|suncorp|bendigo|st\.? george|bpay|visa|mastercard|paypal|australia post|post billpay)( pty ltd)?$|\bbank(ing)?\b|\bcredit union\b`)
 	nonAlphanumeric          = regexp.MustCompile(`[^\pL\d]`)
 )
@@ -98,20 +99,4 @@ func isCapitalised(text string) bool {
 		}
 	}
 	return true
-}
-
-var (
-	misreadCapitalIPattern = regexp.MustCompile(`(^| )[l1|]([b-df-hj-np-tv-xz]\pL)`)
-	misreadSuffixPattern   = regexp.MustCompile(` ?P[a-z1]y\.? ?[LlI1]\S?[dg]$| P[I1l]L$`)
-	misreadLtdPattern      = regexp.MustCompile(` [I1|]td$`)
-	misreadSmallLPattern   = regexp.MustCompile(`(\pL)[I|](\p{Ll}{2})`)
-)
-
-// repairName undoes OCR's confusion of I and l, which are the same shape in most sans-serif fonts,
-// and its misreadings of Pty Ltd.
-func repairName(name string) string {
-	name = misreadSuffixPattern.ReplaceAllString(name, " Pty Ltd")
-	name = misreadLtdPattern.ReplaceAllString(name, " Ltd")
-	name = misreadCapitalIPattern.ReplaceAllString(name, "${1}I${2}")
-	return misreadSmallLPattern.ReplaceAllString(name, "${1}l${2}")
 }

@@ -37,7 +37,7 @@ func findNumbers(layout *document.Layout) []*number {
 				continue
 			}
 			found := newNumber(passage, run)
-			found.labels = findLabels(layout, found.span)
+			found.labels = append(findTableLabels(layout, found.span), findLabels(layout, found.span)...)
 			numbers = append(numbers, found)
 		}
 	}
@@ -60,4 +60,39 @@ func measureDistance(first, second span) float64 {
 		return lineCount/2 + gap/12
 	}
 	return lineCount + gap/4
+}
+
+var numberCellPattern = regexp.MustCompile(`^\d[\d -]{4,}$`)
+
+func isNumberCell(phrase *document.Phrase) bool {
+	return phrase != nil && numberCellPattern.MatchString(phrase.Text)
+}
+
+// findTableLabels returns the headings that value shares with the similar numbers before it in its row or its
+// column, as in a table of several bank accounts.
+func findTableLabels(layout *document.Layout, value span) []label {
+	if !isNumberCell(value.phrase) {
+		return nil
+	}
+	var labels []label
+	addHeading := func(where placement, findPrevious func(cell *document.Phrase) *document.Phrase) {
+		const maxCellCount = 8
+		heading, cellCount := findPrevious(value.phrase), 0
+		for ; isNumberCell(heading) && isSameKindOfNumber(heading.Text, value.phrase.Text) && cellCount < maxCellCount; cellCount++ {
+			heading = findPrevious(heading)
+		}
+		if heading != nil && cellCount > 0 {
+			labels = append(labels, newLabel(where, heading.Text, heading))
+		}
+	}
+	addHeading(placedLeft, func(cell *document.Phrase) *document.Phrase { return layout.FindLeft(cell.PageIndex, cell.Box) })
+	addHeading(placedAbove, func(cell *document.Phrase) *document.Phrase {
+		return layout.FindAbove(cell.PageIndex, cell.Box, 2*cell.Box.Height())
+	})
+	return labels
+}
+
+// isSameKindOfNumber reports whether two cells could both be BSBs or both be account numbers.
+func isSameKindOfNumber(first, second string) bool {
+	return maskDigits(first) == maskDigits(second) || len(parse.KeepDigits(first)) > bsbLength && len(parse.KeepDigits(second)) > bsbLength
 }

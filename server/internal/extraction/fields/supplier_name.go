@@ -78,35 +78,13 @@ func findSupplierName(layout *document.Layout, customer customerBlock, abnNumber
 	if best == nil {
 		return Field[string]{}
 	}
+	if whole := completeWrappedName(layout, best, candidates); whole != "" {
+		return newField(whole, best.span, rateName(best, candidates))
+	}
 	if verification, _ := best.getVerification(); verification == document.Disputed && best.spellingCount == 1 {
 		return newField(respellLogo(layout, best.mention), best.span, confidenceLow)
 	}
 	return newField(best.name, best.span, rateName(best, candidates))
-}
-
-var letterRunPattern = regexp.MustCompile(`\pL{5,}`)
-
-// respellLogo replaces each word of a name that OCR could not settle, as in a logo, by a similar word that the
-// invoice prints at least twice.
-func respellLogo(layout *document.Layout, logo *mention) string {
-	var words []string
-	counts := map[string]int{}
-	for _, phrase := range layout.Phrases {
-		for _, word := range letterRunPattern.FindAllString(phrase.Text, -1) {
-			if counts[strings.ToLower(word)]++; counts[strings.ToLower(word)] == 1 {
-				words = append(words, word)
-			}
-		}
-	}
-	return letterRunPattern.ReplaceAllStringFunc(logo.name, func(misread string) string {
-		for _, word := range words {
-			key, misreadKey := strings.ToLower(word), strings.ToLower(misread)
-			if counts[misreadKey] < 2 && counts[key] >= 2 && !documentWords[key] && computeEditDistance(key, misreadKey) <= len(key)/3 {
-				return word
-			}
-		}
-		return misread
-	})
 }
 
 // poolSigns credits the candidate with its other mentions, and with a logo that abbreviates it.
@@ -165,7 +143,7 @@ func collectNameSigns(layout *document.Layout, found *mention, abnNumber *number
 		signs.prominence = min(0.5, 0.15+0.45*(sizeRatio-1.15)) * min(1, float64(len(found.key))/6)
 	}
 	if signs.prominence < 0.3 && signs.legalSuffix == 0 && (!isCapitalised(found.name) || signs.label+signs.domain <= 0 && (followsStreet(layout, found) || found.name == strings.ToLower(found.name) && signs.payee == 0)) {
-		return nameSigns{payee: signs.payee / 2, domain: signs.domain}
+		return nameSigns{payee: signs.payee / 2, domain: signs.domain, position: weighIf(isLetterhead && found.phrase == layout.Phrases[0], 0.1)}
 	}
 	signs.position = weighIf(isLetterhead, 0.2-0.4*min(relativeTop, 0.3))
 	lines := listAddressLines(layout, found.phrase)

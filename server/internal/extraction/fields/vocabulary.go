@@ -85,7 +85,7 @@ func joinSplitWords(tokens []string) []string {
 	for len(tokens) > 0 {
 		count := min(len(tokens), maxFragmentCount)
 		for ; count > 1; count-- {
-			if word := strings.Join(tokens[:count], ""); len(word) > 2 && (joinableWords[word] || slices.Contains(labelWords, word)) {
+			if word := strings.Join(tokens[:count], ""); joinableWords[word] || slices.Contains(labelWords, word) {
 				break
 			}
 		}
