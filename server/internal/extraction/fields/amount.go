@@ -16,10 +16,7 @@ const (
 )
 
 var (
-	gstExclusionPattern     = regexp.MustCompile(`(?i)^ ?\(?(\+|plus|ex|excl|excluding)\.? ?gst\)?\.?$`)
-	paymentLabelPattern     = regexp.MustCompile(`\b(deposit|paid|received)\b`)
 	pricesExcludeGSTPattern = regexp.MustCompile(`(?i)\b(prices|amounts|rates|fees) (are )?(ex|excl\w*)\.? (of )?gst\b`)
-	conditionalFeePattern   = regexp.MustCompile(`(?i)\b(appl(y|ies)|incurs?|attracts?|per|each|minimum|(will|may) be charged)\b`)
 	balanceLabelPattern     = regexp.MustCompile(`(?i)^(balance|(amount|balance|total) (now )?(due|owing|outstanding|payable|to pay))\W*(aud\W*)?$`)
 )
 
@@ -86,6 +83,14 @@ func listPayables(amounts ledger) []*payable {
 			}
 		}
 	}
+	for _, total := range slices.Clone(labelled) {
+		if revised := amounts.findRevision(total); revised != nil && !supersededValues[total.cents] && !supersededValues[revised.cents] {
+			supersededValues[total.cents], derivedValues[revised.cents] = true, true
+			if !slices.Contains(labelled, revised) {
+				labelled = append(labelled, revised)
+			}
+		}
+	}
 	candidates := make([]*payable, len(labelled))
 	for index, current := range labelled {
 		candidates[index] = &payable{
@@ -101,155 +106,6 @@ func listPayables(amounts ledger) []*payable {
 		}
 	}
 	return candidates
-}
-
-// rateChoice returns the confidence that best is the right one of the printed amounts.
-func rateChoice(best *payable, candidates []*payable, amounts ledger) float64 {
-	if best.weight < minTrustedWeight || best.isSuperseded {
-		return confidenceLow
-	}
-	for _, other := range candidates {
-		if other.cents != best.cents && !other.isSuperseded && isRivalAmount(other, best, amounts) {
-			return confidenceDoubtful
-		}
-	}
-	if best.role != roleDue && hasUnappliedAdjustment(best, amounts) || failsToAddUp(best, amounts) || hasLargerPrintedRival(best, amounts) {
-		return confidenceDoubtful
-	}
-	if isUncorroborated(best, amounts) {
-		return confidenceDoubtful
-	}
-	if excludesGST(best, amounts) || hasIgnoredPayment(best, amounts) || hasLaterAdjustment(best, amounts) {
-		return confidenceDoubtful
-	}
-	return confidenceCertain
-}
-
-// isUncorroborated reports whether only its label speaks for due, while a larger amount is printed.
-func isUncorroborated(due *payable, amounts ledger) bool {
-	if due.isSum || due.isDerived || amounts.isElevenTimesGST(due.cents) || amounts.countValue(due.cents) > 1 {
-		return false
-	}
-	larger := slices.DeleteFunc(slices.Clone(amounts), func(other *amount) bool { return other.role == roleExcluded || other.cents <= due.cents })
-	return len(larger) > 0 && !slices.ContainsFunc(larger[:min(len(larger), maxLabelledAmountCount)], func(other *amount) bool {
-		return other.isPayable() && amounts.explainsDifference(other.cents, due.cents)
-	})
-}
-
-// excludesGST reports whether GST is still to be added to total.
-func excludesGST(total *payable, amounts ledger) bool {
-	return gstExclusionPattern.MatchString(total.getTextAfter()) || !total.isSum && !total.isDerived &&
-		slices.ContainsFunc(amounts.selectRoles(roleGST), func(gst *amount) bool {
-			return isGSTOf(gst.cents, total.cents+gst.cents) && !isGSTOf(gst.cents, total.cents)
-		})
-}
-
-// hasIgnoredPayment reports whether a part payment is printed with no amount that it was taken from.
-func hasIgnoredPayment(due *payable, amounts ledger) bool {
-	if due.isDerived && !amounts.isSumWithGST(due.cents) || len(amounts.selectRoles(rolePrevious)) > 0 {
-		return false
-	}
-	isPrinted := map[int64]bool{}
-	for _, current := range amounts {
-		isPrinted[current.cents] = true
-	}
-	return slices.ContainsFunc(amounts.selectRoles(roleDeduction), func(payment *amount) bool {
-		isPartPayment := payment.cents > 0 && payment.cents < due.cents && paymentLabelPattern.MatchString(payment.label.text)
-		isSubtracted := payment.parsed.IsNegative && amounts.isColumnSum(due.amount)
-		return isPartPayment && !isSubtracted && !slices.ContainsFunc(amounts, func(remainder *amount) bool {
-			originalCents := remainder.cents + payment.cents
-			return remainder.cents > 0 && originalCents != due.cents && isPrinted[originalCents]
-		})
-	})
-}
-
-// hasLaterAdjustment reports whether an unexplained amount follows the last printing of due. Whatever its
-// label, it may be an adjustment or the balance after one.
-func hasLaterAdjustment(due *payable, amounts ledger) bool {
-	lastIndex := 0
-	for index, current := range amounts {
-		if current.cents == due.cents && current.role != roleDeduction {
-			lastIndex = index
-		}
-	}
-	return slices.ContainsFunc(amounts[lastIndex+1:], func(current *amount) bool {
-		isNew := current.cents > 0 && amounts[:lastIndex+1].countValue(current.cents) == 0
-		hasOpenRole := current.role == roleUnknown || current.role == roleDeduction || current.role == roleTotal && current.cents < due.cents
-		isTaxBreakdown := isGSTOf(current.cents, due.cents) || amounts.hasSumWithGST(current.cents)
-		isConditionalFee := current.role == roleUnknown && conditionalFeePattern.MatchString(current.phrase.Text)
-		// A headline amount precedes the items and totals that it follows from.
-		isItemised := slices.ContainsFunc(amounts[lastIndex+1:].selectRoles(roleTotal, roleSubtotal), func(total *amount) bool { return total.cents > due.cents })
-		return isNew && hasOpenRole && !isTaxBreakdown && !isConditionalFee && !isItemised
-	})
-}
-
-// isRivalAmount reports whether other, a different amount, could also be what is due.
-func isRivalAmount(other, best *payable, amounts ledger) bool {
-	switch {
-	case other.role == roleDue || other.role == roleAccountBalance:
-		// A utility bill shows a nil balance from the last bill before its new charges.
-		isClearedBalance := other.cents == 0 && other.weight < best.weight && slices.Index(amounts, other.amount) < slices.Index(amounts, best.amount)
-		return !isClearedBalance
-	case best.role == roleDue:
-		isPlausible := other.weight >= minTrustedWeight || other.role == roleTotal && other.cents > best.cents
-		return isPlausible && !best.isDerived && !best.isSum && !amounts.explainsDifference(other.cents, best.cents)
-	default:
-		return other.cents > best.cents && !best.isDerived || other.weight >= best.weight && !best.isSum && !best.isDerived
-	}
-}
-
-// hasUnappliedAdjustment reports whether a deposit or an earlier balance is printed that total does not include.
-func hasUnappliedAdjustment(total *payable, amounts ledger) bool {
-	totalIndex := slices.Index(amounts, total.amount)
-	for index, current := range amounts {
-		isAdjustment := current.role == roleDeduction || current.role == rolePrevious || current.parsed.IsNegative
-		isApplied := index < totalIndex && sharesColumn(current, total.amount)
-		if isAdjustment && current.cents > 0 && !isApplied {
-			return true
-		}
-	}
-	// A new figure after the total may be the balance, under a label that no rule knows or that OCR lost.
-	return slices.ContainsFunc(amounts[totalIndex:], func(current *amount) bool {
-		isNew := current.cents > 0 && current.cents != total.cents && amounts[:totalIndex].countValue(current.cents) == 0
-		isUnexplainedSubtotal := current.role == roleSubtotal && sharesColumn(current, total.amount) && !amounts.hasSumWithGST(current.cents)
-		return isNew && (current.role == roleUnknown || isUnexplainedSubtotal) && !isGSTOf(current.cents, total.cents)
-	})
-}
-
-// hasLargerPrintedRival reports whether another amount is printed in much larger type than any printing of best.
-func hasLargerPrintedRival(best *payable, amounts ledger) bool {
-	largest := selectBest(amounts, func(current *amount) float64 {
-		return current.getLineHeight() * (1 + weighIf(current.cents == best.cents, 0.3))
-	})
-	return largest != nil && largest.cents != best.cents
-}
-
-// failsToAddUp reports whether a subtotal and GST are printed that lead to no printed total.
-func failsToAddUp(best *payable, amounts ledger) bool {
-	if best.isSum || best.isDerived || len(amounts.selectRoles(roleSubtotal)) == 0 || len(amounts.selectRoles(roleGST)) == 0 {
-		return false
-	}
-	return amounts.selectRoles(roleSubtotal).countValue(best.cents) == 0 && !slices.ContainsFunc(amounts.selectRoles(roleTotal), func(total *amount) bool {
-		return amounts.isSumWithGST(total.cents)
-	})
-}
-
-// rateAmountCharacters trusts OCR only when other printed amounts confirm the digits.
-func rateAmountCharacters(best *payable, candidates []*payable, amounts ledger) float64 {
-	verification, _ := best.getVerification()
-	followsFromTotal := slices.ContainsFunc(candidates, func(other *payable) bool {
-		return other.cents != best.cents && amounts.explainsDifference(other.cents, best.cents)
-	})
-	switch {
-	case verification == document.Exact && (!best.parsed.IsIrregular || best.cents%100 == 0):
-		return confidenceCertain
-	case best.isSum || best.isDerived || followsFromTotal:
-		return confidenceHigh
-	case !best.parsed.IsIrregular && (amounts.countValue(best.cents) > 1 || amounts.isElevenTimesGST(best.cents)):
-		return best.rateCharacters(minAmountOCRConfidence)
-	default:
-		return min(confidenceDoubtful, best.rateCharacters(minAmountOCRConfidence))
-	}
 }
 
 // guessAmountDue handles a document with no known label: it takes the amount that fits the GST, or the largest.

@@ -171,6 +171,8 @@ func TestTotalIsPreferredToAnUnrelatedAmount(t *testing.T) {
 		"credits column":                "Item    Charges   Credits\nRoom    330.00\nCard              220.00\nTotal   330.00    220.00\n\n\n\n\n\n\n\nBalance   110.00",
 		"sum after the GST in a letter": "The GST comes to $10.00, making $110.00 altogether.",
 		"under a long row":              "Total of this bill                $330.00\nLess monies applied from trust   ($220.00)\nBALANCE DUE AND OWING $110.00",
+		"revised in a note":             "Total payable   $330.00\n\nYour voucher of $220.00 turned up, so only send $110.00.",
+		"share in a letter":             "Total   $330.00\n\nYour share comes to $110.00.",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.EqualValues(t, 11000, findInText(text).Amount.Value)
@@ -208,6 +210,10 @@ func TestWrongAmountIsNeverTrusted(t *testing.T) {
 		"prices that exclude GST":     "Total   $100.00\n\nAll prices exclude GST.",
 		"GST under a total's label":   "Glass   110   00\n\nTotal includes GST of $10.00",
 		"only a label speaks for it":  "Parts and labour   $110.00\n\nPayable   $35.00",
+		"shares of two payers":        "Warranty   220.00\nCustomer   110.00\n\n                          Total due   $330.00",
+		"earlier note":                "Your roaster will pay part of this, so your transfer should be $110.00.\n\nSubtotal     $300.00\nGST           $30.00\nAmount due   $330.00",
+		"estimate after the total":    "Subtotal   100.00\nGST         10.00\nTotal      110.00\n\nRecommended work\n\n\n\n\n\nSubtotal   300.00\nGST         30.00\nTotal      330.00",
+		"column for each payer":       "Work    Neighbour   You\nFence   220.00      110.00\n\nGrand total         330.00",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text).Amount
@@ -231,7 +237,7 @@ func TestConditionalFeeDoesNotFlagTheAmount(t *testing.T) {
 
 func TestAttachedBillOfAThirdPartyGivesNoAmount(t *testing.T) {
 	pages := []document.Page{
-		buildPage("Red Cedar Pty Ltd\nABN 51 824 753 556\n\nTotal   $110.00", document.Exact),
+		buildPage("Tax invoice\nRed Cedar Pty Ltd\nABN 51 824 753 556\n\nTotal   $110.00", document.Exact),
 		buildPage("Bayside Water\nABN 78 177 871 634\n\nTotal amount due   $950.00", document.Exact),
 	}
 

@@ -96,6 +96,28 @@ func (l ledger) findSuccessor(start *amount) *amount {
 	return successor
 }
 
+// findRevision returns the amount with which a later note replaces total, as in "take off $20.00 and pay $90.00",
+// or nil. The adjustment must be printed between the two.
+func (l ledger) findRevision(total *amount) *amount {
+	if total.role != roleDue && total.role != roleTotal {
+		return nil
+	}
+	rest := l[slices.Index(l, total)+1:]
+	for index, revised := range rest[:min(len(rest), maxLabelledAmountCount)] {
+		if revised.role != roleDue && (revised.role != roleUnknown || !revised.isInNote()) || revised.cents == total.cents || revised.cents == 0 {
+			continue
+		}
+		difference := max(total.cents-revised.cents, revised.cents-total.cents)
+		if slices.ContainsFunc(rest[:index], func(adjustment *amount) bool {
+			isOpen := adjustment.role == roleUnknown || adjustment.role == roleDeduction || adjustment.role == rolePrevious
+			return isOpen && adjustment.cents == difference && l.selectRoles(roleGST).countValue(difference) == 0
+		}) {
+			return revised
+		}
+	}
+	return nil
+}
+
 // isPrintedPayment reports whether an amount that could be a payment equals cents, the difference between
 // total and a later balance.
 func (l ledger) isPrintedPayment(cents int64, total, balance *amount) bool {

@@ -1,14 +1,17 @@
 package fields
 
 import (
+	"regexp"
 	"slices"
 
 	"billwren/internal/abn"
 	"billwren/internal/extraction/document"
 )
 
+var statementTitlePattern = regexp.MustCompile(`(?i)^(account )?statement( of account)?$`)
+
 // removeAttachments returns layout without the later pages that carry only a third party's ABN, such as the water
-// bill behind a landlord's invoice. It returns layout itself when there are none.
+// bill behind a landlord's invoice, or that are a statement of the whole account. It returns layout itself when there are none.
 func removeAttachments(layout *document.Layout, numbers []*number, supplierABN *number, payerABN string) *document.Layout {
 	if supplierABN == nil || supplierABN.phrase.PageIndex > 0 {
 		return layout
@@ -21,9 +24,18 @@ func removeAttachments(layout *document.Layout, numbers []*number, supplierABN *
 			hasOtherABN[pageIndex] = hasOtherABN[pageIndex] || candidate.digits != supplierABN.digits && candidate.box.Top < layout.Pages[pageIndex].Height/4
 		}
 	}
+	isStatement := map[int]bool{}
+	for _, phrase := range layout.Phrases {
+		isTitle := phrase.PageIndex > 0 && phrase.Box.Height() > 1.2*layout.BodyHeight && phrase.Box.Top < layout.Pages[phrase.PageIndex].Height/5
+		isStatement[phrase.PageIndex] = isStatement[phrase.PageIndex] || isTitle && statementTitlePattern.MatchString(phrase.Text)
+	}
+	firstPage := slices.DeleteFunc(slices.Clone(layout.Phrases), func(phrase *document.Phrase) bool { return phrase.PageIndex > 0 })
+	if !containsPattern(firstPage, ownTitlePattern) || !slices.ContainsFunc(firstPage, func(phrase *document.Phrase) bool { return hasAmount(phrase.Text) }) {
+		return layout
+	}
 	pages, removedCount := slices.Clone(layout.Pages), 0
 	for index := range pages {
-		if hasOtherABN[index] && !hasOwnABN[index] {
+		if isStatement[index] || hasOtherABN[index] && !hasOwnABN[index] {
 			pages[index].Words = nil
 			removedCount++
 		}

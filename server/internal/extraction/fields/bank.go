@@ -46,10 +46,12 @@ var (
 	otherAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|changed from|no longer|not (be )?(use|pay)|trust|retainer|bond|international|overseas|foreign|usd|nzd|eur|gbp)\b`)
 	// payerAccountPattern introduces the account that a direct debit is drawn from.
 	payerAccountPattern   = regexp.MustCompile(`(?i)\b(debit(ed)?|deduct(ed)?|drawn?|withdrawn?)\b[^.]{0,40}\bfrom\b[^.]{0,50}$|\b(debit|nominated( bank)?) account\b[^.]{0,20}$`)
+	refundAccountPattern  = regexp.MustCompile(`(?i)\b(refund|rebate|credited)\w*\b[^.]{0,40}\bto your (bank )?account\b[^.]{0,30}$`)
+	accountHolderPattern  = regexp.MustCompile(`(?i)^(?:account|acct?|a/c)\.? (?:name|holder):? (.+)`)
 	yourAccountPattern    = regexp.MustCompile(`(?i)\byour (bank(ing)? details|(bank )?account)\W{0,3}(bsb\W{0,2})?$`)
 	retiredAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|no longer|not (be )?(use|pay))\b[^.]{0,50}$`)
 	// closureNoticePattern matches the rest of a sentence that retires the details before it.
-	closureNoticePattern = regexp.MustCompile(`(?i)^[^.]{0,40}\b(is|has|was)( now| been)* (closed|no longer)\b`)
+	closureNoticePattern = regexp.MustCompile(`(?i)^[^.]{0,40}\b((is|has|was)( now| been)* (closed|no longer)|delete|do not use)\b`)
 	ownAccountPattern    = regexp.MustCompile(`(?i)\b(new|updated|office|operating|general|this (invoice|bill)|current|aud|australian|domestic|instead|please (pay|use|remit))\b|\d to\b`)
 	// bsbPrefixPattern matches the institution codes in common use.
 	bsbPrefixPattern = regexp.MustCompile(`^(0[1-9]|1[0-9]|2[1-6]|3[0-5]|4[0-8]|5[1-7]|6[1-7]|7[0-8]|8[0-8]|9[0-8])`)
@@ -64,10 +66,10 @@ type bankDetails struct {
 	isDoubtful bool
 }
 
-func findBankDetails(layout *document.Layout, numbers []*number, supplier Supplier) (bsb, account Field[string]) {
+func findBankDetails(layout *document.Layout, numbers []*number, supplier Supplier, payerName string) (bsb, account Field[string]) {
 	var candidates []*bankDetails
 	for _, current := range numbers {
-		if candidate := readBankDetails(layout, current, numbers); candidate != nil {
+		if candidate := readBankDetails(layout, current, numbers); candidate != nil && !isPayerAccount(layout, candidate, payerName) {
 			candidates = append(candidates, candidate)
 		}
 	}
@@ -94,6 +96,22 @@ func findBankDetails(layout *document.Layout, numbers []*number, supplier Suppli
 		account.Confidence = min(account.Confidence, confidenceLow)
 	}
 	return bsb, account
+}
+
+// isPayerAccount reports whether details are the payer's own: held in its name, or where its refunds go.
+func isPayerAccount(layout *document.Layout, details *bankDetails, payerName string) bool {
+	bsb := details.bsb
+	return refundAccountPattern.MatchString(readContext(layout, bsb.span)) || slices.ContainsFunc(layout.Phrases, func(phrase *document.Phrase) bool {
+		if phrase.PageIndex != bsb.phrase.PageIndex || phrase.Box.OverlapX(bsb.phrase.Box) <= 0 || phrase.Box.OverlapY(bsb.box) < -2*bsb.getLineHeight() {
+			return false
+		}
+		text := phrase.Text
+		if left := layout.FindLeft(phrase.PageIndex, phrase.Box); left != nil && !strings.Contains(text, ":") {
+			text = left.Text + " " + text
+		}
+		holder := accountHolderPattern.FindStringSubmatch(text)
+		return holder != nil && payerName != "" && computeNameKey(holder[1]) == computeNameKey(payerName)
+	})
 }
 
 func (d *bankDetails) conflictsWith(other *bankDetails) bool {

@@ -77,9 +77,11 @@ func TestDoubtfulBankDetailsAreFoundAndFlagged(t *testing.T) {
 
 func TestOtherNumbersAreNotBankDetails(t *testing.T) {
 	for name, text := range map[string]string{
-		"customer account and BPAY": "Account number: 70867323\n\nBPAY Biller code 704824\nRef 3760736452",
-		"phone number":              "Bank enquiries\nPhone 131 662",
-		"the payer's own account":   "$110.00 will be debited from your account BSB 062-184 Acc 00123456 on 4 March.",
+		"customer account and BPAY":   "Account number: 70867323\n\nBPAY Biller code 704824\nRef 3760736452",
+		"phone number":                "Bank enquiries\nPhone 131 662",
+		"the payer's own account":     "$110.00 will be debited from your account BSB 062-184 Acc 00123456 on 4 March.",
+		"account in the payer's name": "Account name   Harbour Lane Cafe\nBSB            062-184\nAccount        00123456",
+		"account for rebates":         "Rebates are credited by EFT to your account:\nBSB 062-184   Account 00123456",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text)

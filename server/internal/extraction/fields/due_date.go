@@ -20,6 +20,7 @@ var (
 		newRule(0, `\b(next|service|delivery|inspection|renewal|return|test|previous|last|was|2nd|3rd|4th|second|third|fourth)( \w+){0,2} due( date| on| by)?$|\b(paid|received|last payment)( on| date)?$`),
 		newRule(1, `\b(due date|date (due|payable)|(pay|payment|payable|due) (by|before|until)( date)?|due( for payment)?( on| on or before)?|(^|payment )deadline|payment required|overdue after|last day (for payment|to pay))( for payment)?$`),
 		newRule(0.9, `\b(pay\w*|paid|due|remit\w*|settle\w*|transfer|funds|owing|debit\w*|terms)\b.* (by|before|prior to|later than|up to|until|till?)( cob| close business| end day| \d+ ?pm)?( on)?$|\b(debited|charged|deducted|drawn|collected|payable|due|will (\w+ )?(debit|charge|deduct|draw))\b.* on( or (after|about|around))?$|\b(debit|drawing|autopay) date$`),
+		newRule(0, `\bdated (before|from|after)$`),
 		newRule(0.6, `^(up to|until|when it due|prompt date)$|\b(payment( date)?|(settlement|maturity) date|terms|due \w+|by|before|later than|^when)$`),
 	}
 	issueDateRules = []rule{

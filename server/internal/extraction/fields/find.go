@@ -21,7 +21,7 @@ func Find(pages []document.Page, hints Hints) Invoice {
 	invoice.SupplierABN, abnNumber = findSupplierABN(numbers, customer, payerABN)
 	invoice.SupplierName = findSupplierName(layout, customer, abnNumber, hints.PayerName)
 	supplier := applyKnownSupplier(&invoice, hints.Suppliers)
-	invoice.BSB, invoice.AccountNumber = findBankDetails(layout, numbers, supplier)
+	invoice.BSB, invoice.AccountNumber = findBankDetails(layout, numbers, supplier, hints.PayerName)
 
 	// Bank details come from every page, since a financier's notice of assignment is an attachment too.
 	ownLayout := removeAttachments(layout, numbers, abnNumber, payerABN)

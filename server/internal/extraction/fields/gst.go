@@ -33,7 +33,8 @@ func findGST(layout *document.Layout, amounts ledger, due *amount) Field[int64] 
 	}
 	confidence := best.rateCharacters(minAmountOCRConfidence)
 	hasRival := slices.ContainsFunc(candidates, func(other *amount) bool {
-		return other.cents != best.cents && computeScore(other) > computeScore(best)-0.15
+		hasOwnTotal := slices.ContainsFunc(totals, func(total *amount) bool { return isGSTOf(other.cents, total.cents) })
+		return other.cents != best.cents && (computeScore(other) > computeScore(best)-0.15 || hasOwnTotal && other.weight >= best.weight-0.1)
 	})
 	switch {
 	case hasRival || isTooLarge(best) || !agreesWithTotal(best) && (best.weight < reliableWeight || !best.isExact()):

@@ -15,7 +15,10 @@ const (
 	confidenceLow      = 0.5
 )
 
-const minSentenceWordCount = 12
+const (
+	minSentenceWordCount = 12
+	minNoteWordCount     = 5
+)
 
 // span is the part of a phrase that holds a value.
 type span struct {
@@ -51,6 +54,9 @@ func (s span) getVerification() (document.Verification, float64) {
 }
 
 func (s span) isInSentence() bool { return len(s.phrase.Words) >= minSentenceWordCount }
+
+// isInNote is a looser test than isInSentence, which a long label passes too.
+func (s span) isInNote() bool { return len(s.phrase.Words) >= minNoteWordCount }
 
 func (s span) isExact() bool {
 	verification, _ := s.getVerification()
