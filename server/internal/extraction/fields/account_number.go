@@ -5,6 +5,7 @@ import (
 	"slices"
 
 	"billwren/internal/extraction/document"
+	"billwren/internal/extraction/parse"
 )
 
 var (
@@ -17,7 +18,7 @@ var (
 
 // findAccountNumber returns the best account number near bsb, with a weight that is reliable only when no
 // other number could be it.
-func findAccountNumber(bsb *number, numbers []*number) (*number, float64) {
+func findAccountNumber(layout *document.Layout, bsb *number, numbers []*number) (*number, float64) {
 	weights, scores := map[*number]float64{}, map[*number]float64{}
 	for _, candidate := range numbers {
 		distance := measureDistance(bsb.span, candidate.span)
@@ -34,7 +35,7 @@ func findAccountNumber(bsb *number, numbers []*number) (*number, float64) {
 		case !isLabelled && distance <= 3 && len(candidate.digits) >= minAccountLength && len(candidate.digits) <= maxAccountLength:
 			weight = 0.4
 		}
-		weights[candidate], scores[candidate] = weight, weighIf(weight > 0, weight-0.04*distance-weighIf(isInEarlierSentence(candidate, bsb), 0.2))
+		weights[candidate], scores[candidate] = weight, weighIf(weight > 0, weight-0.04*distance-weighIf(isInEarlierSentence(candidate, bsb), 0.2)-weighIf(isInOtherRow(layout, candidate, bsb), 0.6))
 	}
 	best := selectBest(numbers, func(candidate *number) float64 { return scores[candidate] })
 	if best == nil {
@@ -51,7 +52,15 @@ func findAccountNumber(bsb *number, numbers []*number) (*number, float64) {
 }
 
 func followsDirectly(account, bsb *number) bool {
-	return account.phrase == bsb.phrase && account.Start > bsb.End && (account.Start-bsb.End <= len(" / ") || bsb.phrase.Text[bsb.End:account.Start] == " and ")
+	return account.phrase == bsb.phrase && account.Start > bsb.End && (account.Start-bsb.End <= len(" · ") || bsb.phrase.Text[bsb.End:account.Start] == " and ")
+}
+
+// isInOtherRow reports whether account follows another number in a table, while bsb has a number of its own.
+func isInOtherRow(layout *document.Layout, account, bsb *number) bool {
+	pageIndex := bsb.phrase.PageIndex
+	left := layout.FindLeft(pageIndex, account.phrase.Box)
+	return isNumberCell(left) && left.Box.OverlapY(bsb.box) <= 0 && left.Box.OverlapX(bsb.box) > 0 && isNumberCell(layout.FindRight(pageIndex, bsb.phrase.Box)) &&
+		len(parse.KeepDigits(left.Text)) <= bsbLength && account.box.OverlapX(bsb.box) < 0
 }
 
 func isInEarlierSentence(account, bsb *number) bool {
@@ -80,13 +89,13 @@ func hasUncertainEnds(layout *document.Layout, account *number) bool {
 }
 
 // findAccountBesideInvalidBSB returns, flagged, the account number of a BSB that is misprinted or misread.
-func findAccountBesideInvalidBSB(numbers []*number) Field[string] {
+func findAccountBesideInvalidBSB(layout *document.Layout, numbers []*number) Field[string] {
 	for _, candidate := range numbers {
 		weight, _, _ := matchLabels(candidate.labels, bsbRules)
 		if lengthError := len(candidate.digits) - bsbLength; weight < 1 || lengthError != 1 && lengthError != -1 {
 			continue
 		}
-		if account, _ := findAccountNumber(candidate, numbers); account != nil {
+		if account, _ := findAccountNumber(layout, candidate, numbers); account != nil {
 			return newField(account.digits, account.span, confidenceLow)
 		}
 	}

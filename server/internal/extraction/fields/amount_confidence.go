@@ -25,7 +25,7 @@ func rateChoice(best *payable, candidates []*payable, amounts ledger) float64 {
 		}
 	}
 	for _, hasDoubt := range []func(*payable, ledger) bool{
-		isUncorroborated, failsToAddUp, excludesGST, hasLargerPrintedRival, isSplit,
+		isUncorroborated, failsToAddUp, excludesGST, hasLargerPrintedRival, isSplit, exceedsOwnTotal, sharesLabel,
 		hasUnappliedAdjustment, hasIgnoredPayment, hasLaterAdjustment, hasUnexplainedNote,
 	} {
 		if hasDoubt(best, amounts) {
@@ -33,6 +33,22 @@ func rateChoice(best *payable, candidates []*payable, amounts ledger) float64 {
 		}
 	}
 	return confidenceCertain
+}
+
+// exceedsOwnTotal reports whether due is more than the total that the GST belongs to. The rest is usually an
+// earlier invoice, which may have been paid since.
+func exceedsOwnTotal(due *payable, amounts ledger) bool {
+	return !amounts.isSumWithGST(due.cents) && !amounts.isElevenTimesGST(due.cents) && slices.ContainsFunc(amounts, func(total *amount) bool {
+		return total.isPayable() && total.cents+maxRoundingCents < due.cents && amounts.isSumWithGST(total.cents)
+	})
+}
+
+// sharesLabel reports whether the row of due holds a second total, as when an invoice shows old and new figures.
+func sharesLabel(due *payable, amounts ledger) bool {
+	return due.label.placement == placedLeft && slices.ContainsFunc(amounts, func(other *amount) bool {
+		isInRow := other.label.phrase == due.label.phrase && other.role == roleUnknown
+		return isInRow && other.cents != due.cents && other.cents*4 > due.cents && !amounts.hasSumWithGST(other.cents)
+	})
 }
 
 // isSplit reports whether two amounts add up to due, as the shares of two payers do. The items and the GST above

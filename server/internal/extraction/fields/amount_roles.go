@@ -57,7 +57,7 @@ var roleRules = []roleRule{
 	{roleDeduction, newRule(0, `^(less|minus|deduct)\b`)},
 	{roleDue, newRule(0.9, `\b(total|amount|balance)( \w+)? `+dueWord+` incl (\w+ )?(late|interest|overdue|previous|arrears)`)},
 	{roleDue, newRule(0.45, `^(total|balance) (with|incl) (interest|late)\b`)},
-	{roleExcluded, newRule(0, `\b(if|when) (you )?(paid|pay|paying|received) (after|late|(by|with|via|using) (credit |debit )?card)|\bafter (due date|\d)|\b(late|dishonour|surcharge|limit|interest|savings?|saved|points|estimated?|insured|tendered)\b|^change\b|\b(handling|admin\w*|cancellation|processing|reconnection) (fee|charge)$|(\bpay|\borders?|\bspend|\bpurchases?|\bamounts?|\binvoices?|\bpayments?|\bdelivery) (over|under|above|below|exceeding)$|\bup to$`)},
+	{roleExcluded, newRule(0, `\b(if|when) (you )?(paid|pay|paying|received) (after|late|(by|with|via|using) (credit |debit )?card)|\bafter (due date|\d)|\b(late|dishonour|surcharge|limit|interest|savings?|saved|points|estimated?|insured)\b|^(amount )?tendered|^change\b|\b(handling|admin\w*|cancellation|processing|reconnection) (fee|charge)$|(\bpay|\borders?|\bspend|\bpurchases?|\bamounts?|\binvoices?|\bpayments?|\bdelivery) (over|under|above|below|exceeding)$|\bup to$`)},
 	{roleExcluded, newRule(0, `\b(page total|carried forward|cf|to date|ytd|contract (sum|value|price|total|amount)|(on|upon|after|at) (completion|installation|handover)|not yet due|due later|next (bill|invoice|payment|instalment)|(total|payment|amount|pay) (by|with) (credit )?card|total (qty|quantity|hours|weight|units|kg|cartons|boxes|litres)|(held in|remaining in) trust|trust balance|per (day|week|month|annum|year|hour)|\d+ days( overdue)?)$|\b(quoted?|contract)( total| value| amount| sum| price)|\b(remaining|balance) (on |to )?(contract|complete|claim)`)},
 	{roleExcluded, newRule(0, `\b(contract|loan|lease|finance|prepaid) balance\b|\b(total|amount|due|payable|be paid) (by|with|via|using) ((credit |debit )?card|amex|visa|mastercard|paypal)$|\b(month|year) to date\b|\brrp$`)},
 	{roleSubtotal, newRule(0.4, `\b(excl|before|pre|without|net) `+taxWord+`\b|\b`+taxWord+` excl\b`)},
@@ -69,18 +69,21 @@ var roleRules = []roleRule{
 	{roleTotal, newRule(0.8, `\b(total|amount|invoice|claim|price)\b.* (incl|with|after|plus|and)( 10)? `+taxWord+`|\b(total|amount|price)\b.* `+taxWord+` incl\b`)},
 	{roleTotal, newRule(0.5, `\bincl( 10)? `+taxWord+`|\b`+taxWord+` incl\b`)},
 	{roleGST, newRule(1, `\btotal( \w+)? `+taxWord+`\b|\b`+taxWord+`( 10)? total\b`)},
+	{roleUnknown, newRule(0, `^`+taxWord+` (summary|analysis|breakdown|code|rate)$`)},
+	{roleTotal, newRule(0.7, `\b(charges|total|bill|invoice) comes? to$|\bjob total$`)},
 	{roleGST, newRule(0.9, `^(plus |add |\d+ |\d+ \d+ |sales |australia |australian )?(`+taxWord+`|goods (and )?services tax)\b`)},
 	{roleGST, newRule(0.6, `\b`+taxWord+`( 10| amount| component| content| portion| charged| payable| comes to)?$`)},
-	{roleAccountBalance, newRule(accountBalanceWeight, `\b(account|statement) (balance|total|(now )?stands)\b|\b(balance|outstanding|owing) (on )?(your )?account\b|\ball (invoices|accounts|open)\b`)},
+	{roleAccountBalance, newRule(accountBalanceWeight, `\b(account|statement|ledger) (balance|total|(now )?stands)\b|\b(balance|outstanding|owing) (on )?(your )?account\b|\ball (invoices|accounts|open)\b`)},
 	{roleDue, newRule(0.9, `\bif (you )?(paid|pay) (by|on|before|in full)\b|^with .*\bdiscount$|^how much$`)},
 	{roleDue, newRule(1, `\b(amount|balance|total|payment|now|net|sum|invoice|deposit|instalment|claim)( \w+){0,2} `+dueWord+`\b|\b(outstanding|remaining|unpaid) (amount|balance|total)\b|\b((please|kindly) (pay|remit)|pay (this|last)( amount)?|you owe|your share|funds required|(left|still|need) to pay|(amount|total) to (pay|transfer|forward|send|settle|be (debited|charged|transferred))|due now)\b|^`+dueWord+`( now| today| to (us|me)| by you| from you|( for| on)? this \w+)?$`)},
 	{roleExcluded, newRule(0, `\b(2nd|3rd|4th|second|third|fourth) install?ment$`)},
 	{roleDue, newRule(0.6, `\b(instalment|installment|minimum payment)( \d| amount)?$`)},
-	{roleDeduction, newRule(0, `\b(paid|received|deposit|credits?|credited|applied|retention|discount|prepaid|prepayment|overpayment|rebate|refund|withheld|payments|part payment|payment made|thank you)\b|^payment( s| on .*| \d.*)?$`)},
+	{roleDue, newRule(0.8, `\bto be paid\b|\b(deposit|transfer|remit|send) this\b|^now claimed$|\bfor (payment|settlement)$`)},
+	{roleDeduction, newRule(0, `\b(paid|received|(cash|eftpos) tendered|deposit|credits?|credited|applied|retention|discount|prepaid|prepayment|overpayment|rebate|refund|withheld|payments|part payment|payment made|thank you)\b|^payment( s| on .*| \d.*)?$`)},
 	{roleSubtotal, newRule(0.4, `\bsub ?total\b|`+netLabelPattern.String())},
 	{roleDue, newRule(0.8, `^(new |closing |current |invoice |total |final )?balance$|\b(payment|remittance) amount$|^(due|pay|payable) (by|on|before|date)\b`)},
 	{roleTotal, newRule(0.8, `\b(grand|invoice|bill|final|gross|usd|nzd|gbp|eur) total$|\btotal (amount|(for )?(this )?(invoice|bill|claim)( amount| value)?)$|\b(invoice|bill|claim|claimed|final) (amount|value)$|\bamount (claimed|this (invoice|claim|bill))$`)},
-	{roleTotal, newRule(0.7, `^gross( amount| value)?$|^this (invoice|bill|claim|delivery|order)$|^your price$|^total( usd| nzd| gbp| eur| price| cost| charges?| sale| value| fees?| premium)?$|\b(comes? to|totalling|total (cost|price|fee|for .*)|in total|all up)$`)},
+	{roleTotal, newRule(0.7, `^gross( amount| value)?$|^(this|current) (invoice|bill|claim|delivery|order|document|account)$|^your price$|^total( usd| nzd| gbp| eur| price| cost| charges?| sale| value| fees?| premium)?$|\b(comes? to|totalling|total (cost|price|fee|for .*)|in total|all up)$`)},
 	{roleDue, newRule(0.6, `\b(pay|remit|owe|(please|kindly|can|to) transfer|`+dueWord+`)( amount| sum)?$|^balance\b`)},
 	{roleTotal, newRule(0.5, `\btotal\b|\b(new|current) charges$`)},
 	{roleTotal, newRule(0.35, `^amount( enclosed)?$|\bbalance\b`)},
@@ -90,7 +93,7 @@ var (
 	// trailingRules match the words after an amount in a sentence: "$120.00 due 4 March".
 	trailingRules = []roleRule{
 		{roleDue, newRule(0.9, `^(usd |incl gst )?(now )?(still )?(due|payable|owing|outstanding|remain\w*|left|to pay|to be paid|will be (direct )?(debited|charged|deducted))\b`)},
-		{roleGST, newRule(0.8, `^(in |it |which )?gst( includes| component)?$`)},
+		{roleGST, newRule(0.8, `^(in |it |which )?gst( includes| component| added)?$`)},
 		{roleTotal, newRule(0.6, `^(all up|altogether|in (all|total))$`)},
 		{roleExcluded, newRule(0, `^if (you )?(paid|pay) (after|late)\b`)},
 		{roleExcluded, newRule(0, `^(\w+ )?(late|dishonour|admin\w*|reminder|processing|handling|cancellation|reconnection)( \w+)? (fee|charge)\b`)},
@@ -137,6 +140,7 @@ func findAmounts(layout *document.Layout) []*amount {
 		}
 	}
 	ledger(amounts).assignRoleToSums()
+	ledger(amounts).assignRolesByProportion()
 	ledger(amounts).assignRoleToHeadline(layout)
 	return amounts
 }

@@ -16,6 +16,9 @@ var ageingHeadingPattern = regexp.MustCompile(`(?i)^(over |> ?)?\d\d\+? ?days?\b
 // isAgeingHeading reports whether heading ends a row such as "Current  30 days  60 days  Total due".
 func isAgeingHeading(layout *document.Layout, heading *document.Phrase) bool {
 	left := layout.FindLeft(heading.PageIndex, heading.Box)
+	if left != nil && strings.EqualFold(left.Text, "current") {
+		left = layout.FindLeft(left.PageIndex, left.Box)
+	}
 	return left != nil && ageingHeadingPattern.MatchString(left.Text)
 }
 

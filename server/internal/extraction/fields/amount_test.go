@@ -173,6 +173,11 @@ func TestTotalIsPreferredToAnUnrelatedAmount(t *testing.T) {
 		"under a long row":              "Total of this bill                $330.00\nLess monies applied from trust   ($220.00)\nBALANCE DUE AND OWING $110.00",
 		"revised in a note":             "Total payable   $330.00\n\nYour voucher of $220.00 turned up, so only send $110.00.",
 		"share in a letter":             "Total   $330.00\n\nYour share comes to $110.00.",
+		"ageing row, oldest first":      "This document   110.00\n\n\n60+ days   30 days   Current   Total owing\n40.00      800.00    110.00    950.00",
+		"balance in another column":     "Total     Retainer applied\n$330.00   ($220.00)\n\n                              Leaving   $110.00",
+		"labels after the figures":      "330.00   project total\n\n110.00   still to pay",
+		"ten, one and eleven":           "Work came to $100.00, the government adds $10.00, hence $110.00.\nWe are insured for $5,000.00.\nKeep $900.00 in mind.",
+		"to be paid by a date":          "Total                         330.00\n\n\n\n\n\n\n\n\nPortion to be paid by 4 March   110.00",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.EqualValues(t, 11000, findInText(text).Amount.Value)
@@ -214,6 +219,8 @@ func TestWrongAmountIsNeverTrusted(t *testing.T) {
 		"earlier note":                "Your roaster will pay part of this, so your transfer should be $110.00.\n\nSubtotal     $300.00\nGST           $30.00\nAmount due   $330.00",
 		"estimate after the total":    "Subtotal   100.00\nGST         10.00\nTotal      110.00\n\nRecommended work\n\n\n\n\n\nSubtotal   300.00\nGST         30.00\nTotal      330.00",
 		"column for each payer":       "Work    Neighbour   You\nFence   220.00      110.00\n\nGrand total         330.00",
+		"old and new figures":         "           Corrected   First billed\nTotal      110.00      330.00",
+		"earlier invoices included":   "Net      100.00\nGST       10.00\nTotal    110.00\nEarlier  840.00\nTo pay   950.00",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text).Amount

@@ -4,8 +4,6 @@ import (
 	"math"
 	"regexp"
 	"slices"
-
-	"billwren/internal/extraction/document"
 )
 
 const (
@@ -15,6 +13,8 @@ const (
 	gstDivisor = 11
 	// gstRoundingCents allows for GST that is rounded on each line.
 	gstRoundingCents = 3
+	// maxRoundingCents is how far a total is rounded for cash.
+	maxRoundingCents = 5
 )
 
 // netLabelPattern matches a label that means "before GST" above a total, and "after deductions" below one.
@@ -96,26 +96,39 @@ func (l ledger) findSuccessor(start *amount) *amount {
 	return successor
 }
 
-// findRevision returns the amount with which a later note replaces total, as in "take off $20.00 and pay $90.00",
-// or nil. The adjustment must be printed between the two.
+// findRevision returns the amount that follows from total by one printed adjustment, wherever the three are on
+// the page, as in "take off $20.00 and pay $90.00". It returns nil when there is none.
 func (l ledger) findRevision(total *amount) *amount {
 	if total.role != roleDue && total.role != roleTotal {
 		return nil
 	}
-	rest := l[slices.Index(l, total)+1:]
+	totalIndex, gstAmounts := slices.Index(l, total), l.selectRoles(roleGST)
+	rest := l[totalIndex+1:]
 	for index, revised := range rest[:min(len(rest), maxLabelledAmountCount)] {
-		if revised.role != roleDue && (revised.role != roleUnknown || !revised.isInNote()) || revised.cents == total.cents || revised.cents == 0 {
+		isOpen := revised.role == roleUnknown || revised.role == roleDue || revised.role == roleTotal || revised.role == roleDeduction
+		difference := revised.cents - total.cents
+		if !isOpen || revised.parsed.IsNegative || revised.cents == 0 || difference == 0 || gstAmounts.countValue(max(difference, -difference)) > 0 {
 			continue
 		}
-		difference := max(total.cents-revised.cents, revised.cents-total.cents)
-		if slices.ContainsFunc(rest[:index], func(adjustment *amount) bool {
-			isOpen := adjustment.role == roleUnknown || adjustment.role == roleDeduction || adjustment.role == rolePrevious
-			return isOpen && adjustment.cents == difference && l.selectRoles(roleGST).countValue(difference) == 0
-		}) {
-			return revised
+		isNote := revised.role == roleDue || revised.role == roleUnknown && revised.isInNote()
+		for adjustmentIndex, adjustment := range l {
+			if adjustment == revised || adjustment.cents != max(difference, -difference) {
+				continue
+			}
+			isBetween := adjustmentIndex > totalIndex && adjustmentIndex <= totalIndex+index
+			isDeduction := difference < 0 && (adjustment.role == roleDeduction || adjustment.parsed.IsNegative) && (isBetween || revised.role != roleDeduction)
+			isArrears := difference > 0 && adjustment.role == rolePrevious && !adjustment.parsed.IsNegative && revised.role == roleDue
+			if isDeduction && !l.isAppliedTo(total, adjustment) || isArrears || isNote && isBetween && adjustment.role == roleUnknown {
+				return revised
+			}
 		}
 	}
 	return nil
+}
+
+// isAppliedTo reports whether total already allows for deduction, as it does for a discount above it.
+func (l ledger) isAppliedTo(total, deduction *amount) bool {
+	return l.countValue(total.cents+deduction.cents) > 0 || sharesColumn(total, deduction) && deduction.box.Top < total.box.Top
 }
 
 // isPrintedPayment reports whether an amount that could be a payment equals cents, the difference between
@@ -131,37 +144,6 @@ func (l ledger) isSumWithGST(cents int64) bool {
 	return slices.ContainsFunc(l.selectRoles(roleGST), func(gst *amount) bool {
 		return gst.cents > 0 && cents-gst.cents > gst.cents && l.countValue(cents-gst.cents) > 0
 	})
-}
-
-// assignRoleToSums makes a total of each amount under an unknown label that follows the GST and includes it.
-func (l ledger) assignRoleToSums() {
-	for _, gst := range l.selectRoles(roleGST) {
-		rest := l[slices.Index(l, gst)+1:]
-		following := l.listColumnBelow(gst)
-		if index := slices.IndexFunc(rest[:min(len(rest), 3)], func(next *amount) bool { return isGSTOf(gst.cents, next.cents) }); index >= 0 {
-			following = rest[index:]
-		} else if len(rest) > 0 && rest[0].phrase == gst.phrase {
-			following = rest
-		}
-		if len(following) > 0 && following[0].role == roleUnknown && (l.isSumWithGST(following[0].cents) || isGSTOf(gst.cents, following[0].cents)) {
-			following[0].role, following[0].weight = roleTotal, minTrustedWeight-0.05
-		}
-	}
-}
-
-// assignRoleToHeadline marks the one amount that is printed much larger than the rest. Without a known label, it
-// becomes a total that is never trusted.
-func (l ledger) assignRoleToHeadline(layout *document.Layout) {
-	headline := selectBest(l, (*amount).getLineHeight)
-	if headline == nil || headline.getLineHeight() < 1.4*layout.BodyHeight || slices.ContainsFunc(l, func(other *amount) bool {
-		return other.cents != headline.cents && 1.25*other.getLineHeight() > headline.getLineHeight()
-	}) {
-		return
-	}
-	headline.isHeadline = true
-	if headline.role == roleUnknown {
-		headline.role, headline.weight = roleTotal, 0.4
-	}
 }
 
 // hasSumWithGST reports whether cents plus the printed GST is printed too.

@@ -3,7 +3,6 @@ package fields
 import (
 	"regexp"
 	"slices"
-	"strings"
 
 	"billwren/internal/extraction/document"
 )
@@ -26,11 +25,12 @@ var (
 		newRule(0.85, `\b(branch|bank) (no|code)$|\bbsb (anz|nab|cba|westpac|boq)$`),
 		newRule(0, `\bbsb( no)?( \d+)+ account( no)?$`),
 		newRule(0.7, `\bbranch$|^bank$|\brouting( no| code)?$|\bbsb( \w+){1,6}$`),
-		newRule(0, `\b(abn|acn|ph|phone|tel|fax|mob|mobile|call|biller code|ref|invoice( no)?|order( no)?|licen[cs]e( no)?|sort code)$`),
+		newRule(0, `\b(abn|acn|ph|phone|tel|fax|mob|mobile|call|enquiries|faults|orders|bpay|biller code|ref|invoice( no)?|order( no)?|licen[cs]e( no)?|sort code)$`),
 	}
 	accountRules = []rule{
 		newRule(0, `\b(quot(e|ing)|customer|client|your|member|debtor|trade|trading|billing|supply|service|tenant) account( no| code)?$`),
 		newRule(1.1, `\bbank account( no)?$`),
+		newRule(0, `\byour \w+ account( no)?$|^bpay$`),
 		newRule(1, `^(bsb|and|our|new|to|into|eft|cheque|savings|business|beneficiary|payee|deposit|office|trust|anz|nab|cba|westpac|boq) account( no)?$`),
 		// Any other qualifier may name the customer's account with the supplier.
 		newRule(0.6, `^[a-z]+ account( no)?$`),
@@ -39,20 +39,11 @@ var (
 		newRule(0.85, `^no$|\d no$`),
 		newRule(0.6, `\bno$|\baccount( \w+){1,5}$`),
 	}
-	trailingAccountLabelPattern = regexp.MustCompile(`(?i)^ \((acc|a/c)[^()]*\)`)
+	trailingAccountLabelPattern = regexp.MustCompile(`(?i)^ (\((acc|a/c)[^()]*\)|is (the|our|my) acc)`)
+	trailingBSBLabelPattern     = regexp.MustCompile(`(?i)^ (\(bsb\)|is (the|our|my) bsb)`)
+	hyphenatedBSBPattern        = regexp.MustCompile(`^\d{3}-\d{3}$`)
 	bsbShapePattern             = regexp.MustCompile(`^\d{3} ?[- ] ?\d{3}$`)
 	bankContextPattern          = regexp.MustCompile(`(?i)\b(bank\w*|bsb|eft|deposit|d/dep|direct credit|transfer|anz|nab|cba|commbank|commonwealth|westpac|macquarie|bendigo|suncorp|st\.? george|boq)\b`)
-	// otherAccountPattern introduces bank details that this invoice must not be paid into.
-	otherAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|changed from|no longer|not (be )?(use|pay)|trust|retainer|bond|international|overseas|foreign|usd|nzd|eur|gbp)\b`)
-	// payerAccountPattern introduces the account that a direct debit is drawn from.
-	payerAccountPattern   = regexp.MustCompile(`(?i)\b(debit(ed)?|deduct(ed)?|drawn?|withdrawn?)\b[^.]{0,40}\bfrom\b[^.]{0,50}$|\b(debit|nominated( bank)?) account\b[^.]{0,20}$`)
-	refundAccountPattern  = regexp.MustCompile(`(?i)\b(refund|rebate|credited)\w*\b[^.]{0,40}\bto your (bank )?account\b[^.]{0,30}$`)
-	accountHolderPattern  = regexp.MustCompile(`(?i)^(?:account|acct?|a/c)\.? (?:name|holder):? (.+)`)
-	yourAccountPattern    = regexp.MustCompile(`(?i)\byour (bank(ing)? details|(bank )?account)\W{0,3}(bsb\W{0,2})?$`)
-	retiredAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|no longer|not (be )?(use|pay))\b[^.]{0,50}$`)
-	// closureNoticePattern matches the rest of a sentence that retires the details before it.
-	closureNoticePattern = regexp.MustCompile(`(?i)^[^.]{0,40}\b((is|has|was)( now| been)* (closed|no longer)|delete|do not use)\b`)
-	ownAccountPattern    = regexp.MustCompile(`(?i)\b(new|updated|office|operating|general|this (invoice|bill)|current|aud|australian|domestic|instead|please (pay|use|remit))\b|\d to\b`)
 	// bsbPrefixPattern matches the institution codes in common use.
 	bsbPrefixPattern = regexp.MustCompile(`^(0[1-9]|1[0-9]|2[1-6]|3[0-5]|4[0-8]|5[1-7]|6[1-7]|7[0-8]|8[0-8]|9[0-8])`)
 )
@@ -77,7 +68,7 @@ func findBankDetails(layout *document.Layout, numbers []*number, supplier Suppli
 		return 1 + candidate.bsbWeight + candidate.accountWeight + candidate.preference
 	})
 	if best == nil {
-		return bsb, findAccountBesideInvalidBSB(numbers)
+		return bsb, findAccountBesideInvalidBSB(layout, numbers)
 	}
 	// A second set of details is a trust account, a superseded account, a misreading or a forgery.
 	ceiling := confidenceCertain
@@ -98,25 +89,12 @@ func findBankDetails(layout *document.Layout, numbers []*number, supplier Suppli
 	return bsb, account
 }
 
-// isPayerAccount reports whether details are the payer's own: held in its name, or where its refunds go.
-func isPayerAccount(layout *document.Layout, details *bankDetails, payerName string) bool {
-	bsb := details.bsb
-	return refundAccountPattern.MatchString(readContext(layout, bsb.span)) || slices.ContainsFunc(layout.Phrases, func(phrase *document.Phrase) bool {
-		if phrase.PageIndex != bsb.phrase.PageIndex || phrase.Box.OverlapX(bsb.phrase.Box) <= 0 || phrase.Box.OverlapY(bsb.box) < -2*bsb.getLineHeight() {
-			return false
-		}
-		text := phrase.Text
-		if left := layout.FindLeft(phrase.PageIndex, phrase.Box); left != nil && !strings.Contains(text, ":") {
-			text = left.Text + " " + text
-		}
-		holder := accountHolderPattern.FindStringSubmatch(text)
-		return holder != nil && payerName != "" && computeNameKey(holder[1]) == computeNameKey(payerName)
-	})
-}
-
 func (d *bankDetails) conflictsWith(other *bankDetails) bool {
 	hasOtherAccount := d.account != nil && other.account != nil && d.account.digits != other.account.digits
-	isPlausible := other.bsbWeight >= reliableWeight || other.account != nil && other.account.digits != d.bsb.digits && (d.account == nil || other.bsb.digits != d.account.digits && other.account != d.account)
+	// A six-digit account number can pass for a second BSB.
+	isOwnAccount := d.account != nil && other.bsb.digits == d.account.digits
+	sharesNumber := other.account == nil || other.account == d.account || other.account.digits == d.bsb.digits
+	isPlausible := other.bsbWeight >= reliableWeight || !isOwnAccount && (!sharesNumber || hyphenatedBSBPattern.MatchString(other.bsb.getText()))
 	return isPlausible && (d.bsb.digits != other.bsb.digits || hasOtherAccount)
 }
 
@@ -134,7 +112,7 @@ func rateBankNumber(value *number, labelWeight float64, knownDigits string) floa
 
 // readBankDetails returns the details that start with candidate, or nil when it is not a BSB.
 func readBankDetails(layout *document.Layout, candidate *number, numbers []*number) *bankDetails {
-	weight, _, isLabelled := matchLabels(candidate.labels, bsbRules)
+	weight, isLabelled := weighBSBLabel(candidate)
 	leading, rest := candidate.run.SplitAfter(bsbLength)
 	if leading == nil {
 		return splitUnseparatedDetails(candidate, weight)
@@ -148,8 +126,9 @@ func readBankDetails(layout *document.Layout, candidate *number, numbers []*numb
 		isWholeAccountNumber := accountWeight >= reliableWeight && len(candidate.digits) <= maxAccountLength
 		hasBSBShape := bsbShapePattern.MatchString(details.bsb.getText()) || len(leading) == 1 && bsbPrefixPattern.MatchString(details.bsb.digits)
 		hasBankContext := bankContextPattern.MatchString(readContext(layout, candidate.span) + candidate.getTextAfter())
-		isPair := bsbShapePattern.MatchString(candidate.getText()) && slices.ContainsFunc(numbers, func(next *number) bool { return followsDirectly(next, candidate) })
-		if (isPair || !isWholeAccountNumber) && hasBSBShape && (hasBankContext || precedesAccountNumber(candidate, numbers)) {
+		isPair := bsbShapePattern.MatchString(candidate.getText()) && slices.ContainsFunc(numbers, func(next *number) bool { return followsDirectly(next, candidate) }) ||
+			precedesAccountNumber(candidate, numbers)
+		if (isPair || !isWholeAccountNumber) && hasBSBShape && (hasBankContext || precedesAccountNumber(candidate, numbers) || isPair && hyphenatedBSBPattern.MatchString(candidate.getText())) {
 			details.bsbWeight = 0.5
 		}
 	}
@@ -159,7 +138,7 @@ func readBankDetails(layout *document.Layout, candidate *number, numbers []*numb
 	if len(rest.JoinDigits()) >= minNumberLength {
 		details.account, details.accountWeight = newNumber(candidate.phrase, rest), details.bsbWeight
 	} else {
-		details.account, details.accountWeight = findAccountNumber(candidate, numbers)
+		details.account, details.accountWeight = findAccountNumber(layout, candidate, numbers)
 		if len(rest) > 0 {
 			details.bsbWeight = min(details.bsbWeight, 0.6)
 		}
@@ -176,6 +155,23 @@ func readBankDetails(layout *document.Layout, candidate *number, numbers []*numb
 		yourAccountPattern.MatchString(context) || retiredAccountPattern.MatchString(context)
 	details.preference = measurePreference(context) - weighIf(details.isDoubtful, 0.4)
 	return details
+}
+
+// weighBSBLabel ignores a BSB label when a nearer label names the number as an account.
+func weighBSBLabel(candidate *number) (weight float64, isLabelled bool) {
+	if trailingBSBLabelPattern.MatchString(candidate.getTextAfter()) {
+		return 0.7, true
+	}
+	for index := range candidate.labels {
+		nearest := candidate.labels[index : index+1]
+		if weight, _, isLabelled = matchLabels(nearest, bsbRules); isLabelled {
+			return weight, true
+		}
+		if accountWeight, _, _ := matchLabels(nearest, accountRules); accountWeight >= 1 {
+			break
+		}
+	}
+	return 0, false
 }
 
 // precedesAccountNumber recognises a BSB whose own label OCR lost.
@@ -195,42 +191,4 @@ func splitUnseparatedDetails(candidate *number, labelWeight float64) *bankDetail
 	bsb, account := *candidate, *candidate
 	bsb.digits, account.digits = candidate.digits[:bsbLength], candidate.digits[bsbLength:]
 	return &bankDetails{bsb: &bsb, account: &account, bsbWeight: 0.6, accountWeight: 0.6}
-}
-
-// measurePreference follows the last statement in context about which account this is.
-func measurePreference(context string) float64 {
-	findLastIndex := func(pattern *regexp.Regexp) int {
-		matches := pattern.FindAllStringIndex(context, -1)
-		if matches == nil {
-			return -1
-		}
-		return matches[len(matches)-1][0]
-	}
-	ownIndex, otherIndex := findLastIndex(ownAccountPattern), findLastIndex(otherAccountPattern)
-	return weighIf(ownIndex > otherIndex, 0.2) - weighIf(otherIndex > ownIndex, 0.4)
-}
-
-// readContext returns the lines that lead up to value in its column, ending with its own row.
-func readContext(layout *document.Layout, value span) string {
-	const maxLineCount = 6
-	context, pageIndex, box := value.getTextBefore(), value.phrase.PageIndex, value.phrase.Box
-	if left := layout.FindLeft(pageIndex, box); left != nil && value.Start == 0 && !isNumberCell(left) {
-		context = left.Text
-		if strings.Contains(normaliseLabel(left.Text), "bsb") {
-			box = box.Union(left.Box)
-		} else if isNumberCell(value.phrase) {
-			// The first cell of a table's row tells what the account is for.
-			for cell := layout.FindLeft(pageIndex, left.Box); cell != nil; cell = layout.FindLeft(pageIndex, cell.Box) {
-				context = cell.Text + " " + context
-			}
-		}
-	}
-	for range maxLineCount {
-		above := layout.FindAbove(pageIndex, box, 1.5*value.getLineHeight())
-		if above == nil {
-			break
-		}
-		context, box = above.Text+"\n"+context, box.Union(above.Box)
-	}
-	return context
 }

@@ -34,6 +34,7 @@ func TestBankDetailsAreFoundByTheirLabels(t *testing.T) {
 		"your-account heading":             "Your account number   7086732\n\nBSB   062-184\nBank account   00123456",
 		"labels without spaces":            "BSB062184 AC00123456",
 		"respectively":                     "Our BSB and account number are 062-184 and 00123456 respectively.",
+		"labels after the values":          "062 184    bsb\n\n\n00123456   account",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text)
@@ -65,6 +66,8 @@ func TestDoubtfulBankDetailsAreFoundAndFlagged(t *testing.T) {
 		"rows by currency":               "Ccy   Bank   BSB       Account\nUSD   HSBC   342-011   99887766\nAUD   CBA    062-184   00123456",
 		"BSB in parentheses":             "Bendigo Bank\nA/c (062-184) 00123456",
 		"after the payer's account":      "Our drawing on your nominated account (BSB 032-001, Account 99887766) failed.\n\n\nOur BSB 062-184\nOur Account 00123456",
+		"labels in a sentence":           "I bank with CBA: 062 184 is the BSB and 00123456 is the account.",
+		"under a BPAY row":               "Method          Biller code or BSB   Reference or account\nBPAY            096147               929555143\nDirect credit   062-184              00123456",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text)

@@ -12,7 +12,7 @@ import (
 const maxAddressLineCount = 6
 
 var (
-	customerLabelPattern = regexp.MustCompile(`(?i)^((bill(ed)?|invoiced?|ship(ped)?|deliver(ed|y)?|sold|charged?|issued|supplied|prepared) ?(to|for)|customer|client|attention|attn|tenant|lessee|insured|recipient|respondent|purchaser|buyer|consignee|site|guest|(billing|delivery|shipping|site|service|supply|job) address)( name| details)? ?(:|$)`)
+	customerLabelPattern = regexp.MustCompile(`(?i)^((bill(ed)?|invoiced?|ship(ped)?|deliver(ed|y)?|sold|charged?|issued|supplied|prepared) ?(to|for)|customer|client|attention|attn|tenant|lessee|insured|insurer|underwriter|hirer|recipient|respondent|purchaser|buyer|consignee|site|guest|(billing|delivery|shipping|site|service|supply|job) address)( name| details)? ?(:|$)`)
 	// A bare "To" also introduces the supplier's address on a payment slip.
 	addresseeLabelPattern = regexp.MustCompile(`(?i)^(to|for) ?(:|$)`)
 )
@@ -56,6 +56,9 @@ func listAddressLines(layout *document.Layout, first *document.Phrase) []*docume
 		next := layout.FindBelow(line.PageIndex, line.Box, 0.9*height)
 		if next == nil || supplierLabelPattern.MatchString(next.Text) || payeeLabelPattern.MatchString(next.Text) {
 			break
+		}
+		if len(lines) > 2 && next.Box.Height() < 0.7*height {
+			break // A caption starts the next block.
 		}
 		if math.Abs(next.Box.Left-line.Box.Left) > 4*height && math.Abs(next.Box.Right-line.Box.Right) > height {
 			break

@@ -1,6 +1,7 @@
 package fields
 
 import (
+	"cmp"
 	"regexp"
 	"slices"
 	"strings"
@@ -17,11 +18,11 @@ const (
 
 var (
 	dueDateRules = []rule{
-		newRule(0, `\b(next|service|delivery|inspection|renewal|return|test|previous|last|was|2nd|3rd|4th|second|third|fourth)( \w+){0,2} due( date| on| by)?$|\b(paid|received|last payment)( on| date)?$`),
-		newRule(1, `\b(due date|date (due|payable)|(pay|payment|payable|due) (by|before|until)( date)?|due( for payment)?( on| on or before)?|(^|payment )deadline|payment required|overdue after|last day (for payment|to pay))( for payment)?$`),
+		newRule(0, `^next \w+$|\b(next|service|delivery|inspection|renewal|return|test|previous|last|was|2nd|3rd|4th|second|third|fourth)( \w+){0,2} due( date| on| by)?$|\b(paid|received|last payment)( on| date)?$`),
+		newRule(1, `\b(due date|date (due|payable)|(pay|payment|payable|due) (by|before|until)( date)?|due( for payment)?( on| on or before)?|(^|payment )deadline|payment (required|expected)|overdue after|last day (for payment|to pay))( for payment)?$`),
 		newRule(0.9, `\b(pay\w*|paid|due|remit\w*|settle\w*|transfer|funds|owing|debit\w*|terms)\b.* (by|before|prior to|later than|up to|until|till?)( cob| close business| end day| \d+ ?pm)?( on)?$|\b(debited|charged|deducted|drawn|collected|payable|due|will (\w+ )?(debit|charge|deduct|draw))\b.* on( or (after|about|around))?$|\b(debit|drawing|autopay) date$`),
 		newRule(0, `\bdated (before|from|after)$`),
-		newRule(0.6, `^(up to|until|when it due|prompt date)$|\b(payment( date)?|(settlement|maturity) date|terms|due \w+|by|before|later than|^when)$`),
+		newRule(0.6, `^(up to|until|(by )?when( it due)?|prompt date|payment per)$|\b(debit|nominated account)\b.* on$|\b(payment( date)?|(settlement|maturity) date|terms|due \w+|by|before|later than|^when)$`),
 	}
 	issueDateRules = []rule{
 		// A docket may carry only the date of supply.
@@ -45,6 +46,8 @@ type date struct {
 	dueWeight, issueWeight float64
 	// isForDiscount is true for the last day of an early-payment discount.
 	isForDiscount bool
+	// isOtherDate is true when a label rules the date out as the due date.
+	isOtherDate bool
 }
 
 // findDueDate returns the printed due date, or else the one that follows from the issue date and the terms.
@@ -65,7 +68,7 @@ func findDueDate(layout *document.Layout, due *amount, isForeign bool) Field[str
 	}
 	best := selectBest(dates, computeScore)
 	if best == nil {
-		return deriveDueDate(layout, issue)
+		return cmp.Or(deriveDueDate(layout, issue), guessDueDate(dates, issue))
 	}
 	if derived := deriveDueDate(layout, issue); derived.IsFound() && (best.isForDiscount || best.followsOtherAmount(due)) {
 		derived.Confidence = min(derived.Confidence, confidenceDoubtful)
@@ -80,6 +83,28 @@ func findDueDate(layout *document.Layout, due *amount, isForeign bool) Field[str
 		confidence = min(confidence, confidenceDoubtful)
 	}
 	return newField(best.parsed.ConvertToTime().Format(time.DateOnly), best.span, confidence)
+}
+
+// usualDayCounts are the periods of credit that suppliers give.
+var usualDayCounts = []int{7, 10, 14, 21, 28, 30, 45, 60}
+
+// guessDueDate returns, flagged, the only date without a known label that lies a usual period after issue.
+func guessDueDate(dates []*date, issue *date) Field[string] {
+	var guess Field[string]
+	for _, current := range dates {
+		if issue == nil || current.isOtherDate {
+			continue
+		}
+		dueDate := current.parsed.ConvertToTime()
+		if !slices.Contains(usualDayCounts, int(dueDate.Sub(issue.parsed.ConvertToTime()).Hours()/24)) {
+			continue
+		}
+		if guess.IsFound() && guess.Value != dueDate.Format(time.DateOnly) {
+			return Field[string]{}
+		}
+		guess = newField(dueDate.Format(time.DateOnly), current.span, confidenceLow)
+	}
+	return guess
 }
 
 func findDates(layout *document.Layout) []*date {
@@ -117,10 +142,12 @@ func (d *date) assignWeights(layout *document.Layout) {
 		if isDueLabel {
 			isInTable := candidate.placement == placedAbove && d.isInColumnOfDates(layout)
 			d.dueWeight = dueWeight - weighIf(dueWeight > 0 && (d.hasOtherSubject() || isInTable), 0.45)
+			d.isOtherDate = dueWeight == 0
 			d.isForDiscount = discountPattern.MatchString(clauseStartPattern.ReplaceAllString(candidate.rawText, ""))
 			return
 		}
 		if isIssueLabel {
+			d.isOtherDate = issueWeight < 0.5
 			d.issueWeight = issueWeight - weighIf(issueWeight > 0 && candidate.placement == placedAbove && d.isInColumnOfDates(layout), 0.6)
 			return
 		}

@@ -21,13 +21,13 @@ var (
 		newRule(0.55, `^deposit (tax )?invoice( no)?$`),
 		newRule(0, `\b(previous|original|last|prior|replaces|against|related|overdue|earlier|deposit|paid|received)( \w+)? invoice( no)?$`),
 		newRule(0, `\b(external|your|customer|delivery|order|sales order|transport) document( no)?$`),
-		newRule(1, `\binvoice (no|ref|code|identifier)( no| date| and( date)?)?$`),
+		newRule(1, `\binvoice (no|ref|code|identifier|numbered)( no| date| and( date)?)?$`),
 		newRule(0.9, `^(\w+ ){0,2}invoice$|\btax invoice$`),
 		newRule(0.85, `\binvoice statement( no)?$|\b(bill|document|(credit|adjustment|debit|fee) note|rcti) (no|ref)( date)?$|^(credit|adjustment|debit|fee) note$|^(billing )?document$`),
 		newRule(0.7, `\binvoice$`),
-		newRule(0.6, `\b(statement|docket|receipt|notice|claim|transaction|trans|txn|sale|folio|memo|memorandum) (no|ref)$|^(no|no date|bill|receipt|docket|statement|memo)$`),
-		newRule(0, `\b(order|po|purchase|business|debtor|customer|client|account|job|quote|abn|acn|bsb|phone|ph|tel|fax|mob|mobile|code|licen[cs]e|lic|policy|matter|member|page|box|contract|project|your|rego|serial|item|part|bpay|date|total|due|unit|suite|level|shop|card|meter|nmi|tax|gst|agent|reg|registration|provider|contact|vendor|supplier|delivery( note)?|con note|consignment|agreement|batch|lot|model|assessment|deft|property)( no| ref)?$`),
-		newRule(0, `^(payment|bpay|biller|bank) no$`),
+		newRule(0.6, `\b(statement|docket|receipt|notice|claim|transaction|trans|txn|sale|folio|memo|memorandum) (no|ref)$|^(no|no date|bill|receipt|docket|statement|memo|sale)$|\btax invoices$`),
+		newRule(0, `\b(order|po|purchase|business|debtor|customer|client|account|job|quote|abn|acn|bsb|phone|ph|tel|fax|mob|mobile|code|licen[cs]e|lic|policy|matter|member|page|box|contract|project|your|rego|serial|item|part|bpay|date|total|due|unit|suite|level|shop|card|meter|nmi|gst|agent|reg|registration|provider|contact|vendor|supplier|delivery( note)?|con note|consignment|agreement|batch|lot|model|assessment|deft|property)( no| ref)?$`),
+		newRule(0, `^(payment|bpay|biller|bank) no$|\btax no$`),
 		newRule(0.85, `\binvoice (\w+ ){1,2}no$`),
 		newRule(0.5, `\b(our|payment) ref( no)?$|^ref no$`),
 		newRule(0.4, `\bref$|\bquote$|\bno$`),
@@ -41,7 +41,7 @@ var (
 	attachedLabelPattern = regexp.MustCompile(`(?i)^((?:inv(?:oice)?\.?)?no\.|invoice ?-? ?|number ?- ?|no ?- ?)[a-z\d]`)
 	spacedPrefixPattern  = regexp.MustCompile(`(^|[:#.] ?|(?i:invoice|number|no) )([A-Z]{1,4} )$`)
 	labelWordPattern     = regexp.MustCompile(`^(NO|NUM|NR|ID|REF|TAX|ABN|ACN|BSB|PO|PH|BILL|DATE|IS|OF|FOR) $`)
-	spacedSuffixPattern  = regexp.MustCompile(`^( \d{2,})+$`)
+	spacedSuffixPattern  = regexp.MustCompile(`^(( \d{2,})+| [A-Z]{1,2})$`)
 	invoicePrefixPattern = regexp.MustCompile(`^(?i:inv)[-/_ ]?[A-Z]*[-/]?\d`)
 	// otherPrefixPattern matches the number of an order, a quote, a job or a customer.
 	otherPrefixPattern = regexp.MustCompile(`^(?i:po|so|wo|ord|qu?|qt|quo|job|cust?|acc)[-/ ]?\d`)
@@ -127,7 +127,7 @@ func findCodes(passage *document.Phrase) []span {
 		if prefix := spacedPrefixPattern.FindStringSubmatch(text[:bounds.Start]); prefix != nil && !labelWordPattern.MatchString(prefix[2]) && unicode.IsDigit(rune(code[0])) {
 			bounds.Start -= len(prefix[2])
 		}
-		if spacedSuffixPattern.MatchString(after) {
+		if spacedSuffixPattern.MatchString(after) && (hasDigit(after) || passage.Words[0].Verification == document.Exact) {
 			bounds.End = len(text)
 		}
 		codes = append(codes, newSpan(passage, bounds))
@@ -153,7 +153,7 @@ func weighInvoiceNumber(layout *document.Layout, candidate *invoiceNumberCandida
 	weight, matched, isLabelled := matchLabels(labels, invoiceNumberRules)
 	hasInvoicePrefix := invoicePrefixPattern.MatchString(candidate.code)
 	if decimalCodePattern.MatchString(candidate.code) {
-		return weighIf(weight == 1 || strings.HasSuffix(matched.text, "tax invoice") || matched.text == "invoice" && !strings.Contains(candidate.phrase.Text, "$"), 0.65)
+		return weighIf(weight == 1 || strings.HasSuffix(matched.text, "tax invoice") || strings.HasSuffix(matched.text, "invoice") && len(matched.text) < 12 && !strings.Contains(candidate.phrase.Text, "$"), 0.65)
 	}
 	if weight == 0 {
 		return max(weighIf(hasInvoicePrefix, 0.6-weighIf(isLabelled, 0.3)), weighIf(!isLabelled && standsBesideTitle(layout, candidate), 0.45))
@@ -187,7 +187,7 @@ func standsBesideTitle(layout *document.Layout, candidate *invoiceNumberCandidat
 	}
 	return slices.ContainsFunc(layout.Phrases, func(phrase *document.Phrase) bool {
 		return phrase.PageIndex == candidate.phrase.PageIndex && phrase.Box.OverlapY(candidate.box) > -3*phrase.Box.Height() &&
-			len(phrase.Words) <= 4 && ownTitlePattern.MatchString(phrase.Text)
+			len(phrase.Words) <= 6 && ownTitlePattern.MatchString(phrase.Text)
 	})
 }
 

@@ -8,6 +8,7 @@ import (
 	"strings"
 
 	"billwren/internal/extraction/document"
+	"billwren/internal/extraction/parse"
 )
 
 // placement is where a label stands in relation to its value.
@@ -18,6 +19,7 @@ const (
 	placedLeft
 	placedAbove
 	placedBelow
+	placedRight
 )
 
 // label is text that may name a value.
@@ -55,6 +57,34 @@ func newLabel(where placement, rawText string, phrase *document.Phrase) label {
 
 // findLabels returns the texts that may name value, the most likely first.
 func findLabels(layout *document.Layout, value span) []label {
+	if own, isPaired := findPairedLabel(layout, value); isPaired {
+		return []label{own}
+	}
+	return findAdjacentLabels(layout, value)
+}
+
+// findPairedLabel handles one label for two values, as in "Folio / Invoice   5993 / 950156". It returns the part
+// that names value.
+func findPairedLabel(layout *document.Layout, value span) (label, bool) {
+	cell := value.phrase
+	if strings.Count(cell.Text, " / ") != 1 || len(cell.Words) > 7 || !hasDigit(cell.Words[0].Text) {
+		return label{}, false
+	}
+	for _, candidate := range findAdjacentLabels(layout, newSpan(cell, parse.Range{End: len(cell.Words[0].Text)})) {
+		parts := strings.Split(strings.ReplaceAll(strings.ToLower(candidate.rawText), "a/c", "account"), "/")
+		if len(parts) == 2 && !hasDigit(candidate.rawText) {
+			own := parts[strings.Count(value.getTextBefore(), " / ")]
+			// In "Order / Date" the second part belongs to the first.
+			if normaliseLabel(own) == "date" {
+				own = strings.TrimSuffix(normaliseLabel(parts[0]), "no") + " date"
+			}
+			return newLabel(candidate.placement, own, candidate.phrase), true
+		}
+	}
+	return label{}, false
+}
+
+func findAdjacentLabels(layout *document.Layout, value span) []label {
 	before := value.getTextBefore()
 	var labels []label
 	if !fillerPattern.MatchString(before) {
@@ -73,13 +103,38 @@ func findLabels(layout *document.Layout, value span) []label {
 	if left != nil {
 		labels = append(labels, newLabel(placedLeft, left.Text+" "+before, left))
 	}
-	labels = append(labels, findColumnLabels(layout, value, box)...)
+	columnLabels := findColumnLabels(layout, value, box)
+	if left != nil && len(columnLabels) > 0 && isStacked(columnLabels[0], value) && math.Abs(left.Box.CentreY()-box.CentreY()) > 0.3*box.Height() {
+		// The text to the left is off the baseline, so it belongs to another column.
+		labels = slices.Insert(labels, inlineCount, columnLabels...)
+	} else {
+		labels = append(labels, columnLabels...)
+	}
+	if right := findTrailingLabel(layout, value); right != nil && left == nil && inlineCount == 0 {
+		labels = append(labels, newLabel(placedRight, right.Text, right))
+	}
 	if wrapped, isWhole := findWrappedLabel(layout, pageIndex, box, left); isWhole {
 		labels = slices.Insert(labels, inlineCount, newLabel(placedLeft, wrapped.Text+" "+before, wrapped))
 	} else if wrapped != nil {
 		labels = append(labels, newLabel(placedLeft, wrapped.Text+" "+before, wrapped))
 	}
 	return labels
+}
+
+// isStacked reports whether heading stands directly on value, with the same left edge.
+func isStacked(heading label, value span) bool {
+	height := value.getLineHeight()
+	return heading.placement == placedAbove && !hasDigit(heading.phrase.Text) &&
+		value.box.Top-heading.phrase.Box.Bottom < height/2 && math.Abs(heading.phrase.Box.Left-value.phrase.Box.Left) < height/2
+}
+
+// findTrailingLabel returns the words that close the row of value, as in "062 184   bsb", or nil.
+func findTrailingLabel(layout *document.Layout, value span) *document.Phrase {
+	right := layout.FindRight(value.phrase.PageIndex, value.phrase.Box)
+	if right == nil || hasDigit(right.Text) || right.Box.Left-value.box.Right > 2.5*value.getLineHeight() || layout.FindRight(right.PageIndex, right.Box) != nil {
+		return nil
+	}
+	return right
 }
 
 // findColumnLabels returns the texts above or below value that may name it.
@@ -160,24 +215,4 @@ func findHeading(layout *document.Layout, value span, leadingBox document.Box) *
 		return nil
 	}
 	return above
-}
-
-// rule gives a weight to the labels that match pattern. A weight of 0 rejects them.
-type rule struct {
-	pattern *regexp.Regexp
-	weight  float64
-}
-
-func newRule(weight float64, pattern string) rule { return rule{regexp.MustCompile(pattern), weight} }
-
-// matchLabels returns the weight of the first rule that matches the first label that any rule matches.
-func matchLabels(labels []label, rules []rule) (weight float64, matched label, isMatched bool) {
-	for _, candidate := range labels {
-		for _, current := range rules {
-			if current.pattern.MatchString(candidate.text) || candidate.textBeforeNote != "" && current.pattern.MatchString(candidate.textBeforeNote) {
-				return current.weight, candidate, true
-			}
-		}
-	}
-	return 0, label{}, false
 }

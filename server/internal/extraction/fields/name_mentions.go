@@ -128,6 +128,10 @@ func readMention(layout *document.Layout, phrase *document.Phrase, bounds parse.
 	found.isTradingName = tradingAsPattern.MatchString(found.getTextBefore())
 	for _, candidate := range findLabels(layout, found.span) {
 		labelText := strings.TrimSpace(candidate.rawText)
+		if candidate.placement == placedLeft && strings.HasSuffix(candidate.text, "order no") {
+			return nil
+		}
+		found.isPayee = found.isPayee || strings.HasSuffix(candidate.text, "payable to")
 		payeeBounds := payeeLabelPattern.FindStringIndex(labelText)
 		found.isPayee = found.isPayee || payeeBounds != nil && payeeBounds[1] == len(labelText)
 		isSupplierLabel := labelText != "" && supplierLabelPattern.FindString(labelText) == labelText

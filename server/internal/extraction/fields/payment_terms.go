@@ -11,13 +11,13 @@ import (
 )
 
 var (
-	termsContextPattern  = regexp.MustCompile(`(?i)\b(terms?|pay\w*|paid|due|settle\w*|finalise|strictly|nett?|eom|remit\w*|account|funds|transfer|(from|of|after) (the )?(date|invoice|issue)|(invoice|total|amount|balance)\b.* within)\b`)
-	termsLabelPattern    = regexp.MustCompile(`(terms|due|due date|^settlement|^payment)$`)
+	termsContextPattern  = regexp.MustCompile(`(?i)\b(terms?|pay\w*|paid|due|settle\w*|finalise|strictly|nett?|eom|remit\w*|account|funds|transfer|appreciate|(from|of|after) (the )?(date|invoice|issue)|(invoice|total|amount|balance)\b.* within)\b`)
+	termsLabelPattern    = regexp.MustCompile(`(terms|due|due date|^settlement|^payment( period| type)?|^pay type|\bfor payment)$`)
 	otherPeriodPattern   = regexp.MustCompile(`(?i)\b(claims?|claimed|errors?|discrepanc\w+|returns?|returned|warranty|disputes?|disputed|quer(y|ies)|valid|overdue|interest|discount|allow|notice|schedule|cancel\w*|refunds?|late|unpaid|not|review|assess\w*)\b`)
 	clauseEndPattern     = regexp.MustCompile(`[.;!,] .*$`)
 	courtesyPattern      = regexp.MustCompile(`(?i)^\W*(please|pls|thanks|thank you|only|as usual|(is|would be) \w+)?\W*$`)
 	bareDayCountPattern  = regexp.MustCompile(`(?i)(?:^|: )(\d\d?) ?d?$`)
-	dayCountLabelPattern = regexp.MustCompile(`\bterms( days)?$`)
+	dayCountLabelPattern = regexp.MustCompile(`\bterms( days)?$|^days (to pay|credit)$`)
 	termsKeywordsPattern = regexp.MustCompile(`(?i)\bn\d|day|week|fortnight|net|eom|e\.o\.m|month|receipt|c\.?o\.?d|deliver|immediate`)
 )
 
