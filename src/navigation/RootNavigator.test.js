@@ -57,9 +57,10 @@ describe('sign-in', () => {
     const { services, server } = await renderApp({ isSignedIn: false });
     await screen.findByLabelText('Email');
 
-    await act(async () =>
-      services.links.emit('billwren://sign-in?email=a%40example.com&code=048120'),
-    );
+    // Synchronous for the same reason as the render in renderApp.
+    act(() => {
+      services.links.emit('billwren://sign-in?email=a%40example.com&code=048120');
+    });
 
     expect(await screen.findByRole('tab', { name: 'Wallet' })).toBeSelected();
     expect(server.getRequests('POST /auth/verify')).toMatchObject([
