@@ -10,7 +10,7 @@ import (
 var (
 	gstExclusionPattern   = regexp.MustCompile(`(?i)^ ?\(?(\+|plus|ex|excl|excluding)\.? ?gst\)?\.?$`)
 	paymentLabelPattern   = regexp.MustCompile(`\b(deposit|paid|received)\b`)
-	paymentNotePattern    = regexp.MustCompile(`(?i)\b(pay\w*|paid|transfer|send|remit|due|owing|deposit|up ?front|instal+ments?|share|deduct\w*|balance|difference)\b`)
+	unitPricePattern      = regexp.MustCompile(`(?i)(@|×|\b(at|x|rate of)) ?$`)
 	conditionalFeePattern = regexp.MustCompile(`(?i)\b(appl(y|ies)|incurs?|attracts?|per|each|minimum|(will|may) be charged)\b`)
 )
 
@@ -39,7 +39,7 @@ func rateChoice(best *payable, candidates []*payable, amounts ledger) float64 {
 // earlier invoice, which may have been paid since.
 func exceedsOwnTotal(due *payable, amounts ledger) bool {
 	return !amounts.isSumWithGST(due.cents) && !amounts.isElevenTimesGST(due.cents) && slices.ContainsFunc(amounts, func(total *amount) bool {
-		return total.isPayable() && total.cents+maxRoundingCents < due.cents && amounts.isSumWithGST(total.cents)
+		return total.isPayable() && total.cents+maxRoundingCents < due.cents && (amounts.isSumWithGST(total.cents) || amounts.isElevenTimesGST(total.cents))
 	})
 }
 
@@ -69,7 +69,7 @@ func isSplit(due *payable, amounts ledger) bool {
 	})
 }
 
-// hasUnexplainedNote reports whether a sentence about payment names an amount that is printed nowhere else.
+// hasUnexplainedNote reports whether a sentence names an amount, other than a rate, that is printed nowhere else.
 func hasUnexplainedNote(due *payable, amounts ledger) bool {
 	counts := map[int64]int{}
 	for _, current := range amounts {
@@ -78,7 +78,7 @@ func hasUnexplainedNote(due *payable, amounts ledger) bool {
 	return slices.ContainsFunc(amounts, func(current *amount) bool {
 		isOpen := current.role == roleUnknown || current.role == roleDue || current.role == roleTotal
 		return isOpen && current.isInNote() && current.cents > 0 && current.cents != due.cents && counts[current.cents] == 1 &&
-			paymentNotePattern.MatchString(current.phrase.Text) && !conditionalFeePattern.MatchString(current.phrase.Text)
+			!unitPricePattern.MatchString(current.getTextBefore()) && !conditionalFeePattern.MatchString(current.phrase.Text)
 	})
 }
 
