@@ -105,7 +105,9 @@ func (l *Layout) findContinuation(line *Phrase) *Phrase {
 }
 
 func (l *Layout) endsInFigure(line *Phrase) bool {
-	return amountEndPattern.MatchString(cmp.Or(l.FindRight(line.PageIndex, line.Box), line).Text)
+	const maxRowWordCount = 12
+	last := cmp.Or(l.FindRight(line.PageIndex, line.Box), line)
+	return len(last.Words) <= maxRowWordCount && amountEndPattern.MatchString(last.Text)
 }
 
 // FindLeft returns the nearest phrase to the left of box in the same row, or nil.

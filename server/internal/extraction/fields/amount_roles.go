@@ -75,7 +75,7 @@ var roleRules = []roleRule{
 	{roleGST, newRule(0.6, `\b`+taxWord+`( 10| amount| component| content| portion| charged| payable| comes to)?$`)},
 	{roleAccountBalance, newRule(accountBalanceWeight, `\b(account|statement|ledger) (balance|total|(now )?stands)\b|\b(balance|outstanding|owing) (on )?(your )?account\b|\ball (invoices|accounts|open)\b`)},
 	{roleDue, newRule(0.9, `\bif (you )?(paid|pay) (by|on|before|in full)\b|^with .*\bdiscount$|^how much$`)},
-	{roleDue, newRule(1, `\b(amount|balance|total|payment|now|net|sum|invoice|deposit|instalment|claim)( \w+){0,2} `+dueWord+`\b|\b(outstanding|remaining|unpaid) (amount|balance|total)\b|\b((please|kindly) (pay|remit)|pay (this|last)( amount)?|you owe|your share|funds required|(left|still|need) to pay|(amount|total) to (pay|transfer|forward|send|settle|be (debited|charged|transferred))|due now)\b|^`+dueWord+`( now| today| to (us|me)| by you| from you|( for| on)? this \w+)?$`)},
+	{roleDue, newRule(1, `\b(amount|balance|total|payment|now|net|sum|invoice|deposit|instalment|claim)( \w+){0,2} `+dueWord+`\b|\b(outstanding|remaining|unpaid) (amount|balance|total|fee|sum)\b|\b((please|kindly) (pay|remit)|pay (this|last)( amount)?|you owe|your share|funds required|(left|still|need) to pay|(amount|total) to (pay|transfer|forward|send|settle|be (debited|charged|transferred))|due now)\b|^`+dueWord+`( now| today| to (us|me)| by you| from you|( for| on)? this \w+)?$`)},
 	{roleExcluded, newRule(0, `\b(2nd|3rd|4th|second|third|fourth) install?ment$`)},
 	{roleDue, newRule(0.6, `\b(instalment|installment|minimum payment)( \d| amount)?$`)},
 	{roleDue, newRule(0.8, `\bto be paid\b|\b(deposit|transfer|remit|send) this\b|^now claimed$|\bfor (payment|settlement)$`)},
@@ -103,7 +103,7 @@ var (
 	gstQualifierPattern = regexp.MustCompile(`(?i)\([^()]*\b(gst|tax)\b[^()]*$|\binc\w*\.? (gst|tax) of $`)
 	gstOfPattern        = regexp.MustCompile(`(?i)\bof\W*$`)
 	sentenceRestPattern = regexp.MustCompile(`[.!?,;]( .*)?$`)
-	sentenceEndPattern  = regexp.MustCompile(`^.*([a-z]{5}[.!?] |[.!?] (?:The|We|Our|You|Your|Please|This|That|It) )`)
+	sentenceEndPattern  = regexp.MustCompile(`^.*([a-z]{5}[.!?] |[.!?] (?:The|Thanks?|We|Our|You|Your|Please|This|That|It) )`)
 	warningPattern      = regexp.MustCompile(`(?i)\bto avoid\b[^()]*`)
 	taxInvoiceRemover   = strings.NewReplacer("tax invoice", "invoice")
 )

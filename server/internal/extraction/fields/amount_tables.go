@@ -134,7 +134,7 @@ func findUnpunctuatedTotals(layout *document.Layout) []*amount {
 		if !wholeDollarsPattern.MatchString(phrase.Text) || phrase == centsCell {
 			continue
 		}
-		if right := layout.FindRight(phrase.PageIndex, phrase.Box); right != nil && centsPattern.MatchString(right.Text) && right.Box.Left-phrase.Box.Right < 5*phrase.Box.Height() {
+		if right := layout.FindRight(phrase.PageIndex, phrase.Box); right != nil && centsPattern.MatchString(right.Text) && right.Box.Left-phrase.Box.Right < 8*phrase.Box.Height() {
 			phrase, centsCell = document.JoinPhrases(phrase, right), right
 		}
 		match := wholeDollarsPattern.FindStringSubmatch(phrase.Text)

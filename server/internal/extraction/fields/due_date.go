@@ -18,7 +18,7 @@ const (
 
 var (
 	dueDateRules = []rule{
-		newRule(0, `^next \w+$|\b(next|service|delivery|inspection|renewal|return|test|previous|last|was|2nd|3rd|4th|second|third|fourth)( \w+){0,2} due( date| on| by)?$|\b(paid|received|last payment)( on| date)?$`),
+		newRule(0, `^next( \w+){1,2}$|\b(next|service|delivery|inspection|renewal|return|test|previous|last|was|2nd|3rd|4th|second|third|fourth)( \w+){0,2} due( date| on| by)?$|\b(paid|received|last payment)( on| date)?$`),
 		newRule(1, `\b(due date|date (due|payable)|(pay|payment|payable|due) (by|before|until)( date)?|due( for payment)?( on| on or before)?|(^|payment )deadline|payment (required|expected)|overdue after|last day (for payment|to pay))( for payment)?$`),
 		newRule(0.9, `\b(pay\w*|paid|due|remit\w*|settle\w*|transfer|funds|owing|debit\w*|terms)\b.* (by|before|prior to|later than|up to|until|till?)( cob| close business| end day| \d+ ?pm)?( on)?$|\b(debited|charged|deducted|drawn|collected|payable|due|will (\w+ )?(debit|charge|deduct|draw))\b.* on( or (after|about|around))?$|\b(debit|drawing|autopay) date$`),
 		newRule(0, `\bdated (before|from|after)$`),
@@ -27,7 +27,7 @@ var (
 	issueDateRules = []rule{
 		// A docket may carry only the date of supply.
 		newRule(0.15, `^(date )?(delivery|delivered|despatch|dispatch|service|supply|job)( date| on)?$`),
-		newRule(0, `\b(due|order|delivery|delivered|ship|shipped|despatch|dispatch|service|start|end|job|work|supply|event|payment|paid|read|reading|po|completion|commencement|expiry|renewal|request(ed)?|required|install(ation)?|hire|arrival|departure|function|birth|pickup|return|print|printed|from|to)( date| on)?$`),
+		newRule(0, `\b(due|order|delivery|delivered|ship|shipped|despatch|dispatch|service|start|end|job|work|supply|event|payment|paid|read|reading|po|completion|commencement|expiry|expires|renewal|request(ed)?|required|install(ation)?|hire|arrival|departure|function|birth|pickup|return|print|printed|from|to)( date| on)?$`),
 		newRule(0.9, `\b(invoice|bill)( \w+){0,3} dated$`),
 		newRule(0.4, `\w dated$`),
 		newRule(1, `\b(invoice|issue|bill|billing|claim|tax|document|statement|notice) date$|\bdate (issue|issued|invoice|invoiced|notice)$|\b(issued|invoiced|dated)( on| date)?$`),
@@ -70,7 +70,7 @@ func findDueDate(layout *document.Layout, due *amount, isForeign bool) Field[str
 	if best == nil {
 		return cmp.Or(deriveDueDate(layout, issue), guessDueDate(dates, issue))
 	}
-	if derived := deriveDueDate(layout, issue); derived.IsFound() && (best.isForDiscount || best.followsOtherAmount(due)) {
+	if derived := deriveDueDate(layout, issue); derived.IsFound() && computeScore(best) < 0.56 {
 		derived.Confidence = min(derived.Confidence, confidenceDoubtful)
 		return derived
 	}

@@ -62,6 +62,9 @@ func TestDueDateIsFound(t *testing.T) {
 		"beside a proposal's date":           "Our proposal Q61 dated 27 Jan 2027\nDate of issue   18 Feb 2027\nTerms: 14 days",
 		"unknown label a usual period later": "Date   18/02/2027\nLatest   04/03/2027",
 		"days to pay":                        "Sent         Days to pay\n18/02/2027   14",
+		"terms that wrap":                    "Date         Terms\n18/02/2027   4th of month\n             following",
+		"beside a maintenance date":          "Date: 18/02/2027\n\nThe grease arrestor is due for a pump out by 16/04/2027.\n\nPlease pay within 14 days.",
+		"year from the issue date":           "Licence expires 14/7/28\n\n18 February 2027\n\nPayment requested by 4th March please.",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, "2027-03-04", findInText(text).DueDate.Value)

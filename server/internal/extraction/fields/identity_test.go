@@ -97,6 +97,7 @@ func TestInvoiceNumberIsFound(t *testing.T) {
 		"beside an external document":     "Tax Invoice\nA-0042\n\n\n\n\nExternal Document No.   57370",
 		"label for two values":            "Folio / Invoice   5993 / A-0042",
 		"numbered":                        "This is our tax invoice, numbered A-0042, for the lease.",
+		"beside a credit note":            "Our invoice\nA-0042\n\n\nCredit note CN7965 used",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, "A-0042", findInText(text).InvoiceNumber.Value)

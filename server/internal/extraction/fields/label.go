@@ -205,14 +205,15 @@ func findHeading(layout *document.Layout, value span, leadingBox document.Box) *
 	if leadingBox.Width() < 6*height {
 		box = box.Union(leadingBox)
 	}
-	if above := layout.FindAbove(pageIndex, box, 2.8*height); above != nil {
+	above := layout.FindAbove(pageIndex, box, 2.8*height)
+	if above != nil && !isAmountCell(above) {
 		return above
 	}
 	widened := box
-	widened.Left, widened.Right = box.Left-5*height, box.Right+5*height
-	above := layout.FindAbove(pageIndex, widened, 1.5*height)
-	if above == nil || layout.FindBelow(pageIndex, above.Box, 1.5*height) != nil {
-		return nil
+	widened.Left, widened.Right = box.Left-10*height, box.Right+5*height
+	offset := layout.FindAbove(pageIndex, widened, 1.5*height)
+	if offset == nil || layout.FindBelow(pageIndex, offset.Box, 1.5*height) != nil || above != nil && offset.Box.OverlapY(above.Box) > 0 {
+		return above
 	}
-	return above
+	return offset
 }

@@ -79,8 +79,8 @@ func countOccurrences(layout *document.Layout, key string) int {
 
 // splitIntoNames returns the parts of a line that could each be a name.
 func splitIntoNames(text string) []parse.Range {
-	if name := ownersCorporationPattern.FindString(text); name != "" {
-		return []parse.Range{{End: len(name)}}
+	if bounds := ownersCorporationPattern.FindStringIndex(text); bounds != nil {
+		return []parse.Range{{Start: bounds[0], End: bounds[1]}}
 	}
 	var parts []parse.Range
 	start := 0

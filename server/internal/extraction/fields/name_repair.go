@@ -20,7 +20,7 @@ func completeWrappedName(layout *document.Layout, name *nameCandidate, candidate
 	whole := name.name + " " + next.Text
 	isPrintedWhole := slices.ContainsFunc(candidates, func(other *nameCandidate) bool { return other.key == computeNameKey(whole) && other.key != name.key })
 	isHeadline := height > 1.35*layout.BodyHeight && math.Abs(next.Box.Height()-height) < 0.15*height && name.spellingCount == 1 && looksLikeName(next.Text)
-	if isPrintedWhole || isHeadline {
+	if isPrintedWhole || isHeadline || unfinishedNamePattern.MatchString(name.name) {
 		return whole
 	}
 	return ""

@@ -11,10 +11,11 @@ import (
 )
 
 var (
-	termsContextPattern  = regexp.MustCompile(`(?i)\b(terms?|pay\w*|paid|due|settle\w*|finalise|strictly|nett?|eom|remit\w*|account|funds|transfer|appreciate|(from|of|after) (the )?(date|invoice|issue)|(invoice|total|amount|balance)\b.* within)\b`)
+	termsContextPattern  = regexp.MustCompile(`(?i)\b(terms?|pay\w*|paid|due|settle\w*|finalise|strictly|nett?|eom|remit\w*|account|a/c|funds|transfer|appreciate|(from|of|after) (the )?(date|invoice|issue)|(invoice|total|amount|balance)\b.* within)\b`)
 	termsLabelPattern    = regexp.MustCompile(`(terms|due|due date|^settlement|^payment( period| type)?|^pay type|\bfor payment)$`)
 	otherPeriodPattern   = regexp.MustCompile(`(?i)\b(claims?|claimed|errors?|discrepanc\w+|returns?|returned|warranty|disputes?|disputed|quer(y|ies)|valid|overdue|interest|discount|allow|notice|schedule|cancel\w*|refunds?|late|unpaid|not|review|assess\w*)\b`)
 	clauseEndPattern     = regexp.MustCompile(`[.;!,] .*$`)
+	termsEndingPattern   = regexp.MustCompile(`(?i)^(following|eom|month|(from|after|of) [a-z ]+|end of month)$`)
 	courtesyPattern      = regexp.MustCompile(`(?i)^\W*(please|pls|thanks|thank you|only|as usual|(is|would be) \w+)?\W*$`)
 	bareDayCountPattern  = regexp.MustCompile(`(?i)(?:^|: )(\d\d?) ?d?$`)
 	dayCountLabelPattern = regexp.MustCompile(`\bterms( days)?$|^days (to pay|credit)$`)
@@ -55,6 +56,9 @@ func findPaymentTerms(layout *document.Layout) []*paymentTerms {
 		}
 		if !termsKeywordsPattern.MatchString(passage.Text) {
 			continue
+		}
+		if next := layout.FindBelow(passage.PageIndex, passage.Box, passage.Box.Height()/2); next != nil && len(passage.Words) < 5 && termsEndingPattern.MatchString(next.Text) {
+			passage = document.JoinPhrases(passage, next) // The terms wrap in a narrow cell.
 		}
 		for offset := 0; offset < len(passage.Text); {
 			sentence, _, _ := strings.Cut(passage.Text[offset:], ". ")
