@@ -94,7 +94,7 @@ func (l *Layout) findContinuation(line *Phrase) *Phrase {
 		return nil
 	}
 	// A row of a table ends in a figure, and the next row starts with a capital.
-	if unicode.IsUpper(rune(next.Text[0])) && l.endsInFigure(line) {
+	if unicode.IsUpper(getFirstRune(next.Text)) && l.endsInFigure(line) {
 		return nil
 	}
 	isAligned := math.Abs(next.Box.Left-line.Box.Left) < height || math.Abs(next.Box.CentreX()-line.Box.CentreX()) < height

@@ -6,6 +6,7 @@ import (
 	"slices"
 	"strings"
 	"unicode"
+	"unicode/utf8"
 )
 
 // This file undoes the typesetting that makes the words of a file differ from the words that a person reads.
@@ -44,7 +45,8 @@ func joinKernedFragments(words []Word) []Word {
 	joined := []Word{words[0]}
 	for _, word := range words[1:] {
 		last := &joined[len(joined)-1]
-		isBetweenLetters := unicode.IsLetter(rune(last.Text[len(last.Text)-1])) && unicode.IsLetter(rune(word.Text[0]))
+		lastRune, _ := utf8.DecodeLastRuneInString(last.Text)
+		isBetweenLetters := unicode.IsLetter(lastRune) && unicode.IsLetter(getFirstRune(word.Text))
 		if isBetweenLetters && word.Verification == Exact && word.Box.Left-last.Box.Right < maxKerningGap*word.Box.Height() {
 			last.Text, last.Box = last.Text+word.Text, last.Box.Union(word.Box)
 		} else {
@@ -57,7 +59,7 @@ func joinKernedFragments(words []Word) []Word {
 // joinSpacedLetters restores the words of a heading with wide letter spacing, such as "T A X  I N V O I C E".
 func joinSpacedLetters(words []Word) []Word {
 	fragmentCount := 0
-	for fragmentCount < len(words) && len(words[fragmentCount].Text) <= 3 && unicode.IsLetter(rune(words[fragmentCount].Text[0])) {
+	for fragmentCount < len(words) && len(words[fragmentCount].Text) <= 3 && unicode.IsLetter(getFirstRune(words[fragmentCount].Text)) {
 		fragmentCount++
 	}
 	var gaps []float64
@@ -101,4 +103,9 @@ func attachCurrencySymbols(phrases []*Phrase) []*Phrase {
 		attached = append(attached, phrase)
 	}
 	return attached
+}
+
+func getFirstRune(text string) rune {
+	first, _ := utf8.DecodeRuneInString(text)
+	return first
 }

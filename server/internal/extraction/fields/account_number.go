@@ -13,6 +13,8 @@ var (
 	foreignEndingPattern = regexp.MustCompile(`^(?:\pL|[/,]\d|-\pL|(?i: (days?|(\w+ ){1,2}(st|street|rd|road|ave|avenue|lane|drive))\b))`)
 	// fragmentPattern matches a phrase that starts with the stray digits of a longer number.
 	fragmentPattern         = regexp.MustCompile(`^\d{1,3}($|[.,)]($| )| \()`)
+	separatorPattern        = regexp.MustCompile(`^[^\pL\d.]{1,3}$`)
+	jointLabelPattern       = regexp.MustCompile(`\bbsb( no)? and account( no)?$`)
 	unfinishedNumberPattern = regexp.MustCompile(`(?i)\b(account|acct?|a/c|number|no)\W{1,2}\d{1,3}-?$`)
 )
 
@@ -51,8 +53,13 @@ func findAccountNumber(layout *document.Layout, bsb *number, numbers []*number) 
 	return best, weights[best]
 }
 
+// followsDirectly reports whether only punctuation separates the numbers, or "and" after a label for both.
 func followsDirectly(account, bsb *number) bool {
-	return account.phrase == bsb.phrase && account.Start > bsb.End && (account.Start-bsb.End <= len(" · ") || bsb.phrase.Text[bsb.End:account.Start] == " and ")
+	if account.phrase != bsb.phrase || account.Start <= bsb.End {
+		return false
+	}
+	separator := bsb.phrase.Text[bsb.End:account.Start]
+	return separatorPattern.MatchString(separator) || separator == " and " && jointLabelPattern.MatchString(normaliseLabel(bsb.getTextBefore()))
 }
 
 // isInOtherRow reports whether account follows another number in a table, while bsb has a number of its own.

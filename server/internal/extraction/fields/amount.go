@@ -26,7 +26,7 @@ type payable struct {
 	// isSuperseded is true when a later amount follows from this one, and isDerived when this one follows from an earlier one.
 	isSuperseded, isDerived bool
 	isSum                   bool
-	// isComponent is true for the total of a section or an attachment, which a larger total with GST includes.
+	// isComponent is true for the total of a section or an attachment, on an invoice whose total with GST is another amount.
 	isComponent bool
 	// isInDescription is true for an amount that only a sentence ahead of the totals mentions.
 	isInDescription bool
@@ -63,49 +63,61 @@ func findAmountDue(layout *document.Layout, amounts ledger) (Field[int64], *amou
 }
 
 func listPayables(amounts ledger) []*payable {
-	labelled := amounts.selectRoles(roleDue, roleTotal, roleAccountBalance, roleSubtotal)
-	labelled = labelled[max(0, len(labelled)-maxLabelledAmountCount):]
-	supersededValues, derivedValues := map[int64]bool{}, map[int64]bool{}
-	for _, current := range slices.Clone(labelled) {
-		successor := amounts.findSuccessor(current)
-		if successor == nil || !successor.isPayable() && current.role == roleDue {
-			continue
-		}
-		supersededValues[current.cents], derivedValues[successor.cents] = true, true
-		if !slices.Contains(labelled, successor) {
-			labelled = append(labelled, successor)
+	labelled, supersededValues, derivedValues := linkTotals(amounts)
+	includesGST := map[int64]bool{}
+	lastGSTTotalIndex, hasGSTTotal := -1, false
+	for index, current := range labelled {
+		if includesGST[current.cents] = amounts.isSumWithGST(current.cents); includesGST[current.cents] {
+			lastGSTTotalIndex, hasGSTTotal = index, hasGSTTotal || current.role != roleSubtotal
 		}
 	}
-	for _, total := range labelled {
-		for _, balance := range labelled.selectRoles(roleDue) {
-			if total.role == roleTotal && (total.weight >= minTrustedWeight || amounts.isSumWithGST(total.cents)) && amounts.isPrintedPayment(total.cents-balance.cents, total, balance) {
-				supersededValues[total.cents], derivedValues[balance.cents] = true, true
+	candidates := make([]*payable, len(labelled))
+	for index, current := range labelled {
+		isDerived := derivedValues[current.cents]
+		candidates[index] = &payable{
+			amount:          current,
+			isSuperseded:    supersededValues[current.cents] || current.role == roleSubtotal && amounts.hasSumWithGST(current.cents),
+			isDerived:       isDerived,
+			isComponent:     current.role == roleTotal && !isDerived && !includesGST[current.cents] && hasGSTTotal,
+			isSum:           includesGST[current.cents] || amounts.isColumnSum(current),
+			labelledCount:   labelled.countValue(current.cents),
+			isInDescription: current.isInSentence() && amounts.countValue(current.cents) == 1 && !isDerived && index < lastGSTTotalIndex,
+		}
+	}
+	return candidates
+}
+
+// linkTotals returns the amounts that may be due, and the values that arithmetic replaces and produces.
+func linkTotals(amounts ledger) (labelled ledger, supersededValues, derivedValues map[int64]bool) {
+	labelled = amounts.selectLast(roleDue, roleTotal, roleAccountBalance, roleSubtotal)
+	supersededValues, derivedValues = map[int64]bool{}, map[int64]bool{}
+	addLink := func(source, result *amount) {
+		supersededValues[source.cents], derivedValues[result.cents] = true, true
+		if !slices.Contains(labelled, result) {
+			labelled = append(labelled, result)
+		}
+	}
+	for _, current := range slices.Clone(labelled) {
+		if successor := amounts.findSuccessor(current); successor != nil && (successor.isPayable() || current.role != roleDue) {
+			addLink(current, successor)
+		}
+	}
+	for index, total := range labelled {
+		if total.role != roleTotal || total.weight < minTrustedWeight && !amounts.isSumWithGST(total.cents) {
+			continue
+		}
+		for _, balance := range labelled[index:].selectRoles(roleDue) {
+			if amounts.isPrintedPayment(total.cents-balance.cents, total, balance) {
+				addLink(total, balance)
 			}
 		}
 	}
 	for _, total := range slices.Clone(labelled) {
 		if revised := amounts.findRevision(total); revised != nil && !supersededValues[total.cents] && !supersededValues[revised.cents] {
-			supersededValues[total.cents], derivedValues[revised.cents] = true, true
-			if !slices.Contains(labelled, revised) {
-				labelled = append(labelled, revised)
-			}
+			addLink(total, revised)
 		}
 	}
-	candidates := make([]*payable, len(labelled))
-	for index, current := range labelled {
-		candidates[index] = &payable{
-			amount:       current,
-			isSuperseded: supersededValues[current.cents] || current.role == roleSubtotal && amounts.hasSumWithGST(current.cents),
-			isDerived:    derivedValues[current.cents],
-			isComponent: current.role == roleTotal && !derivedValues[current.cents] && !amounts.isSumWithGST(current.cents) &&
-				slices.ContainsFunc(labelled, func(total *amount) bool { return total.cents > current.cents && amounts.isSumWithGST(total.cents) }),
-			isSum:         amounts.isSumWithGST(current.cents) || amounts.isColumnSum(current),
-			labelledCount: labelled.countValue(current.cents),
-			isInDescription: current.isInSentence() && amounts.countValue(current.cents) == 1 && !derivedValues[current.cents] &&
-				slices.ContainsFunc(labelled[index+1:], func(total *amount) bool { return amounts.isSumWithGST(total.cents) }),
-		}
-	}
-	return candidates
+	return labelled, supersededValues, derivedValues
 }
 
 // guessAmountDue handles a document with no known label: it takes the amount that fits the GST, or the largest.

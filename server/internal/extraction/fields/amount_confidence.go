@@ -10,6 +10,7 @@ import (
 var (
 	gstExclusionPattern   = regexp.MustCompile(`(?i)^ ?\(?(\+|plus|ex|excl|excluding)\.? ?gst\)?\.?$`)
 	paymentLabelPattern   = regexp.MustCompile(`\b(deposit|paid|received)\b`)
+	conditionPattern      = regexp.MustCompile(`\b(if|early|prompt|on time|settlement discount)\b|\bwith .*\bdiscount\b`)
 	unitPricePattern      = regexp.MustCompile(`(?i)(@|×|\b(at|x|rate of)) ?$`)
 	conditionalFeePattern = regexp.MustCompile(`(?i)\b(appl(y|ies)|incurs?|attracts?|per|each|minimum|(will|may) be charged)\b`)
 )
@@ -24,22 +25,29 @@ func rateChoice(best *payable, candidates []*payable, amounts ledger) float64 {
 			return confidenceDoubtful
 		}
 	}
-	for _, hasDoubt := range []func(*payable, ledger) bool{
-		isUncorroborated, failsToAddUp, excludesGST, hasLargerPrintedRival, isSplit, exceedsOwnTotal, sharesLabel,
+	for _, check := range []func(*payable, ledger) bool{
+		isUncorroborated, isConditional, failsToAddUp, excludesGST, hasLargerPrintedRival, isSplit, exceedsOwnTotal, sharesLabel,
 		hasUnappliedAdjustment, hasIgnoredPayment, hasLaterAdjustment, hasUnexplainedNote,
 	} {
-		if hasDoubt(best, amounts) {
+		if check(best, amounts) {
 			return confidenceDoubtful
 		}
 	}
 	return confidenceCertain
 }
 
+// isConditional reports whether due holds only for an early payment.
+func isConditional(due *payable, amounts ledger) bool {
+	return slices.ContainsFunc(amounts, func(current *amount) bool {
+		return (current == due.amount || current.role == roleDeduction && due.isDerived) && conditionPattern.MatchString(current.label.text)
+	})
+}
+
 // exceedsOwnTotal reports whether due is more than the total that the GST belongs to. The rest is usually an
 // earlier invoice, which may have been paid since.
 func exceedsOwnTotal(due *payable, amounts ledger) bool {
-	return !amounts.isSumWithGST(due.cents) && !amounts.isElevenTimesGST(due.cents) && slices.ContainsFunc(amounts, func(total *amount) bool {
-		return total.isPayable() && total.cents+maxRoundingCents < due.cents && (amounts.isSumWithGST(total.cents) || amounts.isElevenTimesGST(total.cents))
+	return !amounts.isSumWithGST(due.cents) && !amounts.isElevenTimesGST(due.cents) && slices.ContainsFunc(amounts.selectLast(roleDue, roleTotal), func(total *amount) bool {
+		return total.cents+maxRoundingCents < due.cents && (amounts.isSumWithGST(total.cents) || amounts.isElevenTimesGST(total.cents))
 	})
 }
 
@@ -54,11 +62,11 @@ func sharesLabel(due *payable, amounts ledger) bool {
 // isSplit reports whether two amounts add up to due, as the shares of two payers do. The items and the GST above
 // a total add up to it too, so one of the two must be printed only outside its column.
 func isSplit(due *payable, amounts ledger) bool {
-	printings := slices.DeleteFunc(slices.Clone(amounts), func(current *amount) bool { return current.cents != due.cents })
-	printings = printings[:min(len(printings), maxAdjustmentCount)]
+	occurrences := slices.DeleteFunc(slices.Clone(amounts), func(current *amount) bool { return current.cents != due.cents })
+	occurrences = occurrences[:min(len(occurrences), maxLabelledAmountCount)]
 	isItem, isOrdinaryPart := map[int64]bool{}, map[int64]bool{0: true}
 	for _, current := range amounts {
-		isInColumn := !current.isInNote() && slices.ContainsFunc(printings, func(printing *amount) bool { return sharesColumn(printing, current) })
+		isInColumn := !current.isInNote() && slices.ContainsFunc(occurrences, func(occurrence *amount) bool { return sharesColumn(occurrence, current) })
 		isItem[current.cents] = isItem[current.cents] || isInColumn
 		isOrdinaryPart[current.cents] = isOrdinaryPart[current.cents] || slices.Contains([]role{roleGST, roleSubtotal, rolePrevious, roleExcluded}, current.role)
 	}
@@ -76,13 +84,13 @@ func hasUnexplainedNote(due *payable, amounts ledger) bool {
 		counts[current.cents]++
 	}
 	return slices.ContainsFunc(amounts, func(current *amount) bool {
-		isOpen := current.role == roleUnknown || current.role == roleDue || current.role == roleTotal
-		return isOpen && current.isInNote() && current.cents > 0 && current.cents != due.cents && counts[current.cents] == 1 &&
+		isCandidateRole := current.role == roleUnknown || current.role == roleDue || current.role == roleTotal
+		return isCandidateRole && current.isInNote() && current.cents > 0 && current.cents != due.cents && counts[current.cents] == 1 &&
 			!unitPricePattern.MatchString(current.getTextBefore()) && !conditionalFeePattern.MatchString(current.phrase.Text)
 	})
 }
 
-// isUncorroborated reports whether only its label speaks for due, while a larger amount is printed.
+// isUncorroborated reports whether no sum or repetition confirms due, while a larger amount is printed.
 func isUncorroborated(due *payable, amounts ledger) bool {
 	if due.isSum || due.isDerived || amounts.isElevenTimesGST(due.cents) || amounts.countValue(due.cents) > 1 {
 		return false
@@ -120,7 +128,7 @@ func hasIgnoredPayment(due *payable, amounts ledger) bool {
 	})
 }
 
-// hasLaterAdjustment reports whether an unexplained amount follows the last printing of due. Whatever its
+// hasLaterAdjustment reports whether an unexplained amount follows the last occurrence of due. Whatever its
 // label, it may be an adjustment or the balance after one.
 func hasLaterAdjustment(due *payable, amounts ledger) bool {
 	lastIndex := 0
@@ -131,12 +139,12 @@ func hasLaterAdjustment(due *payable, amounts ledger) bool {
 	}
 	return slices.ContainsFunc(amounts[lastIndex+1:], func(current *amount) bool {
 		isNew := current.cents > 0 && amounts[:lastIndex+1].countValue(current.cents) == 0
-		hasOpenRole := current.role == roleUnknown || current.role == roleDeduction || current.role == roleTotal && current.cents < due.cents
+		isCandidateRole := current.role == roleUnknown || current.role == roleDeduction || current.role == roleTotal && current.cents < due.cents
 		isTaxBreakdown := isGSTOf(current.cents, due.cents) || amounts.hasSumWithGST(current.cents)
 		isConditionalFee := current.role == roleUnknown && conditionalFeePattern.MatchString(current.phrase.Text)
 		// A headline amount precedes the items and totals that it follows from.
 		isItemised := slices.ContainsFunc(amounts[lastIndex+1:].selectRoles(roleTotal, roleSubtotal), func(total *amount) bool { return total.cents > due.cents })
-		return isNew && hasOpenRole && !isTaxBreakdown && !isConditionalFee && !isItemised
+		return isNew && isCandidateRole && !isTaxBreakdown && !isConditionalFee && !isItemised
 	})
 }
 
@@ -147,7 +155,7 @@ func isRivalAmount(other, best *payable, amounts ledger) bool {
 		// A utility bill shows a nil balance from the last bill before its new charges.
 		isClearedBalance := other.cents == 0 && other.weight < best.weight && slices.Index(amounts, other.amount) < slices.Index(amounts, best.amount)
 		return !isClearedBalance
-	case other.role == roleTotal && other.weight >= min(best.weight, minTrustedWeight) && amounts.isSumWithGST(other.cents) && amounts.isSumWithGST(best.cents):
+	case other.role == roleTotal && amounts.isSumWithGST(other.cents) && amounts.isSumWithGST(best.cents):
 		// Two totals have their own GST, as an invoice and an estimate do.
 		return true
 	case best.role == roleDue:
@@ -179,7 +187,7 @@ func hasUnappliedAdjustment(total *payable, amounts ledger) bool {
 	})
 }
 
-// hasLargerPrintedRival reports whether another amount is printed in much larger type than any printing of best.
+// hasLargerPrintedRival reports whether another amount is printed in much larger type than any occurrence of best.
 func hasLargerPrintedRival(best *payable, amounts ledger) bool {
 	largest := selectBest(amounts, func(current *amount) float64 {
 		return current.getLineHeight() * (1 + weighIf(current.cents == best.cents, 0.3))

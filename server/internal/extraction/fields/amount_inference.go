@@ -10,10 +10,10 @@ import (
 
 // assignRoleToSums makes a total of each amount under an unknown label that follows the GST and includes it.
 func (l ledger) assignRoleToSums() {
-	for _, gst := range l.selectRoles(roleGST) {
+	for _, gst := range l.selectLast(roleGST) {
 		rest := l[slices.Index(l, gst)+1:]
 		following := l.listColumnBelow(gst)
-		if index := slices.IndexFunc(rest[:min(len(rest), 3)], func(next *amount) bool { return isGSTOf(gst.cents, next.cents) }); index >= 0 {
+		if index := slices.IndexFunc(rest[:min(len(rest), maxAdjustmentCount)], func(next *amount) bool { return isGSTOf(gst.cents, next.cents) }); index >= 0 {
 			following = rest[index:]
 		} else if len(rest) > 0 && rest[0].phrase == gst.phrase {
 			following = rest
@@ -27,14 +27,13 @@ func (l ledger) assignRoleToSums() {
 // assignRolesByProportion finds the GST and the total of an invoice that labels neither in a known way: three
 // amounts in the proportions 10, 1 and 11.
 func (l ledger) assignRolesByProportion() {
-	open := l.selectRoles(roleUnknown, roleTotal)
-	open = open[max(0, len(open)-maxLabelledAmountCount):]
-	knownGST := l.selectRoles(roleGST)
-	if slices.ContainsFunc(l.selectRoles(roleDue, roleTotal), func(total *amount) bool { return l.isSumWithGST(total.cents) }) {
+	candidates := l.selectLast(roleUnknown, roleTotal)
+	knownGST := l.selectLast(roleGST)
+	if slices.ContainsFunc(l.selectLast(roleDue, roleTotal), func(total *amount) bool { return l.isSumWithGST(total.cents) }) {
 		return
 	}
-	for _, total := range slices.Backward(open) {
-		for _, gst := range slices.Backward(slices.Concat(open.selectRoles(roleUnknown), knownGST)) {
+	for _, total := range slices.Backward(candidates) {
+		for _, gst := range slices.Backward(slices.Concat(candidates.selectRoles(roleUnknown), knownGST)) {
 			if !isGSTOf(gst.cents, total.cents) || l.countValue(total.cents-gst.cents) == 0 || gst.role == roleUnknown && len(knownGST) > 0 {
 				continue
 			}

@@ -75,6 +75,10 @@ func TestDoubtfulAmountIsFlagged(t *testing.T) {
 		"instalments":                     "Total due   $440.00\n\nFirst instalment   $110.00",
 		"net amount that does not follow": "Total incl GST   $125.00\nNett amount      $110.00",
 		"unexplained larger total":        "Total goods   $950.00\n\n\nOutstanding   $110.00",
+		"prompt payment discount":         "Total due   $110.00\nDiscount     $11.00\n\nWith prompt payment discount   $99.00",
+		"discount if paid early":          "Amount due                 $110.00\n\nDiscount if paid early       $5.00\nAmount due if paid early   $105.00",
+		"unpaid deposit":                  "Subtotal   $100.00\nGST         $10.00\nTotal      $110.00\nDeposit (50%)   $55.00\nTo be paid on delivery   $55.00",
+		"current account":                 "Current account   $500.00",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text).Amount
@@ -178,6 +182,11 @@ func TestTotalIsPreferredToAnUnrelatedAmount(t *testing.T) {
 		"labels after the figures":      "330.00   project total\n\n110.00   still to pay",
 		"ten, one and eleven":           "Work came to $100.00, the government adds $10.00, hence $110.00.\nWe are insured for $5,000.00.\nKeep $900.00 in mind.",
 		"to be paid by a date":          "Total                         330.00\n\n\n\n\n\n\n\n\nPortion to be paid by 4 March   110.00",
+		"stub above the total":          "PAY   $110.00\n\n\n\n\n\n\n\n                Invoice total         330.00\n                Overpayment applied   220.00-",
+		"equation":                      "$100.00 print + $10.00 GST = $110.00",
+		"balance upon completion":       "Total                         $330.00\nDeposit paid                  $220.00\nBalance due upon completion   $110.00",
+		"threshold":                     "Subtotal   $100.00\nGST         $10.00\nTotal      $110.00\n\nPlease pay by EFT for any balance over $500.00",
+		"earlier payment":               "Thank you for payment   $220.00\nNew charges             $110.00",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.EqualValues(t, 11000, findInText(text).Amount.Value)

@@ -33,6 +33,12 @@ func (l ledger) selectRoles(roles ...role) ledger {
 	return selected
 }
 
+// selectLast returns at most maxLabelledAmountCount amounts with one of roles.
+func (l ledger) selectLast(roles ...role) ledger {
+	selected := l.selectRoles(roles...)
+	return selected[max(0, len(selected)-maxLabelledAmountCount):]
+}
+
 func (l ledger) countValue(cents int64) int {
 	count := 0
 	for _, current := range l {
@@ -96,26 +102,31 @@ func (l ledger) findSuccessor(start *amount) *amount {
 	return successor
 }
 
-// findRevision returns the amount that follows from total by one printed adjustment, wherever the three are on
-// the page, as in "take off $20.00 and pay $90.00". It returns nil when there is none.
+// findRevision returns the amount that follows from total by one printed adjustment, wherever the three are
+// printed, as in "take off $20.00 and pay $90.00". It returns nil when there is none.
 func (l ledger) findRevision(total *amount) *amount {
 	if total.role != roleDue && total.role != roleTotal {
 		return nil
 	}
-	totalIndex, gstAmounts := slices.Index(l, total), l.selectRoles(roleGST)
-	rest := l[totalIndex+1:]
-	for index, revised := range rest[:min(len(rest), maxLabelledAmountCount)] {
-		isOpen := revised.role == roleUnknown || revised.role == roleDue || revised.role == roleTotal || revised.role == roleDeduction
-		difference := revised.cents - total.cents
-		if !isOpen || revised.parsed.IsNegative || revised.cents == 0 || difference == 0 || gstAmounts.countValue(max(difference, -difference)) > 0 {
+	totalIndex, gstAmounts := slices.Index(l, total), l.selectLast(roleGST)
+	for revisedIndex, revised := range l[:min(len(l), totalIndex+maxLabelledAmountCount)] {
+		if revisedIndex <= totalIndex && (total.role == roleDue || revised.role != roleDue && !revised.isHeadline) {
 			continue
+		}
+		isCandidateRole := revised.role == roleUnknown || revised.role == roleDue || revised.role == roleTotal || revised.role == roleDeduction
+		difference := revised.cents - total.cents
+		if !isCandidateRole || revised.parsed.IsNegative || revised.cents == 0 || difference == 0 || gstAmounts.countValue(max(difference, -difference)) > 0 {
+			continue
+		}
+		if revised.isHeadline && total.role == roleTotal && l.explainsDifference(total.cents, revised.cents) {
+			return revised
 		}
 		isNote := revised.role == roleDue || revised.role == roleUnknown && revised.isInNote()
 		for adjustmentIndex, adjustment := range l {
 			if adjustment == revised || adjustment.cents != max(difference, -difference) {
 				continue
 			}
-			isBetween := adjustmentIndex > totalIndex && adjustmentIndex <= totalIndex+index
+			isBetween := adjustmentIndex > totalIndex && adjustmentIndex < revisedIndex
 			isDeduction := difference < 0 && (adjustment.role == roleDeduction || adjustment.parsed.IsNegative) && (isBetween || revised.role != roleDeduction)
 			isArrears := difference > 0 && adjustment.role == rolePrevious && !adjustment.parsed.IsNegative && revised.role == roleDue
 			if isDeduction && !l.isAppliedTo(total, adjustment) || isArrears || isNote && isBetween && adjustment.role == roleUnknown {
@@ -141,19 +152,19 @@ func (l ledger) isPrintedPayment(cents int64, total, balance *amount) bool {
 
 // isSumWithGST reports whether cents is a printed amount plus the printed GST.
 func (l ledger) isSumWithGST(cents int64) bool {
-	return slices.ContainsFunc(l.selectRoles(roleGST), func(gst *amount) bool {
+	return slices.ContainsFunc(l.selectLast(roleGST), func(gst *amount) bool {
 		return gst.cents > 0 && cents-gst.cents > gst.cents && l.countValue(cents-gst.cents) > 0
 	})
 }
 
 // hasSumWithGST reports whether cents plus the printed GST is printed too.
 func (l ledger) hasSumWithGST(cents int64) bool {
-	return slices.ContainsFunc(l.selectRoles(roleGST), func(gst *amount) bool { return gst.cents > 0 && l.countValue(cents+gst.cents) > 0 })
+	return slices.ContainsFunc(l.selectLast(roleGST), func(gst *amount) bool { return gst.cents > 0 && l.countValue(cents+gst.cents) > 0 })
 }
 
 // isElevenTimesGST reports whether the printed GST is one eleventh of cents, to the nearest few cents.
 func (l ledger) isElevenTimesGST(cents int64) bool {
-	return slices.ContainsFunc(l.selectRoles(roleGST), func(gst *amount) bool { return isGSTOf(gst.cents, cents) })
+	return slices.ContainsFunc(l.selectLast(roleGST), func(gst *amount) bool { return isGSTOf(gst.cents, cents) })
 }
 
 func isGSTOf(gstCents, totalCents int64) bool {

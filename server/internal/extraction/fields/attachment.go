@@ -30,7 +30,7 @@ func removeAttachments(layout *document.Layout, numbers []*number, supplierABN *
 		isStatement[phrase.PageIndex] = isStatement[phrase.PageIndex] || isTitle && statementTitlePattern.MatchString(phrase.Text)
 	}
 	firstPage := slices.DeleteFunc(slices.Clone(layout.Phrases), func(phrase *document.Phrase) bool { return phrase.PageIndex > 0 })
-	if !containsPattern(firstPage, ownTitlePattern) || !slices.ContainsFunc(firstPage, func(phrase *document.Phrase) bool { return hasAmount(phrase.Text) }) {
+	if !containsPattern(firstPage, ownTitlePattern) {
 		return layout
 	}
 	pages, removedCount := slices.Clone(layout.Pages), 0
@@ -43,5 +43,9 @@ func removeAttachments(layout *document.Layout, numbers []*number, supplierABN *
 	if removedCount == 0 {
 		return layout
 	}
-	return document.NewLayout(pages)
+	own := document.NewLayout(pages)
+	if len(ledger(findAmounts(own)).selectRoles(roleDue, roleTotal)) == 0 {
+		return layout
+	}
+	return own
 }

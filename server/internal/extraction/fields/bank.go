@@ -41,6 +41,7 @@ var (
 	}
 	trailingAccountLabelPattern = regexp.MustCompile(`(?i)^ (\((acc|a/c)[^()]*\)|is (the|our|my) acc)`)
 	trailingBSBLabelPattern     = regexp.MustCompile(`(?i)^ (\(bsb\)|is (the|our|my) bsb)`)
+	shortPhonePattern           = regexp.MustCompile(`^13\d \d{3}$`)
 	hyphenatedBSBPattern        = regexp.MustCompile(`^\d{3}-\d{3}$`)
 	bsbShapePattern             = regexp.MustCompile(`^\d{3} ?[- ] ?\d{3}$`)
 	bankContextPattern          = regexp.MustCompile(`(?i)\b(bank\w*|bsb|eft|deposit|d/dep|direct credit|transfer|anz|nab|cba|commbank|commonwealth|westpac|macquarie|bendigo|suncorp|st\.? george|boq)\b`)
@@ -91,7 +92,7 @@ func findBankDetails(layout *document.Layout, numbers []*number, supplier Suppli
 
 func (d *bankDetails) conflictsWith(other *bankDetails) bool {
 	hasOtherAccount := d.account != nil && other.account != nil && d.account.digits != other.account.digits
-	// A six-digit account number can pass for a second BSB.
+	// A six-digit account number resembles a second BSB.
 	isOwnAccount := d.account != nil && other.bsb.digits == d.account.digits
 	sharesNumber := other.account == nil || other.account == d.account || other.account.digits == d.bsb.digits
 	isPlausible := other.bsbWeight >= reliableWeight || !isOwnAccount && (!sharesNumber || hyphenatedBSBPattern.MatchString(other.bsb.getText()))
@@ -128,6 +129,7 @@ func readBankDetails(layout *document.Layout, candidate *number, numbers []*numb
 		hasBankContext := bankContextPattern.MatchString(readContext(layout, candidate.span) + candidate.getTextAfter())
 		isPair := bsbShapePattern.MatchString(candidate.getText()) && slices.ContainsFunc(numbers, func(next *number) bool { return followsDirectly(next, candidate) }) ||
 			precedesAccountNumber(candidate, numbers)
+		hasBSBShape = hasBSBShape && !shortPhonePattern.MatchString(candidate.getText())
 		if (isPair || !isWholeAccountNumber) && hasBSBShape && (hasBankContext || precedesAccountNumber(candidate, numbers) || isPair && hyphenatedBSBPattern.MatchString(candidate.getText())) {
 			details.bsbWeight = 0.5
 		}

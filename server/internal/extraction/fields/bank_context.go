@@ -15,7 +15,7 @@ var (
 	otherAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|changed from|no longer|not (be )?(use|pay)|trust|retainer|bond|international|overseas|foreign|usd|nzd|eur|gbp)\b`)
 	// payerAccountPattern introduces the account that a direct debit is drawn from.
 	payerAccountPattern   = regexp.MustCompile(`(?i)\b(debit(ed)?|deduct(ed)?|drawn?|withdrawn?)\b[^.]{0,40}\bfrom\b[^.]{0,50}$|\b(debit|nominated( bank)?) account\b[^.]{0,20}$`)
-	refundAccountPattern  = regexp.MustCompile(`(?i)\b(refund|rebate|credited)\w*\b[^.]{0,40}\bto your (bank )?account\b[^.]{0,30}$`)
+	refundAccountPattern  = regexp.MustCompile(`(?i)\b(refund|rebate|credited)\w*\b[^.]{0,40}\bto your (bank )?account(:\n)?[^.\n]{0,30}$`)
 	accountHolderPattern  = regexp.MustCompile(`(?i)^(?:account|acct?|a/c)\.? (?:name|holder):? (.+)`)
 	yourAccountPattern    = regexp.MustCompile(`(?i)\byour (bank(ing)? details|(bank )?account)\W{0,3}(bsb\W{0,2})?$`)
 	retiredAccountPattern = regexp.MustCompile(`(?i)\b(old|previous|former|closed|no longer|not (be )?(use|pay))\b[^.]{0,50}$`)

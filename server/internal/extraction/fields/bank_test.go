@@ -35,6 +35,8 @@ func TestBankDetailsAreFoundByTheirLabels(t *testing.T) {
 		"labels without spaces":            "BSB062184 AC00123456",
 		"respectively":                     "Our BSB and account number are 062-184 and 00123456 respectively.",
 		"labels after the values":          "062 184    bsb\n\n\n00123456   account",
+		"list under a heading":             "            Your ref\nReference   204270\nBSB         062184\nAccount     00123456",
+		"under a BPAY row":                 "Method          Biller code or BSB   Reference or account\nBPAY            096147               929555143\nDirect credit   062-184              00123456",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text)
@@ -67,7 +69,6 @@ func TestDoubtfulBankDetailsAreFoundAndFlagged(t *testing.T) {
 		"BSB in parentheses":             "Bendigo Bank\nA/c (062-184) 00123456",
 		"after the payer's account":      "Our drawing on your nominated account (BSB 032-001, Account 99887766) failed.\n\n\nOur BSB 062-184\nOur Account 00123456",
 		"labels in a sentence":           "I bank with CBA: 062 184 is the BSB and 00123456 is the account.",
-		"under a BPAY row":               "Method          Biller code or BSB   Reference or account\nBPAY            096147               929555143\nDirect credit   062-184              00123456",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text)
@@ -80,11 +81,12 @@ func TestDoubtfulBankDetailsAreFoundAndFlagged(t *testing.T) {
 
 func TestOtherNumbersAreNotBankDetails(t *testing.T) {
 	for name, text := range map[string]string{
-		"customer account and BPAY":   "Account number: 70867323\n\nBPAY Biller code 704824\nRef 3760736452",
-		"phone number":                "Bank enquiries\nPhone 131 662",
-		"the payer's own account":     "$110.00 will be debited from your account BSB 062-184 Acc 00123456 on 4 March.",
-		"account in the payer's name": "Account name   Harbour Lane Cafe\nBSB            062-184\nAccount        00123456",
-		"account for rebates":         "Rebates are credited by EFT to your account:\nBSB 062-184   Account 00123456",
+		"customer account and BPAY":      "Account number: 70867323\n\nBPAY Biller code 704824\nRef 3760736452",
+		"phone number":                   "Bank enquiries\nPhone 131 662",
+		"the payer's own account":        "$110.00 will be debited from your account BSB 062-184 Acc 00123456 on 4 March.",
+		"account in the payer's name":    "Account name   Harbour Lane Cafe\nBSB            062-184\nAccount        00123456",
+		"account for rebates":            "Rebates are credited by EFT to your account:\nBSB 062-184   Account 00123456",
+		"phone above a customer account": "Faults, 24 hours 131 555\nAccount   4785 3011",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text)
@@ -150,6 +152,8 @@ func TestWrongAccountNumberIsNeverTrusted(t *testing.T) {
 		"your bank details":            "Your bank details\nBSB 032-001\nAccount 99887766",
 		"BPAY column":                  "EFT                BPAY\nBSB 062-184        Account 7086732\nNo. 00123456       Biller code 2802",
 		"unknown kind of account":      "BSB 062-184\nRental account 7086732\nPay to 00123456",
+		"phone after the BSB":          "BSB 062-184 ph 98765432",
+		"reference after and":          "Use BSB 062-184 and 20270042 as the reference",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text).AccountNumber

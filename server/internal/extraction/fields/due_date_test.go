@@ -65,6 +65,8 @@ func TestDueDateIsFound(t *testing.T) {
 		"terms that wrap":                    "Date         Terms\n18/02/2027   4th of month\n             following",
 		"beside a maintenance date":          "Date: 18/02/2027\n\nThe grease arrestor is due for a pump out by 16/04/2027.\n\nPlease pay within 14 days.",
 		"year from the issue date":           "Licence expires 14/7/28\n\n18 February 2027\n\nPayment requested by 4th March please.",
+		"before another sentence's date":     "Date: 18/02/2027\n\nThis is payable 14 days after the invoice is served. Retention is held until 22 June 2027.",
+		"beside a paid-to date":              "Date: 18/02/2027\nTerms: 14 days\n\nRent paid up to 28/02/2027\n\nIncludes payments received up to 18/02/2027",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, "2027-03-04", findInText(text).DueDate.Value)

@@ -21,7 +21,7 @@ func findGST(layout *document.Layout, amounts ledger, due *amount) Field[int64] 
 	isTooLarge := func(gst *amount) bool {
 		return len(totals) > 0 && !slices.ContainsFunc(totals, func(total *amount) bool { return total.cents >= gst.cents*4 })
 	}
-	candidates := amounts.selectRoles(roleGST)
+	candidates := amounts.selectLast(roleGST)
 	computeScore := func(gst *amount) float64 {
 		belongsToAmountDue := due != nil && (isGSTOf(gst.cents, due.cents) || gst.cents > 0 && amounts.countValue(due.cents-gst.cents) > 0)
 		return gst.weight + weighIf(gst.cents > 0 && agreesWithTotal(gst), 0.4) + weighIf(belongsToAmountDue, 0.3) - weighIf(isTooLarge(gst), 0.8)

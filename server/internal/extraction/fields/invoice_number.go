@@ -23,7 +23,7 @@ var (
 		newRule(0, `\b(external|your|customer|delivery|order|sales order|transport) document( no)?$`),
 		newRule(1, `\binvoice (no|ref|code|identifier|numbered)( no| date| and( date)?)?$`),
 		newRule(0.9, `^(\w+ ){0,2}invoice$|\btax invoice$`),
-		newRule(0.85, `\binvoice (statement|docket)( no)?$|\b(bill|document|(credit|adjustment|debit|fee) note|rcti) (no|ref)( date)?$|^(debit|fee) note$|^(billing )?document$`),
+		newRule(0.85, `\binvoice (and )?(statement|docket)( no)?$|\b(bill|document|(credit|adjustment|debit|fee) note|rcti) (no|ref)( date)?$|^(debit|fee) note$|^(billing )?document$`),
 		newRule(0.7, `\binvoice$|^(credit|adjustment) note$`),
 		newRule(0.6, `\b(statement|docket|receipt|notice|claim|transaction|trans|txn|sale|folio|memo|memorandum) (no|ref)$|^(no|no date|bill|receipt|docket|statement|memo|sale)$|\btax invoices$`),
 		newRule(0, `\b(order|po|purchase|business|debtor|customer|client|account|job|quote|abn|acn|bsb|phone|ph|tel|fax|mob|mobile|code|licen[cs]e|lic|policy|matter|member|page|box|contract|project|your|rego|serial|item|part|bpay|date|total|due|unit|suite|level|shop|card|meter|nmi|gst|agent|reg|registration|provider|contact|vendor|supplier|delivery( note)?|con note|consignment|agreement|batch|lot|model|assessment|deft|property)( no| ref)?$`),
@@ -40,8 +40,10 @@ var (
 	// attachedLabelPattern matches a label printed without a space before its value.
 	attachedLabelPattern = regexp.MustCompile(`(?i)^((?:inv(?:oice)?\.?)?no\.|invoice ?-? ?|number ?- ?|no ?- ?)[a-z\d]`)
 	spacedPrefixPattern  = regexp.MustCompile(`(^|[:#.] ?|(?i:invoice|number|no) )([A-Z]{1,4} )$`)
-	labelWordPattern     = regexp.MustCompile(`^(NO|NUM|NR|ID|REF|TAX|ABN|ACN|BSB|PO|PH|BILL|DATE|IS|OF|FOR) $`)
+	labelWordPattern     = regexp.MustCompile(`^(NO|NUM|NR|ID|REF|AU|TAX|ABN|ACN|BSB|PO|PH|BILL|DATE|IS|OF|FOR) $`)
 	spacedSuffixPattern  = regexp.MustCompile(`^(( \d{2,})+| [A-Z]{1,2})$`)
+	// letterSuffixPattern matches a document type, or a word that is not part of the number.
+	letterSuffixPattern  = regexp.MustCompile(` [A-Z]+$`)
 	invoicePrefixPattern = regexp.MustCompile(`^(?i:inv)[-/_ ]?[A-Z]*[-/]?\d`)
 	// otherPrefixPattern matches the number of an order, a quote, a job or a customer.
 	otherPrefixPattern = regexp.MustCompile(`^(?i:po|so|wo|ord|qu?|qt|quo|job|cust?|acc)[-/ ]?\d`)
@@ -91,7 +93,7 @@ func findInvoiceNumber(layout *document.Layout, supplier Supplier) Field[string]
 	hasRival := slices.ContainsFunc(candidates, func(other *invoiceNumberCandidate) bool {
 		return other.code != best.code && computeScore(other) > computeScore(best)-0.12
 	})
-	if hasRival || computeScore(best) < 0.75 {
+	if hasRival || computeScore(best) < 0.75 || letterSuffixPattern.MatchString(best.code) {
 		confidence = min(confidence, confidenceDoubtful)
 	}
 	return newField(best.code, best.span, confidence)
@@ -127,7 +129,7 @@ func findCodes(passage *document.Phrase) []span {
 		if prefix := spacedPrefixPattern.FindStringSubmatch(text[:bounds.Start]); prefix != nil && !labelWordPattern.MatchString(prefix[2]) && unicode.IsDigit(rune(code[0])) {
 			bounds.Start -= len(prefix[2])
 		}
-		if spacedSuffixPattern.MatchString(after) && (hasDigit(after) || passage.Words[0].Verification == document.Exact) {
+		if spacedSuffixPattern.MatchString(after) && (hasDigit(after) || passage.Words[0].Verification == document.Exact && !labelWordPattern.MatchString(after[1:]+" ")) {
 			bounds.End = len(text)
 		}
 		codes = append(codes, newSpan(passage, bounds))
@@ -171,7 +173,7 @@ func weighInvoiceNumber(layout *document.Layout, candidate *invoiceNumberCandida
 	if (matched.text == "no" || matched.text == "no date") && standsBesideTitle(layout, candidate) {
 		return 0.8
 	}
-	isAloneInCell := cellEndPattern.MatchString(candidate.getTextAfter()) || strings.Contains(matched.text, " no")
+	isAloneInCell := cellEndPattern.MatchString(candidate.getTextAfter()) || strings.Contains(matched.text, " no") && len(candidate.code) > 2
 	if !isAloneInCell && !hasInvoicePrefix {
 		return 0
 	}

@@ -44,11 +44,11 @@ var notePattern = regexp.MustCompile(`\([^()]*\)[: ]*$`)
 // continuationPattern matches a line that cannot be the first of a label.
 var continuationPattern = regexp.MustCompile(`^[a-z(]`)
 
-func newLabel(where placement, rawText string, phrase *document.Phrase) label {
+func newLabel(labelPlacement placement, rawText string, phrase *document.Phrase) label {
 	if len(rawText) > maxLabelLength {
 		_, rawText, _ = strings.Cut(rawText[len(rawText)-maxLabelLength:], " ")
 	}
-	found := label{placement: where, rawText: rawText, text: normaliseLabel(rawText), phrase: phrase}
+	found := label{placement: labelPlacement, rawText: rawText, text: normaliseLabel(rawText), phrase: phrase}
 	if note := notePattern.FindStringIndex(rawText); note != nil {
 		found.textBeforeNote = normaliseLabel(rawText[:note[0]])
 	}

@@ -22,7 +22,7 @@ var (
 	unfinishedNamePattern = regexp.MustCompile(`(?i)( &| and| of| pty\.?)$`)
 	nameEndingPattern     = regexp.MustCompile(`(?i)^(& |and |` + legalSuffix + `)`)
 	trusteePattern        = regexp.MustCompile(`(?i)^(the )?trustees? (for|of)\b`)
-	otherEntityPattern    = regexp.MustCompile(`(?i)\b(atf|trustees? (for|of)( the)?|agents? for|underwritten by|powered by|member of|registered to|on behalf of|c/[-o])\b:? ?$`)
+	otherEntityPattern    = regexp.MustCompile(`(?i)\b(atf|trustees? (for|of)( the)?|agents? for|underwritten by|powered by|member of|registered to|(^|[^d] )on behalf of|c/[-o])\b:? ?$`)
 )
 
 func findMentions(layout *document.Layout) []*mention {
@@ -80,7 +80,7 @@ func countOccurrences(layout *document.Layout, key string) int {
 // splitIntoNames returns the parts of a line that could each be a name.
 func splitIntoNames(text string) []parse.Range {
 	if bounds := ownersCorporationPattern.FindStringIndex(text); bounds != nil {
-		return []parse.Range{{Start: bounds[0], End: bounds[1]}}
+		return append(splitIntoNames(text[:bounds[0]]), parse.Range{Start: bounds[0], End: bounds[1]})
 	}
 	var parts []parse.Range
 	start := 0

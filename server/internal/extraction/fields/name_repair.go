@@ -28,7 +28,7 @@ func completeWrappedName(layout *document.Layout, name *nameCandidate, candidate
 
 var letterRunPattern = regexp.MustCompile(`\pL{5,}`)
 
-// respellLogo replaces each word of a name that OCR could not settle, as in a logo, by a similar word that the
+// respellLogo replaces each word of a name whose OCR readings differ, as in a logo, by a similar word that the
 // invoice prints at least twice.
 func respellLogo(layout *document.Layout, logo *mention) string {
 	var words []string

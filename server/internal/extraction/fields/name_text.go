@@ -17,15 +17,15 @@ var (
 	// ownersCorporationPattern matches the name of a strata scheme, which holds a dash and a plan number.
 	ownersCorporationPattern = regexp.MustCompile(`(?i)\b(the )?(owners|owners corporation|body corporate)\b.{0,40}\b(plan|sp|ps|cts)( no\.?)? ?\d+[a-z]?\b`)
 	qualificationsPattern    = regexp.MustCompile(`( (MBBS|FRAC[A-Z]+|BDSc?|PhD|LLB|F?CPA|CA|JP))+$`)
-	// aliasPattern matches a second name in parentheses, and not the "(Aust)" of a company's name.
-	aliasPattern         = regexp.MustCompile(` \([^()]+ [^()]+\)$`)
+	// aliasPattern matches a second name in parentheses, and not the "(Gold Coast)" of a company's name.
+	aliasPattern         = regexp.MustCompile(` \([^()]+( [^()]+){2}\)$`)
 	tradingAsPattern     = regexp.MustCompile(`(?i)\b(t/as?|(trading|practising) as):? ?$`)
 	supplierLabelPattern = regexp.MustCompile(`(?i)^((bill |invoice |tax invoice )?from|supplier|vendor|seller|creditor|merchant|service provider|(issued|supplied|sold|billed|prepared) by|claimant|(sub)?contractor|biller|(business|company|trading) name)( name| details)? ?(:|$)|^( is )?(issued|supplied|sold|billed|prepared) by `)
 	payeeLabelPattern    = regexp.MustCompile(`(?i)\b(payable to|(account|acct?|a/c)\.? (name|holder)|in the name of|in favour of|for the credit of|payee|beneficiary( name)?|cheques? to|(remit|pay|payments?) to)\b ?:? ?`)
 	accountKindPattern   = regexp.MustCompile(`(?i)[ -]+((law practice|statutory|office|general|operating|business|rental|trust|trading) )+(account|acct?|a/c)$`)
 	// sentenceAfterNamePattern matches where a sentence resumes after a name.
 	sentenceAfterNamePattern = regexp.MustCompile(` (within|by|at|before|via|using|quoting|and (post|send|mail)|or)\b.*| \(.*`)
-	namePrefixPattern        = regexp.MustCompile(`(?i)^ ?((©|\(c\)|copyright) ?(20\d\d)? ?|(to(?-i: the)?|name|(questions\? )?contact|for and on behalf of|on behalf of|for|thank you for choosing|from):? )`)
+	namePrefixPattern        = regexp.MustCompile(`(?i)^ ?((©|\(c\)|copyright) ?(20\d\d)? ?|(to(?-i: the)?|name|(questions\? )?contact|prop(rietor)?\.?|for and on behalf of|on behalf of|for|thank you for choosing|from):? )`)
 	addressPattern           = regexp.MustCompile(`(?i)\b(g?po box|locked bag|(level|suite|unit|shop|lot) \d)|\b\d+[a-z]?,? (\S+ ){1,3}(st|street|rd|road|ave|avenue|dr|drive|lane|ln|pde|parade|hwy|highway|cl|close|ct|court|cres|crescent|way|pl|place|tce|terrace|blvd|boulevard|circuit|cct|esplanade|square)\b|\b(nsw|vic|qld|wa|sa|tas|act|nt|victoria|queensland),? \d{4}\b`)
 	nonNamePattern           = regexp.MustCompile(`(?i)[@$%:#=?!]|^\(|^liability\b|www\.|https?|\w\.(com|net|org|au|example)\b|\d{4}|\d{3} \d{3}|\d[/.-]\d|^\d+ |^(dear|hi|hello|please|thank|thanks|your|we|this|all|re|attn|page|mr|mrs|ms)\b|\b(is|are|will|must|has|have|was|you)\b`)
 	bankNamePattern          = regexp.MustCompile(`(?i)^(anz|nab|cba|boq|ing|westpac|commbank|commonwealth|macquarie|bankwest|suncorp|bendigo|st\.? george|bpay|visa|mastercard|paypal|australia post|post billpay)( pty ltd)?$|\bbank(ing)?\b|\bcredit union\b`)
@@ -42,7 +42,7 @@ professional memorandum costs monthly electricity gas water internet online pers
 docket sales sale cash work works completed labour materials parts hours project site attention enquiries instalment now draft quote pty ltd
 office trust family trustee thank you regards kind cheers sincerely yours faithfully adjustment commercial booking guest matter disbursements
 deliverable activity product particulars value cost discount done share back close cancel inbox sheet1 private confidential
-accounts receivable department tenant levy levies our mon tue wed thu fri sat sun sample example specimen print`)
+accounts receivable department weekly fortnightly quarterly annual estimate sell tenant levy levies our mon tue wed thu fri sat sun sample example specimen print`)
 
 func buildWordSet(words string) map[string]bool {
 	set := map[string]bool{}

@@ -9,7 +9,8 @@ import (
 )
 
 var (
-	creditPattern          = regexp.MustCompile(`(?i)^(tax )?(credit|adjustment) (note|memo)\b( ?/ ?[a-z ]+| \([a-z ]+\))?( (no|number))?[ .:#-]*(\S*\d\S*)?$|\baccount is in credit\b`)
+	creditPattern          = regexp.MustCompile(`(?i)^(tax )?(credit|adjustment) (note|memo)\b|\baccount is in credit\b`)
+	appliedCreditPattern   = regexp.MustCompile(`(?i)\b(has been|was|is|now) (applied|used|allocated|deducted)\b|\b(applied|used|allocated)\W*$`)
 	foreignCurrencyPattern = regexp.MustCompile(`\b(USD|NZD|EUR|GBP|SGD|CAD|JPY|CNY|HKD)\b|\b(US|NZ)\$|[£€¥] ?\d|(?i:\b(US|New Zealand) dollars\b)`)
 	localCurrencyPattern   = regexp.MustCompile(`\bAUD\b|\bAU?\$`)
 	paidPattern            = regexp.MustCompile(`(?i)^\W*(status:? )?paid( in full| with thanks)?\W*$|\b(invoice|account|bill) (has( already)? been|was) paid( in full)?\W*$|\bno (further )?payment (is )?(required|due|needed)\b|^paid in full\b`)
@@ -29,7 +30,7 @@ func containsPattern(phrases []*document.Phrase, pattern *regexp.Regexp) bool {
 func findNotices(layout *document.Layout, due *amount, hasBankDetails bool) Notices {
 	// A credit note that is applied to this invoice has an amount beside it, and the title of one does not.
 	isCreditNote := slices.ContainsFunc(layout.Passages, func(phrase *document.Phrase) bool {
-		return creditPattern.MatchString(phrase.Text) && !hasAmountInRow(layout, phrase)
+		return creditPattern.MatchString(phrase.Text) && !appliedCreditPattern.MatchString(phrase.Text) && !hasAmountInRow(layout, phrase)
 	})
 	isCredit := isCreditNote || due != nil && due.parsed.IsNegative && due.cents > 0
 	// "Paid" is also the label of a row or a column, so it is a stamp only in large type.

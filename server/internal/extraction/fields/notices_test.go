@@ -62,3 +62,9 @@ func TestTermsAndConditionsDoNotLookLikeAnInvoice(t *testing.T) {
 
 	assert.False(t, actual.IsInvoice)
 }
+
+func TestCreditNoteIsRecognisedByAnyFormOfItsTitle(t *testing.T) {
+	for _, title := range []string{"CREDIT NOTE - COPY", "Credit Note No: CN 1042", "Credit Note CN-1042 for invoice INV-42", "ADJUSTMENT NOTE - TAX INVOICE"} {
+		assert.True(t, findInText(title+"\n\nTotal   $110.00").Notices.IsCredit, title)
+	}
+}

@@ -71,28 +71,33 @@ func isNumberCell(phrase *document.Phrase) bool {
 // findTableLabels returns the headings that value shares with the similar numbers before it in its row or its
 // column, as in a table of several bank accounts.
 func findTableLabels(layout *document.Layout, value span) []label {
-	if !isNumberCell(value.phrase) {
+	findLeft := func(cell *document.Phrase) *document.Phrase { return layout.FindLeft(cell.PageIndex, cell.Box) }
+	findAbove := func(cell *document.Phrase) *document.Phrase {
+		return layout.FindAbove(cell.PageIndex, cell.Box, 2*cell.Box.Height())
+	}
+	own := value.phrase
+	// A table has numbers in both directions, which a list of labelled values does not.
+	if !isNumberCell(own) || !isNumberCell(findLeft(own)) && !isNumberCell(layout.FindRight(own.PageIndex, own.Box)) ||
+		!isNumberCell(findAbove(own)) && !isNumberCell(layout.FindBelow(own.PageIndex, own.Box, 2*own.Box.Height())) {
 		return nil
 	}
 	var labels []label
-	addHeading := func(where placement, findPrevious func(cell *document.Phrase) *document.Phrase) {
+	addHeading := func(labelPlacement placement, findPrevious func(cell *document.Phrase) *document.Phrase) {
 		const maxCellCount = 8
 		heading, cellCount := findPrevious(value.phrase), 0
 		for ; isNumberCell(heading) && isSameKindOfNumber(heading.Text, value.phrase.Text) && cellCount < maxCellCount; cellCount++ {
 			heading = findPrevious(heading)
 		}
 		if heading != nil && cellCount > 0 {
-			labels = append(labels, newLabel(where, heading.Text, heading))
+			labels = append(labels, newLabel(labelPlacement, heading.Text, heading))
 		}
 	}
-	addHeading(placedLeft, func(cell *document.Phrase) *document.Phrase { return layout.FindLeft(cell.PageIndex, cell.Box) })
-	addHeading(placedAbove, func(cell *document.Phrase) *document.Phrase {
-		return layout.FindAbove(cell.PageIndex, cell.Box, 2*cell.Box.Height())
-	})
+	addHeading(placedLeft, findLeft)
+	addHeading(placedAbove, findAbove)
 	return labels
 }
 
 // isSameKindOfNumber reports whether two cells could both be BSBs or both be account numbers.
 func isSameKindOfNumber(first, second string) bool {
-	return maskDigits(first) == maskDigits(second) || len(parse.KeepDigits(first)) > bsbLength && len(parse.KeepDigits(second)) > bsbLength
+	return len(parse.KeepDigits(first)) == bsbLength == (len(parse.KeepDigits(second)) == bsbLength)
 }

@@ -11,8 +11,8 @@ import (
 )
 
 var (
-	termsContextPattern  = regexp.MustCompile(`(?i)\b(terms?|pay\w*|paid|due|settle\w*|finalise|strictly|nett?|eom|remit\w*|account|a/c|funds|transfer|appreciate|(from|of|after) (the )?(date|invoice|issue)|(invoice|total|amount|balance)\b.* within)\b`)
-	termsLabelPattern    = regexp.MustCompile(`(terms|due|due date|^settlement|^payment( period| type)?|^pay type|\bfor payment)$`)
+	termsContextPattern  = regexp.MustCompile(`(?i)^within a |\b(terms?|pay\w*|paid|due|settle\w*|finalise|strictly|nett?|eom|remit\w*|account|a/c|funds|transfer|appreciate|(from|of|after) (the )?(date|invoice|issue)|(invoice|total|amount|balance)\b.* within)\b`)
+	termsLabelPattern    = regexp.MustCompile(`(terms|due|due date|^settlement|^payment( period| type)?|^pay type|^payable (with)?in|^credit( allowed| period)?|\bfor payment)$`)
 	otherPeriodPattern   = regexp.MustCompile(`(?i)\b(claims?|claimed|errors?|discrepanc\w+|returns?|returned|warranty|disputes?|disputed|quer(y|ies)|valid|overdue|interest|discount|allow|notice|schedule|cancel\w*|refunds?|late|unpaid|not|review|assess\w*)\b`)
 	clauseEndPattern     = regexp.MustCompile(`[.;!,] .*$`)
 	termsEndingPattern   = regexp.MustCompile(`(?i)^(following|eom|month|(from|after|of) [a-z ]+|end of month)$`)

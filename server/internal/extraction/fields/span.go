@@ -55,7 +55,7 @@ func (s span) getVerification() (document.Verification, float64) {
 
 func (s span) isInSentence() bool { return len(s.phrase.Words) >= minSentenceWordCount }
 
-// isInNote is a looser test than isInSentence, which a long label passes too.
+// isInNote reports whether the value is in running text, which may be as short as a long label.
 func (s span) isInNote() bool { return len(s.phrase.Words) >= minNoteWordCount }
 
 func (s span) isExact() bool {

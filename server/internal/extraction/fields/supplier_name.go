@@ -139,11 +139,12 @@ func collectNameSigns(layout *document.Layout, found *mention, abnNumber *number
 			return len(found.key) >= 5 && strings.HasPrefix(domain, found.key) || strings.HasPrefix(found.key, domain)
 		}), 0.2) + weighIf(slices.Contains(domains, found.key), 0.15),
 	}
-	if sizeRatio := height / layout.BodyHeight; isLetterhead && sizeRatio > 1.15 {
+	isSubject := strings.HasSuffix(strings.ToLower(found.getTextBefore()), "invoice for ")
+	if sizeRatio := height / layout.BodyHeight; isLetterhead && !isSubject && sizeRatio > 1.15 {
 		signs.prominence = min(0.5, 0.15+0.45*(sizeRatio-1.15)) * min(1, float64(len(found.key))/6)
 	}
 	if signs.prominence < 0.3 && signs.legalSuffix == 0 && (!isCapitalised(found.name) || signs.label+signs.domain <= 0 && (followsStreet(layout, found) || found.name == strings.ToLower(found.name) && signs.payee == 0)) {
-		return nameSigns{payee: signs.payee / 2, domain: signs.domain, position: weighIf(isLetterhead && found.phrase == layout.Phrases[0], 0.1)}
+		return nameSigns{payee: signs.payee / 2, domain: signs.domain, position: weighIf(isLetterhead && found.phrase.Words[0] == layout.Phrases[0].Words[0], 0.1)}
 	}
 	signs.position = weighIf(isLetterhead, 0.2-0.4*min(relativeTop, 0.3))
 	lines := listAddressLines(layout, found.phrase)

@@ -25,10 +25,12 @@ const maxDollarDigits = 10
 
 var (
 	amountPattern = regexp.MustCompile(`(\(|-)?((?:\b(?:AUD?|A|USD?|NZD?|EUR|GBP) ?)?[$£€] ?|\b(?:AUD|USD|NZD|EUR|GBP) ?)?(-)?` +
-		`(\d{1,3}(?:, ?\d{3})+|\d{1,3}(?:[ .]\d{3})+|\d+)(?:( ?\. ?|,)(\d\d|-{1,2}))?(\)|-| ?(?i:cr)\b)?`)
+		`(\d{1,3}(?:, ?\d{3})+|\d{1,3}(?:[ .]\d{3})+|\d+)(?:( ?\. ?|,)(\d\d|-{1,2}\B))?(\)|-| ?(?i:cr)\b)?`)
 	// amountSuffixPattern matches what follows a number that is a date, a rate or a quantity.
-	amountSuffixPattern = regexp.MustCompile(`^(\d|[.,/]\d| \. \d| ?%|c\b|(?i: ?(kg|km|kwh|kl|hrs?|hours|am|pm|days|m2|m3|tonnes?)\b))`)
-	nonDigitPattern     = regexp.MustCompile(`\D`)
+	amountSuffixPattern = regexp.MustCompile(`^(\d|[.,/]\d| ?%|(?i: ?(kg|km|kwh|kl|hrs?|hours|am|pm|days|m2|m3|tonnes?)\b))`)
+	// bareSuffixPattern matches what follows a spaced date or a rate in cents, which have no currency.
+	bareSuffixPattern = regexp.MustCompile(`^( \. \d|c\b)`)
+	nonDigitPattern   = regexp.MustCompile(`\D`)
 )
 
 // FindAmounts returns the numbers in text that have two decimal places or a currency.
@@ -39,7 +41,7 @@ func FindAmounts(text string) []Amount {
 		opening, currency, minus, dollars, separator, cents, closing := groups[1], groups[2], groups[3], groups[4], groups[5], groups[6], groups[7]
 		start, end := indexes[0], indexes[1]
 		isAttached := start > 0 && (isAlphanumeric(text[start-1]) || text[start-1] == '.' && start > 1 && isDigit(text[start-2]))
-		if currency == "" && (cents == "" || isAttached) || amountSuffixPattern.MatchString(text[end:]) {
+		if currency == "" && (cents == "" || isAttached || bareSuffixPattern.MatchString(text[end:])) || amountSuffixPattern.MatchString(text[end:]) {
 			continue
 		}
 		digits := KeepDigits(dollars)
