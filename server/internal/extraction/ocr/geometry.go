@@ -73,11 +73,10 @@ func estimateSkew(letters []raster.Component, width, height int) skew {
 
 // measureAlignment returns the energy of the projection profile of the letters' top and bottom edges.
 func measureAlignment(letters []raster.Component, trial skew, width, height int) float64 {
-	const binHeight = 3
-	binCount := (width + height) / binHeight
+	binCount := width + height
 	tops, bottoms := make([]float32, binCount+2), make([]float32, binCount+2)
 	addEdge := func(profile []float32, y float64) {
-		position := min(max(y/binHeight+float64(binCount)/2, 0), float64(binCount))
+		position := min(max(y+float64(binCount)/2, 0), float64(binCount))
 		fraction := float32(position - math.Floor(position))
 		profile[int(position)] += 1 - fraction
 		profile[int(position)+1] += fraction
@@ -90,9 +89,16 @@ func measureAlignment(letters []raster.Component, trial skew, width, height int)
 		addEdge(tops, straightY-float64(letter.Dy())/2)
 		addEdge(bottoms, straightY+float64(letter.Dy())/2)
 	}
+	return measureEnergy(tops) + measureEnergy(bottoms)
+}
+
+// measureEnergy sums the squares of a sliding window over profile. With fixed bins, the sum would depend on where
+// a line falls in its bin, and that noise can outweigh a false skew on a page with few lines.
+func measureEnergy(profile []float32) float64 {
 	var energy float32
-	for index := range tops {
-		energy += tops[index]*tops[index] + bottoms[index]*bottoms[index]
+	for index := 3; index < len(profile); index++ {
+		sum := profile[index-3] + profile[index-2] + profile[index-1] + profile[index]
+		energy += sum * sum
 	}
 	return float64(energy)
 }

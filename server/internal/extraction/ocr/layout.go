@@ -19,33 +19,49 @@ const (
 	maxRegionCount = 900
 )
 
+// A pixel is part of a letter when it has this percentage of the strongest ink nearby.
+const (
+	standardInkPercent = 50
+	// Strokes thinner than a pixel of the source are faint in places, and would break at standardInkPercent.
+	// This level joins neighbouring letters in a blurred photo, so only low-resolution images use it.
+	lowResolutionInkPercent     = 35
+	minLowResolutionEnlargement = 2
+)
+
 // layout is the text regions of a straightened page.
 type layout struct {
 	// rotation is the clockwise degrees from the source image to the upright image.
-	rotation    int
+	rotation int
+	// enlargement is the number of pixels here for each pixel of the image that Read was given.
+	enlargement float64
 	uprightSize image.Point
 	skew        skew
 	inks        [2]*raster.Image // by raster.Polarity
 	regions     []*region
 }
 
-// ScaleToWorkingSize returns grey at the resolution that Read expects.
+// ScaleToWorkingSize reduces grey to the largest size that Read accepts.
 func ScaleToWorkingSize(grey *raster.Image) *raster.Image {
+	return grey.Scale(min(math.Sqrt(maxWorkingPixelCount/float64(grey.Width*grey.Height)), 1))
+}
+
+// chooseEnlargement returns the factor that brings a small image up to the working size.
+func chooseEnlargement(grey *raster.Image) float64 {
 	pixelCount := float64(grey.Width * grey.Height)
-	if pixelCount >= minWorkingPixelCount && pixelCount <= maxWorkingPixelCount {
-		return grey
+	if pixelCount >= minWorkingPixelCount {
+		return 1
 	}
-	return grey.Scale(min(math.Sqrt(maxWorkingPixelCount/pixelCount), maxEnlargement))
+	return min(math.Sqrt(maxWorkingPixelCount/pixelCount), maxEnlargement)
 }
 
 func findLetters(grey *raster.Image) []raster.Component {
 	ink := grey.MeasureInk(raster.DarkOnLight)
-	return selectLetters(raster.FindComponents(ink.Binarise(), ink))
+	return selectLetters(raster.FindComponents(ink.Binarise(standardInkPercent), ink))
 }
 
 // detectLayout straightens grey and finds its text. letters are those of grey. rotation is 0 or 90, and makes
 // the lines horizontal; the result adds 180 when they are then upside down.
-func detectLayout(grey *raster.Image, letters []raster.Component, rotation int) *layout {
+func detectLayout(grey *raster.Image, letters []raster.Component, rotation int, enlargement float64) *layout {
 	if rotation == 90 {
 		letters = slices.Clone(letters)
 		for index, letter := range letters {
@@ -53,16 +69,20 @@ func detectLayout(grey *raster.Image, letters []raster.Component, rotation int) 
 		}
 		grey = grey.Rotate(rotation)
 	}
-	page := &layout{rotation: rotation, uprightSize: image.Pt(grey.Width, grey.Height), skew: estimateSkew(letters, grey.Width, grey.Height)}
+	page := &layout{rotation: rotation, enlargement: enlargement, uprightSize: image.Pt(grey.Width, grey.Height), skew: estimateSkew(letters, grey.Width, grey.Height)}
 	straightened := correctSkew(grey, page.skew)
 	letterHeight := min(findQuantile(measureEach(letters, raster.Component.Dy), 0.6), 30)
+	inkPercent := standardInkPercent
+	if enlargement >= minLowResolutionEnlargement {
+		inkPercent = lowResolutionInkPercent
+	}
 
 	var darkRegions, lightRegions []*region
 	var group sync.WaitGroup
 	group.Go(func() {
-		lightRegions, page.inks[raster.LightOnDark] = detectRegions(straightened, raster.LightOnDark, letterHeight)
+		lightRegions, page.inks[raster.LightOnDark] = detectRegions(straightened, raster.LightOnDark, letterHeight, inkPercent)
 	})
-	darkRegions, page.inks[raster.DarkOnLight] = detectRegions(straightened, raster.DarkOnLight, letterHeight)
+	darkRegions, page.inks[raster.DarkOnLight] = detectRegions(straightened, raster.DarkOnLight, letterHeight, inkPercent)
 	group.Wait()
 
 	page.regions = resolvePolarity(append(darkRegions, lightRegions...))
@@ -76,17 +96,22 @@ func detectLayout(grey *raster.Image, letters []raster.Component, rotation int) 
 // that region's letters.
 func resolvePolarity(regions []*region) []*region {
 	computeArea := func(area image.Rectangle) int { return area.Dx() * area.Dy() }
+	// Blurred letters touch, so a word can have few components.
+	isLightWord := func(candidate *region) bool {
+		return candidate.polarity == raster.LightOnDark && (len(candidate.letters) > maxFragmentLetterCount || candidate.bounds.Dx() > 3*candidate.bounds.Dy())
+	}
 	// Light text has passed a stricter test than dark text, so a word of it outranks any dark region.
 	computeRank := func(candidate *region) int {
-		isLightWord := candidate.polarity == raster.LightOnDark && len(candidate.letters) > maxFragmentLetterCount
-		return computeArea(candidate.bounds) + countTrue(isLightWord)*maxWorkingPixelCount
+		return computeArea(candidate.bounds) + countTrue(isLightWord(candidate))*maxWorkingPixelCount
 	}
 	slices.SortStableFunc(regions, func(first, second *region) int { return cmp.Compare(computeRank(second), computeRank(first)) })
 	var kept []*region
 	for _, current := range regions {
 		isHoles := slices.ContainsFunc(kept, func(host *region) bool {
-			return host.polarity != current.polarity && len(host.letters) > 1 && host.bounds.Dy() < 6*current.bounds.Dy() &&
-				computeArea(host.bounds.Intersect(current.bounds))*2 > computeArea(current.bounds)
+			// The fill above and below a light word can look like dark letters that only partly overlap it.
+			overlapArea := computeArea(host.bounds.Intersect(current.bounds))
+			isInside := overlapArea*2 > computeArea(current.bounds) || isLightWord(host) && overlapArea*8 > computeArea(current.bounds)
+			return isInside && host.polarity != current.polarity && len(host.letters) > 1 && host.bounds.Dy() < 6*current.bounds.Dy()
 		})
 		if !isHoles && len(kept) < maxRegionCount {
 			kept = append(kept, current)

@@ -19,7 +19,7 @@ const (
 	maxNoiseLegibility = 0.12
 )
 
-var standardRendering = rendering{stretch: 1, whitePoint: 0.1, blackPoint: 0.9}
+var standardRendering = rendering{capHeight: 19, baseline: 25.5, stretch: 1, whitePoint: 0, blackPoint: 0.8, isSmoothed: true}
 
 // Scan is a recognised page. It keeps the page's pixels, so that parts of it can be read again.
 type Scan struct {
@@ -31,6 +31,8 @@ type Scan struct {
 // Read recognises the text of grey, in any orientation. grey comes from ScaleToWorkingSize.
 // It returns nil for a page with no legible text.
 func Read(ctx context.Context, grey *raster.Image) (*Scan, error) {
+	enlargement := chooseEnlargement(grey)
+	grey = grey.Scale(enlargement)
 	letters := findLetters(grey)
 	if len(letters) < minLetterCount {
 		return nil, nil
@@ -43,7 +45,7 @@ func Read(ctx context.Context, grey *raster.Image) (*Scan, error) {
 	var best *Scan
 	for _, rotation := range rotations {
 		for _, isTurnedOver := range []bool{false, true} {
-			page := detectLayout(grey, letters, rotation)
+			page := detectLayout(grey, letters, rotation, enlargement)
 			if isTurnedOver {
 				page.turnOver()
 			}

@@ -16,6 +16,8 @@ type region struct {
 	ink     *raster.Image
 	letters []raster.Component
 	marks   []raster.Component
+	// isBoxed marks one word whose characters stand apart, each in its own box.
+	isBoxed bool
 }
 
 // maxLetterGap, in letter heights, spans a space or a comma in a monospaced font.
@@ -27,9 +29,9 @@ const (
 )
 
 // detectRegions finds the text of one polarity, and returns it with the ink image that it refers to.
-func detectRegions(grey *raster.Image, polarity raster.Polarity, letterHeight int) ([]*region, *raster.Image) {
+func detectRegions(grey *raster.Image, polarity raster.Polarity, letterHeight, inkPercent int) ([]*region, *raster.Image) {
 	ink := grey.MeasureInk(polarity)
-	mask := ink.Binarise()
+	mask := ink.Binarise(inkPercent)
 	horizontalRules := raster.EraseRules(mask, ink, letterHeight)
 	var letters, marks []raster.Component
 	for _, component := range raster.FindComponents(mask, ink) {
@@ -49,16 +51,18 @@ func detectRegions(grey *raster.Image, polarity raster.Polarity, letterHeight in
 			letters = append(letters, component)
 		}
 	}
+	letters = removeCellBorders(chainLetters(letters, polarity), ink, letterHeight)
 	// A long region of texture must go before it can absorb text. A short one may be part of a line.
 	regions := slices.DeleteFunc(chainLetters(letters, polarity), func(candidate *region) bool {
 		return len(candidate.letters) > maxFragmentLetterCount && !candidate.looksLikeText(grey, letterHeight)
 	})
 	regions = slices.DeleteFunc(absorbFragments(regions), func(candidate *region) bool { return !candidate.looksLikeText(grey, letterHeight) })
+	regions = joinBoxedCharacters(regions)
 	for _, current := range regions {
 		current.ink = ink
 		current.attachMarks(marks)
 	}
-	return regions, ink
+	return joinNeighbours(regions), ink
 }
 
 // chainLetters sweeps from left to right and appends each letter to the region that it continues best.
@@ -131,6 +135,35 @@ func absorbFragments(regions []*region) []*region {
 	return hosts
 }
 
+// joinNeighbours merges regions that follow each other closely on one line. Chaining compares single letters,
+// so a broken letter, or one that touches a comma, can split a number such as 2,572.41 into two.
+func joinNeighbours(regions []*region) []*region {
+	slices.SortStableFunc(regions, func(first, second *region) int { return cmp.Compare(first.bounds.Min.X, second.bounds.Min.X) })
+	var joined []*region
+	for _, current := range regions {
+		hostIndex := slices.IndexFunc(joined, current.continuesLine)
+		if hostIndex < 0 {
+			joined = append(joined, current)
+			continue
+		}
+		joined[hostIndex].addRegion(current)
+	}
+	return joined
+}
+
+func (r *region) addRegion(other *region) {
+	r.bounds = r.bounds.Union(other.bounds)
+	r.letters, r.marks = append(r.letters, other.letters...), append(r.marks, other.marks...)
+}
+
+// continuesLine reports whether the region has about the height and rows of previous, and starts near its end.
+func (r *region) continuesLine(previous *region) bool {
+	shorter, taller := min(r.bounds.Dy(), previous.bounds.Dy()), max(r.bounds.Dy(), previous.bounds.Dy())
+	overlap := min(r.bounds.Max.Y, previous.bounds.Max.Y) - max(r.bounds.Min.Y, previous.bounds.Min.Y)
+	isAdjacent := r.bounds.Min.X-previous.bounds.Max.X <= taller
+	return isAdjacent && overlap*3 >= shorter*2 && taller <= 2*shorter && !r.isBoxed && !previous.isBoxed
+}
+
 // looksLikeText rejects wood grain, paper edges, bar codes and the gaps between letters of the other polarity.
 func (r *region) looksLikeText(grey *raster.Image, letterHeight int) bool {
 	height := findQuantile(measureEach(r.letters, raster.Component.Dy), 0.75)
@@ -194,16 +227,31 @@ func (r *region) attachMarks(marks []raster.Component) {
 	if len(selectMarks(right, right+3*height)) >= minLeaderDotCount {
 		right = letters.Max.X
 	}
-	for _, mark := range selectMarks(left, right) {
+	attached := selectMarks(left, right)
+	for _, mark := range marks[findFirstBelow(letters.Max.Y):findFirstBelow(letters.Max.Y+height/2)] {
+		if r.isUnderscore(mark) {
+			attached = append(attached, mark)
+		}
+	}
+	for _, mark := range attached {
 		r.marks, r.bounds = append(r.marks, mark), r.bounds.Union(mark.Rectangle)
 	}
 }
 
-// measureLine returns the top of the capitals and the baseline.
-func (r *region) measureLine() (capTop, baseline int) {
-	capTop = findQuantile(measureEach(r.letters, func(letter raster.Component) int { return letter.Min.Y }), 0.12)
-	baseline = findQuantile(measureEach(r.letters, func(letter raster.Component) int { return letter.Max.Y }), 0.45)
-	return capTop, max(baseline, capTop+minLetterHeight)
+// isUnderscore reports whether mark is a flat stroke under the baseline that fills a gap between two letters.
+func (r *region) isUnderscore(mark raster.Component) bool {
+	if mark.Dx() < 2*mark.Dy() || mark.Min.X <= r.bounds.Min.X || mark.Max.X >= r.bounds.Max.X {
+		return false
+	}
+	// The nearest letter gives the baseline, which can slope.
+	measureOverlap := func(letter raster.Component) int {
+		return min(letter.Max.X, mark.Max.X) - max(letter.Min.X, mark.Min.X)
+	}
+	nearest := slices.MaxFunc(r.letters, func(first, second raster.Component) int {
+		return cmp.Compare(measureOverlap(first), measureOverlap(second))
+	})
+	depth := mark.Max.Y - nearest.Max.Y
+	return measureOverlap(nearest)*3 <= mark.Dx() && mark.Dx()*2 >= nearest.Dy() && depth > 0 && depth*2 <= nearest.Dy()
 }
 
 func computeMagnitude(value int) int { return max(value, -value) }

@@ -1,36 +1,81 @@
 package ocr
 
 import (
-	"cmp"
 	"regexp"
 	"slices"
 	"strings"
 
 	"billwren/internal/extraction/document"
-	"billwren/internal/extraction/raster"
 )
 
-// repairWords corrects, from the region's own letters, what Tesseract reports unreliably.
-func (r *region) repairWords(words []document.Word) {
+// repairWords returns words after correcting, from the region's own letters, what Tesseract reports unreliably.
+func (r *region) repairWords(words []document.Word) []document.Word {
 	if len(words) == 0 {
-		return
+		return nil
 	}
 	gaps := r.listGaps()
 	words[0].Box.Left, words[len(words)-1].Box.Right = float64(r.bounds.Min.X), float64(r.bounds.Max.X)
 	for index := 1; index < len(words); index++ {
 		snapToWidestGap(&words[index-1].Box, &words[index].Box, gaps)
 	}
-	for index, word := range words {
-		words[index].Text = r.repairCodePrefix(word)
+	var repaired []document.Word
+	for _, word := range words {
+		// A bar at the edge of a word is the remnant of a table border, unless it is the I of a code.
+		if word.Text = strings.Trim(r.repairCode(word), "|"); word.Text == "" {
+			continue
+		}
+		if last := len(repaired) - 1; last >= 0 && r.isBoxed {
+			repaired[last] = joinWords(repaired[last], "", word)
+		} else if last >= 0 && r.hasUnderscoreBetween(repaired[last], word) {
+			repaired[last] = joinWords(repaired[last], "_", word)
+		} else {
+			repaired = append(repaired, word)
+		}
 	}
+	return repaired
+}
+
+func joinWords(first document.Word, separator string, second document.Word) document.Word {
+	first.Text = strings.TrimSuffix(first.Text, separator) + separator + strings.TrimPrefix(second.Text, separator)
+	first.Box, first.Confidence = first.Box.Union(second.Box), min(first.Confidence, second.Confidence)
+	return first
+}
+
+// splitCodePattern matches two words that could be one code with an underscore.
+var splitCodePattern = regexp.MustCompile(`[A-Za-z\d]_? _?[A-Z]*\d|\d_? _?[A-Z]`)
+
+// hasUnderscoreBetween reports whether a stroke below the baseline spans the gap between two adjacent words and
+// ends there, as an underline or a crease does not. It reads the ink, since the stroke can be too faint for the mask.
+func (r *region) hasUnderscoreBetween(first, second document.Word) bool {
+	if !splitCodePattern.MatchString(first.Text + " " + second.Text) {
+		return false
+	}
+	line := r.measureLine()
+	left, right := int(first.Box.Right), int(second.Box.Left)
+	gapWidth := right - left
+	if gapWidth*2 < line.capHeight || gapWidth*2 > line.capHeight*3 {
+		return false
+	}
+	paperInk, peakInk := r.measureInkRange(r.bounds.Inset(-2))
+	baseline := int(line.findBaseline(float64(left)))
+	for y := baseline; y <= baseline+line.capHeight/2; y++ {
+		strokeInk := peakInk
+		for x := left + gapWidth/4; x < right-gapWidth/4; x++ {
+			strokeInk = min(strokeInk, int(r.ink.At(x, y))-paperInk)
+		}
+		outerInk := int(max(r.ink.At(left-line.capHeight/2, y), r.ink.At(right+line.capHeight/2, y))) - paperInk
+		if strokeInk*5 >= peakInk && outerInk*2 < strokeInk {
+			return true
+		}
+	}
+	return false
 }
 
 // gap is a range of columns without ink.
 type gap struct{ left, right float64 }
 
 func (r *region) listGaps() []gap {
-	components := slices.Concat(r.letters, r.marks)
-	slices.SortFunc(components, func(first, second raster.Component) int { return cmp.Compare(first.Min.X, second.Min.X) })
+	components := sortByLeftEdge(slices.Concat(r.letters, slices.DeleteFunc(slices.Clone(r.marks), r.isUnderscore)))
 	var gaps []gap
 	inkEnd := components[0].Max.X
 	for _, component := range components[1:] {
@@ -59,52 +104,17 @@ func snapToWidestGap(first, second *document.Box, gaps []gap) {
 	}
 }
 
-// codePrefixPattern matches a code such as SI20431 in which the I may have been read as 1 or l, and the S as $.
-var codePrefixPattern = regexp.MustCompile(`^(#?[A-Z$]{0,3})[1l|]([A-Z]*-?\d{4}[\d/-]*)$`)
+// minProvenCapHeight is in pixels before enlargement. Below it a dotted 0 and a 6, or a 3 and an 8, can have
+// nearly the same pixels, and Tesseract is confident of the wrong one.
+const minProvenCapHeight = 8
 
-// repairCodePrefix returns the text of word with an I where the page shows a plain bar before digits.
-// Tesseract's language model prefers a digit there, but a printed 1 has a flag.
-func (r *region) repairCodePrefix(word document.Word) string {
-	match := codePrefixPattern.FindStringSubmatch(word.Text)
-	if match == nil {
-		return word.Text
-	}
-	letters := slices.DeleteFunc(slices.Clone(r.letters), func(letter raster.Component) bool {
-		return findCentre(letter.Rectangle).X < word.Box.Left
-	})
-	slices.SortFunc(letters, func(first, second raster.Component) int { return cmp.Compare(first.Min.X, second.Min.X) })
-	if len(letters) <= len(match[1]) || !r.isPlainBar(letters[len(match[1])]) {
-		return word.Text
-	}
-	return strings.ReplaceAll(match[1], "$", "S") + "I" + match[2]
-}
-
-// isPlainBar compares the ink left of a narrow letter's upper and lower halves. The flag of a small 1 can be
-// too faint to be part of the letter's component.
-func (r *region) isPlainBar(letter raster.Component) bool {
-	if letter.Dx()*3 > letter.Dy() || letter.PixelCount*4 < letter.Dx()*letter.Dy()*3 {
-		return false
-	}
-	flagWidth, flagInk := max(2, letter.Dy()/8), 0
-	for x := letter.Min.X - flagWidth; x <= letter.Min.X; x++ {
-		for offset := range letter.Dy() / 2 {
-			flagInk += int(r.ink.At(x, letter.Min.Y+offset)) - int(r.ink.At(x, letter.Max.Y-1-offset))
-		}
-	}
-	return flagInk*15 < int(letter.PeakInk)*(flagWidth+1)*letter.Dy()/2
-}
-
-// disputeShortenedWords marks each word that has fewer characters than the page has letters in its place.
-// Tesseract can drop one of a run of equal digits in every rendering.
-func (r *region) disputeShortenedWords(words []document.Word) {
-	capTop, baseline := r.measureLine()
+// disputeUnprovenWords marks the words that every rendering may have misread in the same way.
+func (r *region) disputeUnprovenWords(words []document.Word, enlargement float64) {
+	isSmallPrint := float64(r.measureLine().capHeight) < minProvenCapHeight*enlargement
 	for index, word := range words {
-		letterCount := 0
-		for _, letter := range r.letters {
-			centre := findCentre(letter.Rectangle)
-			letterCount += countTrue(centre.X > word.Box.Left && centre.X < word.Box.Right && letter.Dy()*5 >= (baseline-capTop)*4)
-		}
-		if letterCount > len(strings.NewReplacer("-", "", ".", "", ",", "").Replace(word.Text)) {
+		// Tesseract can drop one of a run of equal digits, and a boxed digit can be lost in its border.
+		isShortened := len(r.selectCapitals(word.Box)) > len(strings.NewReplacer("-", "", "_", "", ".", "", ",", "").Replace(word.Text))
+		if isSmallPrint || isShortened || r.isBoxed || r.isAmbiguousCode(word) {
 			words[index].Verification = document.Disputed
 		}
 	}

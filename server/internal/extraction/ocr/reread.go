@@ -3,6 +3,7 @@ package ocr
 import (
 	"cmp"
 	"context"
+	"regexp"
 	"slices"
 	"strings"
 	"unicode"
@@ -10,10 +11,12 @@ import (
 	"billwren/internal/extraction/document"
 )
 
-// The alternatives are wider and thinner, and narrower and bolder, than standardRendering.
+// The alternatives differ from standardRendering and each other in size, position, width and weight.
 var alternativeRenderings = []rendering{
-	{stretch: 1.3, whitePoint: 0.2, blackPoint: 1.1},
-	{stretch: 0.9, whitePoint: 0.05, blackPoint: 0.7},
+	{capHeight: 19, baseline: 26, stretch: 1, whitePoint: 0.2, blackPoint: 1.1},
+	{capHeight: 18, baseline: 27, stretch: 1.25, whitePoint: 0, blackPoint: 1.2},
+	{capHeight: 15, baseline: 24, stretch: 1.2, whitePoint: 0, blackPoint: 1},
+	{capHeight: 21, baseline: 27, stretch: 1, whitePoint: 0, blackPoint: 0.7},
 }
 
 const (
@@ -23,7 +26,7 @@ const (
 )
 
 // Reread recognises again, in other renderings, the regions that overlap boxes and, if includesDoubtful, those
-// read with low confidence. Each keeps the reading that the others support best, with every word Confirmed or Disputed.
+// read with low confidence. Every word of those regions becomes Confirmed or Disputed.
 func (s *Scan) Reread(ctx context.Context, boxes []document.Box, includesDoubtful bool) error {
 	indexes, doubtfulIndexes := s.selectRegionsToReread(boxes)
 	if includesDoubtful {
@@ -44,7 +47,7 @@ func (s *Scan) Reread(ctx context.Context, boxes []document.Box, includesDoubtfu
 			readings = append(readings, tiles[styleIndex*len(indexes)+position].words)
 		}
 		s.readings[index] = reconcileReadings(readings)
-		s.layout.regions[index].disputeShortenedWords(s.readings[index])
+		s.layout.regions[index].disputeUnprovenWords(s.readings[index], s.layout.enlargement)
 	}
 	return nil
 }
@@ -76,60 +79,86 @@ func (s *Scan) selectRegionsToReread(boxes []document.Box) (selected, doubtful [
 	return selected, doubtful
 }
 
-// reconcileReadings returns the reading that the others support best, with the verification of each word.
+// reconcileReadings takes each part of a line from the reading that the others support best. Its words are
+// Confirmed when every reading agrees, and their confidence is at most the mean of the readings that agree.
 func reconcileReadings(readings [][]document.Word) []document.Word {
-	var best []document.Word
-	bestScore := 0.0
-	for _, reading := range readings {
-		verified := slices.Clone(reading)
-		score := averageConfidence(reading)
-		for index, word := range verified {
-			supporterCount := 0
-			for _, other := range readings {
-				supporterCount += countTrue(supportsWord(other, reading, word))
+	var reconciled []document.Word
+	for _, variants := range alignReadings(readings) {
+		best := slices.MaxFunc(variants, func(first, second []document.Word) int {
+			return cmp.Compare(measureSupport(first, variants), measureSupport(second, variants))
+		})
+		supporters := selectSupporters(best, variants)
+		for _, word := range best {
+			word.Confidence, word.Verification = min(word.Confidence, averageConfidence(slices.Concat(supporters...))), document.Disputed
+			if len(supporters) == len(variants) {
+				word.Verification = document.Confirmed
 			}
-			score += float64(supporterCount) / float64(len(readings)*len(reading))
-			verified[index].Verification = document.Disputed
-			if supporterCount == len(readings) {
-				verified[index].Verification = document.Confirmed
-			}
-		}
-		if score > bestScore {
-			best, bestScore = verified, score
+			reconciled = append(reconciled, word)
 		}
 	}
-	return best
+	return reconciled
 }
 
-// supportsWord reports whether other has the same characters as reading at the position of word. The two may
-// split words differently, so it compares everything that lies between the same edges.
-func supportsWord(other, reading []document.Word, word document.Word) bool {
-	extent := word.Box
-	for _, otherWord := range other {
-		if overlapsMostly(otherWord.Box, word.Box) {
-			extent = extent.Union(otherWord.Box)
+// selectSupporters returns the variants that differ from variant at most in case, spacing and punctuation.
+func selectSupporters(variant []document.Word, variants [][]document.Word) [][]document.Word {
+	characters := joinSignificantCharacters(variant)
+	return slices.DeleteFunc(slices.Clone(variants), func(other []document.Word) bool { return joinSignificantCharacters(other) != characters })
+}
+
+// measureSupport counts the votes for variant. A confident vote counts up to double, and an identical one half
+// as much again. Tesseract drops a faint slash far more often than it invents one, so a vote that only lacks
+// a slash counts as identical.
+func measureSupport(variant []document.Word, variants [][]document.Word) float64 {
+	text, support := joinTexts(variant), averageConfidence(variant)/100
+	for _, supporter := range selectSupporters(variant, variants) {
+		isIdentical := joinTexts(supporter) == text || strings.Count(text, "/") > strings.Count(joinTexts(supporter), "/")
+		support += (1 + averageConfidence(supporter)) * (1 + 0.5*float64(countTrue(isIdentical)))
+	}
+	return support
+}
+
+// alignReadings cuts the line wherever no reading has a word across the cut. It returns, for each part from
+// left to right, the words of each reading in that part.
+func alignReadings(readings [][]document.Word) (parts [][][]document.Word) {
+	type indexedWord struct {
+		document.Word
+		readingIndex int
+	}
+	var words []indexedWord
+	for readingIndex, reading := range readings {
+		for _, word := range reading {
+			words = append(words, indexedWord{word, readingIndex})
 		}
 	}
-	return joinCharacters(other, extent) == joinCharacters(reading, extent)
-}
-
-func overlapsMostly(first, second document.Box) bool {
-	return first.OverlapX(second) > min(first.Width(), second.Width())/2
-}
-
-func joinCharacters(reading []document.Word, extent document.Box) string {
-	var characters strings.Builder
-	for _, word := range reading {
-		if !overlapsMostly(word.Box, extent) {
-			continue
+	slices.SortStableFunc(words, func(first, second indexedWord) int { return cmp.Compare(first.Box.Left, second.Box.Left) })
+	var extent document.Box
+	for index, word := range words {
+		if index == 0 || extent.OverlapX(word.Box) <= min(extent.Width(), word.Box.Width())/2 {
+			parts, extent = append(parts, make([][]document.Word, len(readings))), word.Box
 		}
-		for _, character := range word.Text {
-			if unicode.IsLetter(character) || unicode.IsDigit(character) {
-				characters.WriteRune(unicode.ToLower(character))
-			}
-		}
+		variants := parts[len(parts)-1]
+		variants[word.readingIndex], extent = append(variants[word.readingIndex], word.Word), extent.Union(word.Box)
 	}
-	return characters.String()
+	return parts
+}
+
+func joinTexts(words []document.Word) string {
+	texts := make([]string, len(words))
+	for index, word := range words {
+		texts[index] = word.Text
+	}
+	return strings.Join(texts, " ")
+}
+
+var (
+	decimalPointPattern  = regexp.MustCompile(`(\d) ?[.,] ?(\d\d)\b`)
+	insignificantPattern = regexp.MustCompile(`[^\pL\d\x00]`)
+)
+
+// joinSignificantCharacters returns the letters and digits of words, and a NUL for each decimal point.
+func joinSignificantCharacters(words []document.Word) string {
+	text := decimalPointPattern.ReplaceAllString(strings.ToLower(joinTexts(words)), "$1\x00$2")
+	return insignificantPattern.ReplaceAllString(text, "")
 }
 
 func averageConfidence(reading []document.Word) float64 {

@@ -49,3 +49,24 @@ func TestDroppedDigitIsDisputed(t *testing.T) {
 func TestDisputedLabelLeavesItsValueConfirmed(t *testing.T) {
 	assert.Equal(t, document.Confirmed, reconcileTexts("BSB 062184", "858 062184", "BSB 062184")[1].Verification)
 }
+
+func TestEachWordIsChosenByItsOwnMajority(t *testing.T) {
+	actual := reconcileTexts("111 222 383", "111 282 333", "181 222 333")
+
+	assert.Equal(t, "111 222 333", joinTexts(actual))
+}
+
+func TestDroppedDecimalPointIsDisputed(t *testing.T) {
+	assert.Equal(t, document.Disputed, reconcileTexts("414.71", "41471", "414.71")[0].Verification)
+}
+
+func TestReadingWithASlashOutranksThoseWithout(t *testing.T) {
+	assert.Equal(t, "30/08/2026", joinTexts(reconcileTexts("3008/2026", "30/08/2026", "3008/2026")))
+}
+
+func TestConfidenceIsAtMostTheMeanOfTheReadings(t *testing.T) {
+	readings := [][]document.Word{buildReading("062184"), buildReading("062184")}
+	readings[1][0].Confidence = 0.5
+
+	assert.InDelta(t, 0.7, reconcileReadings(readings)[0].Confidence, 1e-9)
+}

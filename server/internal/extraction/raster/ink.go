@@ -46,14 +46,14 @@ func (m *Image) MeasureInk(polarity Polarity) *Image {
 	return ink
 }
 
-// Binarise returns a mask that is 1 where the ink image m has at least half of the strongest contrast nearby.
-func (m *Image) Binarise() *Image {
+// Binarise returns a mask that is 1 where the ink image m has at least minPercent of the strongest contrast nearby.
+func (m *Image) Binarise(minPercent int) *Image {
 	peaks := m.reduceToBlockMaxima().dilatePixels(contrastRadius)
 	mask := NewImage(m.Width, m.Height)
 	for y := range m.Height {
 		peakRow, row := peaks.Row(y/blockSize), mask.Row(y)
 		for x, value := range m.Row(y) {
-			if value >= minInkContrast && value >= peakRow[x/blockSize]/2 {
+			if value >= minInkContrast && int(value)*100 >= int(peakRow[x/blockSize])*minPercent {
 				row[x] = 1
 			}
 		}

@@ -102,3 +102,16 @@ func newCubicKernel(position float64) cubicKernel {
 		(0.5*t - 0.5) * t * t,
 	}}
 }
+
+// Smooth returns the image convolved with the 3 by 3 binomial kernel.
+func (m *Image) Smooth() *Image {
+	smoothed := NewImage(m.Width, m.Height)
+	for y := range m.Height {
+		above, row, below := m.Row(max(y-1, 0)), m.Row(y), m.Row(min(y+1, m.Height-1))
+		sumColumn := func(x int) int { return int(above[x]) + 2*int(row[x]) + int(below[x]) }
+		for x := range row {
+			smoothed.Row(y)[x] = uint8((sumColumn(max(x-1, 0)) + 2*sumColumn(x) + sumColumn(min(x+1, m.Width-1))) / 16)
+		}
+	}
+	return smoothed
+}

@@ -19,7 +19,7 @@ func EraseRules(mask, ink *Image, letterHeight int) *Image {
 		visitRuns(mask.Row(y), func(start, end int) {
 			if end-start >= minHorizontalRuleLength*letterHeight {
 				rules = append(rules, image.Rect(start, y, end, y+1))
-				horizontalRules.fillRectangle(image.Rect(start, y-2, end, y+3), 1)
+				horizontalRules.FillRectangle(image.Rect(start, y-2, end, y+3), 1)
 			}
 		})
 	}
@@ -43,8 +43,8 @@ func EraseRules(mask, ink *Image, letterHeight int) *Image {
 		}
 	}
 	for _, rule := range rules {
-		mask.fillRectangle(rule.Inset(-1), 0)
-		ink.fillRectangle(rule.Inset(-1), 0)
+		mask.FillRectangle(rule.Inset(-1), 0)
+		ink.FillRectangle(rule.Inset(-1), 0)
 	}
 	return horizontalRules
 }
@@ -58,7 +58,8 @@ func (c Component) IsCellBorder(horizontalRules *Image, letterHeight int) bool {
 		(horizontalRules.At(centreX, c.Min.Y-2) == 1 || horizontalRules.At(centreX, c.Max.Y+1) == 1)
 }
 
-func (m *Image) fillRectangle(area image.Rectangle, value uint8) {
+// FillRectangle sets the pixels of area that lie inside the image to value.
+func (m *Image) FillRectangle(area image.Rectangle, value uint8) {
 	area = area.Intersect(image.Rect(0, 0, m.Width, m.Height))
 	for y := area.Min.Y; y < area.Max.Y; y++ {
 		row := m.Row(y)[area.Min.X:area.Max.X]
