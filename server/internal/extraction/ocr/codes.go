@@ -29,7 +29,7 @@ const (
 
 var (
 	// letterIPattern matches a code such as SI20431 in which the I may have been read as 1 or l, and the S as $.
-	letterIPattern = regexp.MustCompile(`^(#?[A-Z$]{0,3})[1l|]([A-Z]*[-_]?\d{4}[\d/_-]*)$`)
+	letterIPattern = regexp.MustCompile(`^(#?[A-Z$]{0,3})[1l|]([A-Z]*[-_]?\d{4}(?:\d*[./_-]?[A-Z]+|[\d/_-]*))$`)
 	// letterOPattern matches a code such as PC03-41 or PO123, with one or more of O and 0 after its prefix.
 	letterOPattern = regexp.MustCompile(`^(#?[A-Z]{1,4}?)([O0]+)([-_]?\d[\dA-Z/_-]{2,})$`)
 )

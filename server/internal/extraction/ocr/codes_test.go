@@ -18,7 +18,7 @@ func drawCodes(font string, codes ...string) (content string) {
 }
 
 func TestLeadingIAndOneAreDistinguished(t *testing.T) {
-	expected := []string{"I20431", "120431", "I0568602", "SI46551"}
+	expected := []string{"I20431", "120431", "I0568602", "SI46551", "I9112177.SYD"}
 	for _, font := range []string{"Sans", "Serif", "Mono"} {
 		t.Run(font, func(t *testing.T) {
 			assert.Subset(t, readTexts(t, renderPage(t, drawCodes(font, expected...), scanDPI)), expected)
