@@ -18,11 +18,24 @@ const (
 
 var (
 	dueDateRules = []rule{
-		newRule(0, `^next( \w+){1,2}$|\b(next|service|delivery|inspection|renewal|return|test|previous|last|was|2nd|3rd|4th|second|third|fourth)( \w+){0,2} due( date| on| by)?$|\b(paid|received|last payment)( on| date| up to| until)?$`),
+		newRule(0,
+			`^next( \w+){1,2}$`,
+			`\b(next|service|delivery|inspection|renewal|return|test|previous|last|was|2nd|3rd|4th|second|third|fourth)( \w+){0,2} due( date| on| by)?$`,
+			`\b(paid|received|last payment)( on| date| up to| until)?$`,
+		),
 		newRule(1, `\b(due date|date (due|payable)|(pay|payment|payable|due) (by|before|until)( date)?|due( for payment)?( on| on or before)?|(^|payment )deadline|payment (required|expected)|overdue after|last day (for payment|to pay))( for payment)?$`),
-		newRule(0.9, `\b(pay\w*|paid|due|remit\w*|settle\w*|transfer|funds|owing|debit\w*|terms)\b.* (by|before|prior to|later than)( cob| close business| end day| \d+ ?pm)?( on)?$|\b(debited|charged|deducted|drawn|collected|payable|due|will (\w+ )?(debit|charge|deduct|draw))\b.* on( or (after|about|around))?$|\b(debit|drawing|auto ?pay) date$`),
+		newRule(0.9,
+			`\b(pay\w*|paid|due|remit\w*|settle\w*|transfer|funds|owing|debit\w*|terms)\b.* (by|before|prior to|later than)( cob| close business| end day| \d+ ?pm)?( on)?$`,
+			`\b(debited|charged|deducted|drawn|collected|payable|due|will (\w+ )?(debit|charge|deduct|draw))\b.* on( or (after|about|around))?$`,
+			`\b(debit|drawing|auto ?pay) date$`,
+		),
 		newRule(0, `\bdated (before|from|after)$`),
-		newRule(0.6, `^(up to|until|(by )?when( it due| to pay)?|prompt date|payment per)$|\b(terms( payment)?|payment terms) (up to|until)$|\b(debit|nominated account)\b.* on$|\b(payment( date)?|(settlement|maturity) date|terms|due \w+|later than|^when)$`),
+		newRule(0.6,
+			`^(up to|until|(by )?when( it due| to pay)?|prompt date|payment per)$`,
+			`\b(terms( payment)?|payment terms) (up to|until)$`,
+			`\b(debit|nominated account)\b.* on$`,
+			`\b(payment( date)?|(settlement|maturity) date|terms|due \w+|later than|^when)$`,
+		),
 		newRule(0.5, `\b(by|before)$`),
 	}
 	issueDateRules = []rule{
@@ -31,7 +44,11 @@ var (
 		newRule(0, `\b(due|order|delivery|delivered|ship|shipped|despatch|dispatch|service|start|end|job|work|supply|event|payment|paid|read|reading|po|completion|commencement|expiry|expires|renewal|request(ed)?|required|install(ation)?|hire|arrival|departure|function|birth|pickup|return|print|printed|from|to)( date| on)?$`),
 		newRule(0.9, `\b(invoice|bill)( \w+){0,3} dated$`),
 		newRule(0.4, `\w dated$`),
-		newRule(1, `\b(invoice|issue|bill|billing|claim|tax|document|statement|notice) date$|\bdate (issue|issued|invoice|invoiced|notice)$|\b(issued|invoiced|dated)( on| date)?$`),
+		newRule(1,
+			`\b(invoice|issue|bill|billing|claim|tax|document|statement|notice) date$`,
+			`\bdate (issue|issued|invoice|invoiced|notice)$`,
+			`\b(issued|invoiced|dated)( on| date)?$`,
+		),
 		newRule(0.9, `\bdate$`),
 		newRule(0.7, `\b(created|generated|sent|raised|served|rendered|tax point)( on)?$`),
 	}

@@ -1,6 +1,9 @@
 package fields
 
-import "regexp"
+import (
+	"regexp"
+	"strings"
+)
 
 // rule gives a weight to the labels that match pattern. A weight of 0 rejects them.
 type rule struct {
@@ -8,7 +11,10 @@ type rule struct {
 	weight  float64
 }
 
-func newRule(weight float64, pattern string) rule { return rule{regexp.MustCompile(pattern), weight} }
+// newRule returns a rule that matches any of patterns.
+func newRule(weight float64, patterns ...string) rule {
+	return rule{regexp.MustCompile(strings.Join(patterns, "|")), weight}
+}
 
 // matchLabels returns the weight of the first rule that matches the first label that any rule matches.
 func matchLabels(labels []label, rules []rule) (weight float64, matched label, isMatched bool) {
