@@ -127,3 +127,13 @@ func TestLocationFramesTheValueOnTheRenderedPage(t *testing.T) {
 		})
 	}
 }
+
+func TestBankDetailsOfALowResolutionScanInAPDFAreFlagged(t *testing.T) {
+	const widthAt56DPI = 463
+	scan := imaging.Resize(renderContent(t, invoiceContent), widthAt56DPI, 0, imaging.Lanczos)
+
+	actual := extractFile(t, testPDF{picture: scan, contentStreams: []string{drawFullPagePicture}}.encodeFile(t))
+
+	assert.Equal(t, "00123456", actual.AccountNumber)
+	assert.Less(t, actual.FieldConfidence[extraction.FieldAccountNumber], extraction.ReviewThreshold)
+}

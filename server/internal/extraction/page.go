@@ -2,6 +2,7 @@ package extraction
 
 import (
 	"context"
+	"math"
 	"slices"
 
 	"billwren/internal/extraction/document"
@@ -14,6 +15,8 @@ import (
 type page struct {
 	// textLayer is empty for an image, and for a PDF page whose text cannot be trusted.
 	textLayer document.Page
+	// sourcePixelCount is the size of the scan that fills a PDF page, and otherwise 0.
+	sourcePixelCount int
 	// scan is nil until OCR has found text.
 	scan *ocr.Scan
 	// content is the words of both sources, in the coordinates of scan when there is one.
@@ -21,7 +24,11 @@ type page struct {
 }
 
 func (p *page) recogniseWords(ctx context.Context, grey *raster.Image) (err error) {
-	p.scan, err = ocr.Read(ctx, grey)
+	enlargement := 1.0
+	if p.sourcePixelCount > 0 {
+		enlargement = max(1, math.Sqrt(float64(grey.Width*grey.Height)/float64(p.sourcePixelCount)))
+	}
+	p.scan, err = ocr.Read(ctx, grey, enlargement)
 	p.mergeSources()
 	return err
 }

@@ -43,6 +43,9 @@ func readPDF(ctx context.Context, file []byte, hints Hints) ([]*page, error) {
 		// The text layer of a scan is another program's OCR, with errors that nothing would reveal.
 		if coverage >= scanCoverage || !textLayer.IsLegible() {
 			scannedIndexes = append(scannedIndexes, index)
+			if coverage >= scanCoverage {
+				pages[index].sourcePixelCount = countLargestImagePixels(images, index+1)
+			}
 			continue
 		}
 		pages[index].textLayer, pages[index].content = textLayer, textLayer
@@ -94,6 +97,15 @@ func measureImages(images []poppler.Image, pageNumber int, pageSize poppler.Size
 		}
 	}
 	return coverage, width
+}
+
+func countLargestImagePixels(images []poppler.Image, pageNumber int) (pixelCount int) {
+	for _, embedded := range images {
+		if embedded.PageNumber == pageNumber {
+			pixelCount = max(pixelCount, embedded.PixelCount)
+		}
+	}
+	return pixelCount
 }
 
 func recognisePages(ctx context.Context, file []byte, pages []*page, indexes []int) error {

@@ -56,6 +56,10 @@ func findAmountDue(layout *document.Layout, amounts ledger) (Field[int64], *amou
 	if len(amounts.selectRoles(roleGST)) == 0 && containsPattern(layout.Passages, pricesExcludeGSTPattern) {
 		field.Confidence = min(field.Confidence, confidenceDoubtful)
 	}
+	if gst := amounts.findGSTBelow(best.amount); best.role == roleSubtotal && gst != nil {
+		// OCR lost the total, or the invoice prints none.
+		field.Value, field.Confidence = best.cents+gst.cents, confidenceLow
+	}
 	if best.parsed.IsNegative {
 		field.Value, field.Confidence = 0, confidenceLow
 	}

@@ -263,3 +263,10 @@ func TestAttachedBillOfAThirdPartyGivesNoAmount(t *testing.T) {
 	assert.EqualValues(t, 11000, actual.Value)
 	assert.Less(t, actual.Confidence, reviewThreshold)
 }
+
+func TestIllegibleTotalIsTheFlaggedSumOfSubtotalAndGST(t *testing.T) {
+	actual := findInOCR("Subtotal   100.00\nGST         10.00\nTotal      1l0 OO", document.ReadOnce).Amount
+
+	assert.EqualValues(t, 11000, actual.Value)
+	assert.Less(t, actual.Confidence, reviewThreshold)
+}

@@ -70,6 +70,14 @@ func (l ledger) listColumnBelow(start *amount) ledger {
 	return column
 }
 
+// findGSTBelow returns the GST in the row directly under subtotal, or nil.
+func (l ledger) findGSTBelow(subtotal *amount) *amount {
+	if column := l.listColumnBelow(subtotal); len(column) > 0 && column[0].role == roleGST {
+		return column[0]
+	}
+	return nil
+}
+
 // findSuccessor returns the last amount under start that equals start adjusted by rows between them, as a
 // balance follows from a total and a deposit. It returns nil when there is none.
 func (l ledger) findSuccessor(start *amount) *amount {

@@ -168,3 +168,9 @@ func TestDisputedLogoTakesTheSpellingOfTheText(t *testing.T) {
 func TestBPAYReferenceIsNotAnInvoiceNumber(t *testing.T) {
 	assert.False(t, findInText("Rates notice\n\nBiller code: 16631\nRef: 4192928203").InvoiceNumber.IsFound())
 }
+
+func TestRepeatedInvoiceNumberStaysFlaggedWhenItsReadingsDiffer(t *testing.T) {
+	actual := findInOCR("Invoice no A-0042\n\n\nInvoice no A-0042", document.Disputed).InvoiceNumber
+
+	assert.Less(t, actual.Confidence, reviewThreshold)
+}

@@ -96,7 +96,7 @@ func findInvoiceNumber(layout *document.Layout, supplier Supplier) Field[string]
 		return Field[string]{}
 	}
 	confidence := best.rateCharacters(minInvoiceNumberOCRConfidence)
-	if occurrenceCounts[best.code] > 1 {
+	if verification, _ := best.getVerification(); occurrenceCounts[best.code] > 1 && verification != document.Disputed {
 		confidence = max(confidence, confidenceHigh)
 	}
 	hasRival := slices.ContainsFunc(candidates, func(other *invoiceNumberCandidate) bool {

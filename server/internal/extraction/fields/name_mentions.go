@@ -108,8 +108,11 @@ func splitIntoNames(text string) []parse.Range {
 }
 
 func readMention(layout *document.Layout, phrase *document.Phrase, bounds parse.Range) *mention {
-	const edgePunctuation = ` ,;:-*|"'.`
+	edgePunctuation := ` ,;:-*|"'.`
 	text := phrase.Text[bounds.Start:bounds.End]
+	if !strings.Contains(text, ")") {
+		edgePunctuation += "("
+	}
 	bounds.Start += len(text) - len(strings.TrimLeft(text, edgePunctuation))
 	name := accountKindPattern.ReplaceAllString(aliasPattern.ReplaceAllString(strings.Trim(text, edgePunctuation), ""), "")
 	name = qualificationsPattern.ReplaceAllString(name, "")

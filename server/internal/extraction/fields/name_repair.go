@@ -54,7 +54,7 @@ func respellLogo(layout *document.Layout, logo *mention) string {
 var (
 	misreadCapitalIPattern = regexp.MustCompile(`(^| )[l1|]([b-df-hj-np-tv-xz]\pL)`)
 	misreadSuffixPattern   = regexp.MustCompile(` ?P[a-z1]y\.? ?[LlI1]\S?[dg]$| P[I1l]L$`)
-	misreadLtdPattern      = regexp.MustCompile(` [I1|]td$`)
+	misreadLtdPattern      = regexp.MustCompile(` ([I1|]td|L[il1]d)$`)
 	misreadSmallLPattern   = regexp.MustCompile(`(\pL)[I|](\p{Ll}{2})`)
 )
 

@@ -27,7 +27,7 @@ var (
 	sentenceAfterNamePattern = regexp.MustCompile(` (within|by|at|before|via|using|quoting|and (post|send|mail)|or)\b.*| \(.*`)
 	namePrefixPattern        = regexp.MustCompile(`(?i)^ ?((©|\(c\)|copyright) ?(20\d\d)? ?|(to(?-i: the)?|name|(questions\? )?contact|prop(rietor)?\.?|for and on behalf of|on behalf of|for|thank you for choosing|from):? )`)
 	addressPattern           = regexp.MustCompile(`(?i)\b(g?po box|locked bag|(level|suite|unit|shop|lot) \d)|\b\d+[a-z]?,? (\S+ ){1,3}(st|street|rd|road|ave|avenue|dr|drive|lane|ln|pde|parade|hwy|highway|cl|close|ct|court|cres|crescent|way|pl|place|tce|terrace|blvd|boulevard|circuit|cct|esplanade|square)\b|\b(nsw|vic|qld|wa|sa|tas|act|nt|victoria|queensland),? \d{4}\b`)
-	nonNamePattern           = regexp.MustCompile(`(?i)[@$%:#=?!]|^\(|^liability\b|www\.|https?|\w\.(com|net|org|au|example)\b|\d{4}|\d{3} \d{3}|\d[/.-]\d|^\d+ |^(dear|hi|hello|please|thank|thanks|your|we|this|all|re|attn|page|mr|mrs|ms)\b|\b(is|are|will|must|has|have|was|you)\b`)
+	nonNamePattern           = regexp.MustCompile(`(?i)[@$%:#=?!]|^\(.*\)$|^liability\b|www\.|https?|\w\.(com|net|org|au|example)\b|\d{4}|\d{3} \d{3}|\d[/.-]\d|^\d+ |^(dear|hi|hello|please|thank|thanks|your|we|this|all|re|attn|page|mr|mrs|ms)\b|\b(is|are|will|must|has|have|was|you)\b`)
 	bankNamePattern          = regexp.MustCompile(`(?i)^(anz|nab|cba|boq|ing|westpac|commbank|commonwealth|macquarie|bankwest|suncorp|bendigo|st\.? george|bpay|visa|mastercard|paypal|australia post|post billpay)( pty ltd)?$|\bbank(ing)?\b|\bcredit union\b`)
 	nonAlphanumeric          = regexp.MustCompile(`[^\pL\d]`)
 )

@@ -72,7 +72,7 @@ func findSupplierName(layout *document.Layout, customer customerBlock, abnNumber
 		// The small terms choose among the spellings of one name, and the penalty avoids a garbled logo.
 		_, ocrConfidence := candidate.getVerification()
 		return candidate.score + 0.02*float64(min(candidate.spellingCount, 3)) + candidate.signs.legalSuffix/20 + ocrConfidence/50 -
-			weighIf(ocrConfidence < minNameOCRConfidence && candidate.spellingCount == 1, 0.2) +
+			weighIf(!candidate.isLegible() && candidate.spellingCount == 1, 0.2) +
 			weighIf(candidate.name != strings.ToUpper(candidate.name), 0.005)
 	})
 	if best == nil {
@@ -87,11 +87,15 @@ func findSupplierName(layout *document.Layout, customer customerBlock, abnNumber
 	return newField(best.name, best.span, rateName(best, candidates))
 }
 
+func (c *nameCandidate) isLegible() bool {
+	verification, ocrConfidence := c.getVerification()
+	return verification != document.Disputed && ocrConfidence >= minNameOCRConfidence
+}
+
 // poolSigns credits the candidate with its other mentions, and with a logo that abbreviates it.
 func (c *nameCandidate) poolSigns(candidates []*nameCandidate) {
 	signs, mentionCount := c.signs, 0
-	_, ocrConfidence := c.getVerification()
-	isFullName := c.signs.legalSuffix+c.signs.payee+c.signs.nearABN+c.signs.label > 0 && ocrConfidence >= minNameOCRConfidence
+	isFullName := c.signs.legalSuffix+c.signs.payee+c.signs.nearABN+c.signs.label > 0 && c.isLegible()
 	for _, other := range candidates {
 		switch {
 		case other.key == c.key || (!c.isExact() || !other.isExact()) && isSameName(other.key, c.key):
@@ -109,7 +113,7 @@ func (c *nameCandidate) poolSigns(candidates []*nameCandidate) {
 
 func rateName(best *nameCandidate, candidates []*nameCandidate) float64 {
 	confidence := min(confidenceHigh, best.rateCharacters(minNameOCRConfidence))
-	if best.spellingCount > 1 {
+	if verification, _ := best.getVerification(); best.spellingCount > 1 && verification != document.Disputed {
 		confidence = confidenceHigh
 	}
 	// A trading name and the legal name beside it are both right, so only a name printed elsewhere is a rival.

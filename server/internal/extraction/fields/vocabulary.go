@@ -21,7 +21,7 @@ var synonyms = buildSynonyms(map[string]string{
 	"account":  "acc acct ac accnt aic alc acnt",
 	"amount":   "amt",
 	"balance":  "bal",
-	"incl":     "inc including inclusive",
+	"incl":     "inc ine including inclusive",
 	"includes": "included include",
 	"excl":     "ex exc excluding exclusive",
 	"ref":      "reference",

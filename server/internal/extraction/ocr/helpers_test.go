@@ -52,7 +52,7 @@ trailer << /Root 1 0 R >>
 // readWords returns the words of grey after a second reading of all of them.
 func readWords(t *testing.T, grey *raster.Image) []document.Word {
 	t.Helper()
-	scan, err := Read(t.Context(), ScaleToWorkingSize(grey))
+	scan, err := Read(t.Context(), ScaleToWorkingSize(grey), 1)
 	require.NoError(t, err)
 	require.NotNil(t, scan)
 	require.NoError(t, scan.Reread(t.Context(), []document.Box{{Right: math.MaxInt32, Bottom: math.MaxInt32}}, false))

@@ -32,7 +32,7 @@ const (
 type layout struct {
 	// rotation is the clockwise degrees from the source image to the upright image.
 	rotation int
-	// enlargement is the number of pixels here for each pixel of the image that Read was given.
+	// enlargement is the number of pixels here for each pixel of the source image.
 	enlargement float64
 	uprightSize image.Point
 	skew        skew

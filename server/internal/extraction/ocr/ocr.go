@@ -29,8 +29,9 @@ type Scan struct {
 }
 
 // Read recognises the text of grey, in any orientation. grey comes from ScaleToWorkingSize.
+// priorEnlargement is the factor by which grey already exceeds the resolution of its source, or 1.
 // It returns nil for a page with no legible text.
-func Read(ctx context.Context, grey *raster.Image) (*Scan, error) {
+func Read(ctx context.Context, grey *raster.Image, priorEnlargement float64) (*Scan, error) {
 	enlargement := chooseEnlargement(grey)
 	grey = grey.Scale(enlargement)
 	letters := findLetters(grey)
@@ -45,7 +46,7 @@ func Read(ctx context.Context, grey *raster.Image) (*Scan, error) {
 	var best *Scan
 	for _, rotation := range rotations {
 		for _, isTurnedOver := range []bool{false, true} {
-			page := detectLayout(grey, letters, rotation, enlargement)
+			page := detectLayout(grey, letters, rotation, priorEnlargement*enlargement)
 			if isTurnedOver {
 				page.turnOver()
 			}
