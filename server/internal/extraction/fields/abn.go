@@ -13,7 +13,9 @@ var (
 		newRule(1.3, `\b(supplier|our|vendor|seller|claimant|contractor|subcontractor)( s)? abn( no)?$`),
 		newRule(1, `\b(abn|business no)( no| acn| gst( no)?)?$|\b(gst|tax|vat|business) (reg\w* )?no$|\bgst reg\w*$`),
 	}
-	abnShapePattern = regexp.MustCompile(`^\d\d \d{3} \d{3} \d{3}$`)
+	// assignmentPattern introduces the financier that collects a supplier's invoices.
+	assignmentPattern = regexp.MustCompile(`(?i)\b(assigned|factored|transferred) to\b`)
+	abnShapePattern   = regexp.MustCompile(`^\d\d \d{3} \d{3} \d{3}$`)
 )
 
 type abnCandidate struct {
@@ -30,6 +32,7 @@ func findSupplierABN(numbers []*number, customer customerBlock, payerABN string)
 			if customer.containsSpan(candidate.span) {
 				candidate.score -= weighIf(payerABN == "", 1) + 0.6
 			}
+			candidate.score -= weighIf(assignmentPattern.MatchString(candidate.getTextBefore()), 0.2)
 			candidates = append(candidates, candidate)
 		}
 	}

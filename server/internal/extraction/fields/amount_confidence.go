@@ -26,7 +26,7 @@ func rateChoice(best *payable, candidates []*payable, amounts ledger) float64 {
 		}
 	}
 	for _, check := range []func(*payable, ledger) bool{
-		isUncorroborated, isConditional, failsToAddUp, excludesGST, hasLargerPrintedRival, isSplit, exceedsOwnTotal, sharesLabel,
+		isUncorroborated, overridesDueLabel, isConditional, failsToAddUp, excludesGST, hasLargerPrintedRival, isSplit, exceedsOwnTotal, sharesLabel,
 		hasUnappliedAdjustment, hasIgnoredPayment, hasLaterAdjustment, hasUnexplainedNote,
 	} {
 		if check(best, amounts) {
@@ -34,6 +34,15 @@ func rateChoice(best *payable, candidates []*payable, amounts ledger) float64 {
 		}
 	}
 	return confidenceCertain
+}
+
+// overridesDueLabel reports whether arithmetic chose due over an amount that is labelled as due. That is safe only
+// when due has such a label too, and is the last of them.
+func overridesDueLabel(due *payable, amounts ledger) bool {
+	labelled := slices.DeleteFunc(amounts.selectRoles(roleDue), func(current *amount) bool {
+		return current.weight < minTrustedWeight || current.cents == 0 && due.cents > 0
+	})
+	return len(labelled) > 0 && labelled[len(labelled)-1].cents != due.cents
 }
 
 // isConditional reports whether due holds only for an early payment.

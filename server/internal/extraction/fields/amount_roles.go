@@ -46,7 +46,7 @@ var (
 	gstOfPattern        = regexp.MustCompile(`(?i)\bof\W*$`)
 	sentenceRestPattern = regexp.MustCompile(`[.!?,;]( .*)?$| = .*`)
 	sentenceEndPattern  = regexp.MustCompile(`^.*([a-z]{5}[.!?] |[.!?] (?:The|Thanks?|We|Our|You|Your|Please|This|That|It) )`)
-	asidePattern        = regexp.MustCompile(`(?i)\bto avoid\b[^()]*|\bsee (over|above|below)\b`)
+	asidePattern        = regexp.MustCompile(`(?i)\bto avoid\b[^()]*|\b(see|details) (over|above|below)\b`)
 	taxInvoiceRemover   = strings.NewReplacer("tax invoice", "invoice")
 )
 

@@ -187,6 +187,7 @@ func TestTotalIsPreferredToAnUnrelatedAmount(t *testing.T) {
 		"balance upon completion":       "Total                         $330.00\nDeposit paid                  $220.00\nBalance due upon completion   $110.00",
 		"threshold":                     "Subtotal   $100.00\nGST         $10.00\nTotal      $110.00\n\nPlease pay by EFT for any balance over $500.00",
 		"earlier payment":               "Thank you for payment   $220.00\nNew charges             $110.00",
+		"credit that equals the new charges less the amount due": "Please pay   $110.00\n\nBalance forward    73.00\nPayments          -37.00\n\n\n\n\n\n\n\n                Total        73.00\n                Total due   110.00",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.EqualValues(t, 11000, findInText(text).Amount.Value)

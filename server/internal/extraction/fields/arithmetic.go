@@ -121,7 +121,8 @@ func (l ledger) findRevision(total *amount) *amount {
 		if revisedIndex <= totalIndex && (total.role == roleDue || revised.role != roleDue && !revised.isHeadline) {
 			continue
 		}
-		isCandidateRole := revised.role == roleUnknown || revised.role == roleDue || revised.role == roleTotal || revised.role == roleDeduction
+		isCandidateRole := revised.role == roleUnknown || revised.role == roleDue || revised.role == roleDeduction ||
+			revised.role == roleTotal && total.role == roleTotal
 		difference := revised.cents - total.cents
 		if !isCandidateRole || revised.parsed.IsNegative || revised.cents == 0 || difference == 0 || gstAmounts.countValue(max(difference, -difference)) > 0 {
 			continue

@@ -31,6 +31,7 @@ var (
 		),
 		newRule(0, `\bdated (before|from|after)$`),
 		newRule(0.6,
+			`\b(discount|terms.*) up to$`,
 			`^(up to|until|(by )?when( it due| to pay)?|prompt date|payment per)$`,
 			`\b(terms( payment)?|payment terms) (up to|until)$`,
 			`\b(debit|nominated account)\b.* on$`,
@@ -52,10 +53,11 @@ var (
 		newRule(0.9, `\bdate$`),
 		newRule(0.7, `\b(created|generated|sent|raised|served|rendered|tax point)( on)?$`),
 	}
-	weekdayPattern        = regexp.MustCompile(` ?\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?$`)
-	paymentSubjectPattern = regexp.MustCompile(`(?i)\b(pay\w*|paid|invoice|bill|amount|balance|total|account|fees?|charges?|funds|remit\w*|settle\w*|transfer|debit\w*|owing|rent|levy|premium|instalment|deposit|terms|date)\b|\$`)
-	clauseStartPattern    = regexp.MustCompile(`^.*[.;!] `)
-	discountPattern       = regexp.MustCompile(`(?i)\bdisc(ount)?\b`)
+	weekdayPattern          = regexp.MustCompile(` ?\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?$`)
+	paymentSubjectPattern   = regexp.MustCompile(`(?i)\b(pay\w*|paid|invoice|bill|amount|balance|total|account|fees?|charges?|funds|remit\w*|settle\w*|transfer|debit\w*|owing|rent|levy|premium|instalment|deposit|terms|date)\b|\$`)
+	clauseStartPattern      = regexp.MustCompile(`^.*[.;!] `)
+	trailingDiscountPattern = regexp.MustCompile(`(?i)^ (you receive|for|to (receive|get)|less) .{0,12}discount`)
+	discountPattern         = regexp.MustCompile(`(?i)\bdisc(ount)?\b`)
 )
 
 type date struct {
@@ -84,7 +86,15 @@ func findDueDate(layout *document.Layout, due *amount, isForeign bool) Field[str
 	computeScore := func(candidate *date) float64 {
 		return weighIf(candidate.parsed.Year > 0 && candidate.dueWeight > 0, candidate.dueWeight-weighIf(!isPlausible(candidate) || candidate.isForDiscount || candidate.followsOtherAmount(due), 0.45))
 	}
-	best := selectBest(dates, computeScore)
+	occurrenceCounts := map[time.Time]int{}
+	for _, current := range dates {
+		if current.dueWeight > 0 {
+			occurrenceCounts[current.parsed.ConvertToTime()]++
+		}
+	}
+	best := selectBest(dates, func(candidate *date) float64 {
+		return computeScore(candidate) * (1 + weighIf(occurrenceCounts[candidate.parsed.ConvertToTime()] > 1, 0.02))
+	})
 	if best == nil {
 		return cmp.Or(deriveDueDate(layout, issue), guessDueDate(dates, issue))
 	}
@@ -161,7 +171,7 @@ func (d *date) assignWeights(layout *document.Layout) {
 			isInTable := candidate.placement == placedAbove && d.isInColumnOfDates(layout)
 			d.dueWeight = dueWeight - weighIf(dueWeight > 0 && (d.hasOtherSubject() || isInTable), 0.45)
 			d.isOtherDate = dueWeight == 0
-			d.isForDiscount = discountPattern.MatchString(clauseStartPattern.ReplaceAllString(candidate.rawText, ""))
+			d.isForDiscount = discountPattern.MatchString(clauseStartPattern.ReplaceAllString(candidate.rawText, "")) || trailingDiscountPattern.MatchString(d.getTextAfter())
 			return
 		}
 		if isIssueLabel {

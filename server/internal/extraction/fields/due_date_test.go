@@ -67,6 +67,9 @@ func TestDueDateIsFound(t *testing.T) {
 		"year from the issue date":           "Licence expires 14/7/28\n\n18 February 2027\n\nPayment requested by 4th March please.",
 		"before another sentence's date":     "Date: 18/02/2027\n\nThis is payable 14 days after the invoice is served. Retention is held until 22 June 2027.",
 		"beside a paid-to date":              "Date: 18/02/2027\nTerms: 14 days\n\nRent paid up to 28/02/2027\n\nIncludes payments received up to 18/02/2027",
+		"beside another stacked date":        "                      Due date\nIssue date            04/03/2027\n18/02/2027",
+		"after a discount period":            "Date 18/02/2027\n\nTerms of payment\nUp to 25.02.2027 you receive 2 % discount\n\nUp to 04.03.2027 without deduction",
+		"space before the comma":             "Due on March 4 , 2027",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, "2027-03-04", findInText(text).DueDate.Value)

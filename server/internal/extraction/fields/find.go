@@ -27,7 +27,7 @@ func Find(pages []document.Page, hints Hints) Invoice {
 	ownLayout := removeAttachments(layout, numbers, abnNumber, payerABN)
 	hasAttachments := ownLayout != layout
 	layout = ownLayout
-	invoice.InvoiceNumber = findInvoiceNumber(layout, supplier)
+	invoice.InvoiceNumber = findInvoiceNumber(layout, supplier, invoice.AccountNumber.Value)
 
 	amounts := ledger(findAmounts(layout))
 	var due *amount

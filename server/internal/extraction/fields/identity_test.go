@@ -174,3 +174,13 @@ func TestRepeatedInvoiceNumberStaysFlaggedWhenItsReadingsDiffer(t *testing.T) {
 
 	assert.Less(t, actual.Confidence, reviewThreshold)
 }
+
+func TestFinancierIsNotTheSupplier(t *testing.T) {
+	actual := findInText("This debt has been assigned to Meridian Finance Pty Ltd (ABN 78 177 871 634).\n\n\nCoolabah Dairy Pty Ltd | ABN 51 824 753 556")
+
+	assert.Equal(t, []string{"Coolabah Dairy Pty Ltd", "51824753556"}, []string{actual.SupplierName.Value, actual.SupplierABN.Value})
+}
+
+func TestAccountNumberIsNotAnInvoiceNumber(t *testing.T) {
+	assert.False(t, findInText("BSB: 062 184\nNumber: 00123456").InvoiceNumber.IsFound())
+}

@@ -8,6 +8,7 @@ import (
 
 	"billwren/internal/extraction/document"
 	"billwren/internal/extraction/parse"
+	"billwren/internal/plaintext"
 )
 
 const (
@@ -19,7 +20,7 @@ var (
 	invoiceNumberRules = []rule{
 		newRule(0.6, `\bcommercial invoice( no)?$`),
 		newRule(0.55, `^deposit (tax )?invoice( no)?$`),
-		newRule(0, `\b(previous|original|last|prior|replaces|against|related|overdue|earlier|deposit|paid|received)( \w+)? invoice( no)?$`),
+		newRule(0, `\b(previous|original|last|prior|replaces|against|related|overdue|earlier|deposit|retainer|paid|received)( \w+)? invoice( no)?$`),
 		newRule(0, `\b(external|your|customer|delivery|order|sales order|transport) document( no)?$`),
 		newRule(1, `\binvoice (no|ref|code|identifier|numbered)( no| date| and( date)?)?$`),
 		newRule(0.9, `^(\w+ ){0,2}invoice$|\btax invoice$`),
@@ -72,14 +73,14 @@ type invoiceNumberCandidate struct {
 	weight float64
 }
 
-func findInvoiceNumber(layout *document.Layout, supplier Supplier) Field[string] {
+func findInvoiceNumber(layout *document.Layout, supplier Supplier, accountNumber string) Field[string] {
 	var candidates []*invoiceNumberCandidate
 	occurrenceCounts := map[string]int{}
 	for _, passage := range layout.Passages {
 		for _, value := range findCodes(passage) {
 			candidate := &invoiceNumberCandidate{span: value, code: readCode(value)}
 			occurrenceCounts[candidate.code]++
-			if candidate.weight = weighInvoiceNumber(layout, candidate); candidate.weight > 0 {
+			if candidate.weight = weighInvoiceNumber(layout, candidate); candidate.weight > 0 && plaintext.RemoveSeparators(candidate.code) != accountNumber {
 				candidates = append(candidates, candidate)
 			}
 		}

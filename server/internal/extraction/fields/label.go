@@ -6,6 +6,7 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+	"unicode"
 
 	"billwren/internal/extraction/document"
 	"billwren/internal/extraction/parse"
@@ -104,8 +105,7 @@ func findAdjacentLabels(layout *document.Layout, value span) []label {
 		labels = append(labels, newLabel(placedLeft, left.Text+" "+before, left))
 	}
 	columnLabels := findColumnLabels(layout, value, box)
-	if left != nil && len(columnLabels) > 0 && isStacked(columnLabels[0], value) && math.Abs(left.Box.CentreY()-box.CentreY()) > 0.3*box.Height() {
-		// The text to the left is off the baseline, so it belongs to another column.
+	if left != nil && len(columnLabels) > 0 && isStacked(columnLabels[0], value) && belongsToOtherColumn(layout, left, box) {
 		labels = slices.Insert(labels, inlineCount, columnLabels...)
 	} else {
 		labels = append(labels, columnLabels...)
@@ -119,6 +119,12 @@ func findAdjacentLabels(layout *document.Layout, value span) []label {
 		labels = append(labels, newLabel(placedLeft, wrapped.Text+" "+before, wrapped))
 	}
 	return labels
+}
+
+// belongsToOtherColumn reports whether left, in the row of box, is off its baseline or heads a value of its own.
+func belongsToOtherColumn(layout *document.Layout, left *document.Phrase, box document.Box) bool {
+	below := layout.FindBelow(left.PageIndex, left.Box, left.Box.Height()/2)
+	return math.Abs(left.Box.CentreY()-box.CentreY()) > 0.3*box.Height() || below != nil && unicode.IsDigit(rune(below.Text[0]))
 }
 
 // isStacked reports whether heading stands directly on value, with the same left edge.
@@ -139,6 +145,9 @@ func findTrailingLabel(layout *document.Layout, value span) *document.Phrase {
 
 // findColumnLabels returns the texts above or below value that may name it.
 func findColumnLabels(layout *document.Layout, value span, leadingBox document.Box) []label {
+	if value.isInSentence() {
+		return nil
+	}
 	var labels []label
 	before := value.getTextBefore()
 	above := findHeading(layout, value, leadingBox)

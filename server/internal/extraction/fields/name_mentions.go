@@ -120,7 +120,8 @@ func readMention(layout *document.Layout, phrase *document.Phrase, bounds parse.
 		name = strings.TrimRight(name, ")")
 	}
 	bounds.End = bounds.Start + len(name)
-	if !looksLikeName(name) || strings.HasSuffix(text, ":") || otherEntityPattern.MatchString(phrase.Text[:bounds.Start]) {
+	if !looksLikeName(name) || strings.HasSuffix(text, ":") || otherEntityPattern.MatchString(phrase.Text[:bounds.Start]) ||
+		assignmentPattern.MatchString(phrase.Text[:bounds.Start]) {
 		return nil
 	}
 	found := &mention{span: newSpan(phrase, bounds), name: name}

@@ -16,12 +16,12 @@ var (
 	nameSeparatorPattern = regexp.MustCompile(`(?i) [|•·*«»/~-] |[|•·]|, |\. (?-i:[A-Z][a-z]+) (?:lic\w*|no)\b|\. liability\b| sent you\b|\(? ?\b(?:a\.? ?[bc]\.? ?n(?:[.: ]*\d[\d ]+|\b\.?)|bsb\b|ph(?:one)?[:.]|tel[:.]|afsl\b|lic(?:ence)?\b|(?:tax )?invoice\b)|\(?\b(?:t/as?|(?:trading|practising) as|atf|a\.t\.f\.?|as trustees? (?:for|of)|as agents? for)\b:?`)
 	// ownersCorporationPattern matches the name of a strata scheme, which holds a dash and a plan number.
 	ownersCorporationPattern = regexp.MustCompile(`(?i)\b(the )?(owners|owners corporation|body corporate)\b.{0,40}\b(plan|sp|ps|cts)( no\.?)? ?\d+[a-z]?\b`)
-	qualificationsPattern    = regexp.MustCompile(`( (MBBS|FRAC[A-Z]+|BDSc?|PhD|LLB|F?CPA|CA|JP))+$`)
+	qualificationsPattern    = regexp.MustCompile(`( (MBBS|FRAC[A-Z]+|BDSc?|PhD|LLB|F?CPA|CA|JP|\(Prop\.?\)))+$`)
 	// aliasPattern matches a second name in parentheses, and not the "(Gold Coast)" of a company's name.
 	aliasPattern         = regexp.MustCompile(` \([^()]+( [^()]+){2}\)$`)
 	tradingAsPattern     = regexp.MustCompile(`(?i)\b(t/as?|(trading|practising) as):? ?$`)
 	supplierLabelPattern = regexp.MustCompile(`(?i)^((bill |invoice |tax invoice )?from|supplier|vendor|seller|creditor|merchant|service provider|(issued|supplied|sold|billed|prepared) by|claimant|(sub)?contractor|biller|(business|company|trading) name)( name| details)? ?(:|$)|^( is )?(issued|supplied|sold|billed|prepared) by `)
-	payeeLabelPattern    = regexp.MustCompile(`(?i)\b(payable to|(account|acct?|a/c)\.? (name|holder)|in the name of|in favour of|for the credit of|payee|beneficiary( name)?|cheques? to|(remit|pay|payments?) to)\b ?:? ?`)
+	payeeLabelPattern    = regexp.MustCompile(`(?i)\b(payable to|(account|acct?|a/c)\.? (name|holder)|in the name of|in favour of|made out to|for the credit of|payee|beneficiary( name)?|cheques? to|(remit|pay|payments?) to)\b ?:? ?`)
 	accountKindPattern   = regexp.MustCompile(`(?i)[ -]+((law practice|statutory|office|general|operating|business|rental|trust|trading) )+(account|acct?|a/c)$`)
 	// sentenceAfterNamePattern matches where a sentence resumes after a name.
 	sentenceAfterNamePattern = regexp.MustCompile(` (within|by|at|before|via|using|quoting|and (post|send|mail)|or)\b.*| \(.*`)
@@ -42,7 +42,7 @@ professional memorandum costs monthly electricity gas water internet online pers
 docket sales sale cash work works completed labour materials parts hours project site attention enquiries instalment now draft quote pty ltd
 office trust family trustee thank you regards kind cheers sincerely yours faithfully adjustment commercial booking guest matter disbursements
 deliverable activity product particulars value cost discount done share back close cancel inbox sheet1 private confidential
-accounts receivable department weekly fortnightly quarterly annual estimate sell tenant levy levies our mon tue wed thu fri sat sun sample example specimen print`)
+accounts receivable department weekly fortnightly quarterly annual estimate sell claimed tenant levy levies our mon tue wed thu fri sat sun sample example specimen print`)
 
 func buildWordSet(words string) map[string]bool {
 	set := map[string]bool{}

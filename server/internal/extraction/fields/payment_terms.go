@@ -102,7 +102,7 @@ func weighTerms(layout *document.Layout, terms *paymentTerms) float64 {
 	if otherPeriodPattern.MatchString(before) || isAgeingPeriod {
 		return 0
 	}
-	return max(weighIf(termsContextPattern.MatchString(clause), 0.8-kindPenalty), weighIf(isBareTerms(layout, terms), 0.4))
+	return max(weighIf(termsContextPattern.MatchString(clause), 0.8-kindPenalty+weighIf(strings.HasSuffix(before, "within "), 0.05)), weighIf(isBareTerms(layout, terms), 0.4))
 }
 
 // isBareTerms reports whether terms open a short sentence, as in "14 days please", outside a table's row.

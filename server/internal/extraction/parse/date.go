@@ -34,7 +34,7 @@ var (
 		{regexp.MustCompile(`\b(\d\d) (\d\d) (20\d\d)\b`), 1, 2, 3},
 		{regexp.MustCompile(`^(\d\d) (\d\d) (\d\d)$`), 1, 2, 3},
 		{regexp.MustCompile(`(?i)\b` + dayGroup + `(?: day)?(?: of)?[-/. ]{0,3}` + monthGroup + `[-/.,' ]{0,3}` + yearGroup + `\b`), 1, 2, 3},
-		{regexp.MustCompile(`(?i)\b` + monthGroup + `[-. ]{0,2}` + dayGroup + `[-,. ]{1,2}(20\d\d)\b`), 2, 1, 3},
+		{regexp.MustCompile(`(?i)\b` + monthGroup + `[-. ]{0,2}` + dayGroup + `[-,. ]{1,3}(20\d\d)\b`), 2, 1, 3},
 		{regexp.MustCompile(`(?i)\b` + dayGroup + `(?: of)?[- ]?` + monthGroup + `\b()`), 1, 2, 3},
 		{regexp.MustCompile(`(?i)\b` + monthGroup + ` ` + dayGroup + `\b()`), 2, 1, 3},
 	}
