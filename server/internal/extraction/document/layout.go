@@ -85,7 +85,7 @@ func (l *Layout) findContinuation(line *Phrase) *Phrase {
 		}
 	}
 	isSentence := len(line.Words) >= 5 && lowerCaseCount >= 2 || len(line.Words) >= 9
-	if !isSentence || strings.HasSuffix(line.Text, ".") {
+	if !isSentence || strings.HasSuffix(line.Text, ".") && !strings.HasSuffix(line.Text, " No.") {
 		return nil
 	}
 	height := line.Box.Height()

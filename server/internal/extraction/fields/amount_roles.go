@@ -45,7 +45,7 @@ var (
 	gstQualifierPattern = regexp.MustCompile(`(?i)\([^()]*\b(gst|tax)\b[^()]*$|\binc\w*\.? (gst|tax) of $`)
 	gstOfPattern        = regexp.MustCompile(`(?i)\bof\W*$`)
 	sentenceRestPattern = regexp.MustCompile(`[.!?,;]( .*)?$| = .*`)
-	sentenceEndPattern  = regexp.MustCompile(`^.*([a-z]{5}[.!?] |[.!?] (?:The|Thanks?|We|Our|You|Your|Please|This|That|It) )`)
+	sentenceEndPattern  = regexp.MustCompile(`^.*(([a-z]{5}|/20\d\d)[.!?] |[.!?] (?:The|Thanks?|We|Our|You|Your|Please|This|That|It) )`)
 	asidePattern        = regexp.MustCompile(`(?i)\bto avoid\b[^()]*|\b(see|details) (over|above|below)\b`)
 	taxInvoiceRemover   = strings.NewReplacer("tax invoice", "invoice")
 )

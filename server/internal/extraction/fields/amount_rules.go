@@ -98,7 +98,7 @@ var roleRules = []roleRule{
 	{roleTotal, newRule(0.8,
 		`\b(grand|invoice|bill|final|gross|usd|nzd|gbp|eur) total$`,
 		`\btotal (amount|(for )?(this )?(invoice|bill|claim)( amount| value)?)$`,
-		`\b(invoice|bill|claim|claimed|final) (amount|value)$`,
+		`\b(invoice|bill|docket|claim|claimed|final) (amount|value)$`,
 		`\bamount (claimed|this (invoice|claim|bill))$`,
 	)},
 	{roleTotal, newRule(0.7,

@@ -188,6 +188,7 @@ func TestTotalIsPreferredToAnUnrelatedAmount(t *testing.T) {
 		"threshold":                     "Subtotal   $100.00\nGST         $10.00\nTotal      $110.00\n\nPlease pay by EFT for any balance over $500.00",
 		"earlier payment":               "Thank you for payment   $220.00\nNew charges             $110.00",
 		"credit that equals the new charges less the amount due": "Please pay   $110.00\n\nBalance forward    73.00\nPayments          -37.00\n\n\n\n\n\n\n\n                Total        73.00\n                Total due   110.00",
+		"funding offer": "Total   $110.00\n\nPayment is required by 04/03/2027. Funding is available at 10 monthly instalments of $12.50.",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.EqualValues(t, 11000, findInText(text).Amount.Value)

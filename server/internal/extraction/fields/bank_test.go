@@ -37,6 +37,7 @@ func TestBankDetailsAreFoundByTheirLabels(t *testing.T) {
 		"labels after the values":          "062 184    bsb\n\n\n00123456   account",
 		"list under a heading":             "            Your ref\nReference   204270\nBSB         062184\nAccount     00123456",
 		"under a BPAY row":                 "Method          Biller code or BSB   Reference or account\nBPAY            096147               929555143\nDirect credit   062-184              00123456",
+		"wrapped after No.":                "Funds may be sent to our general account (BSB 062-184, Account No.\n00123456), quoting your client code.",
 	} {
 		t.Run(name, func(t *testing.T) {
 			actual := findInText(text)

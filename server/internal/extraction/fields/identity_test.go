@@ -37,6 +37,7 @@ func TestSupplierNameIsFound(t *testing.T) {
 		"sender of an app's invoice":  "Coolabah Dairy Co sent you an invoice\n\nDue Sat, Nov 14, 2026",
 		"under a signature":           "Tax invoice\n\n\nfor and on behalf of Coolabah Dairy Co (ABN 51 824 753 556)",
 		"working for a strata scheme": "Supplier: Coolabah Dairy Co, for the Owners Corporation SP 1234",
+		"sender of a printed email":   "From   Coolabah Dairy Co <milk@mail.example>\nSent   Sat 13 Mar 2027",
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, "Coolabah Dairy Co", findInText(text).SupplierName.Value)

@@ -19,7 +19,7 @@ func completeWrappedName(layout *document.Layout, name *nameCandidate, candidate
 	}
 	whole := name.name + " " + next.Text
 	isPrintedWhole := slices.ContainsFunc(candidates, func(other *nameCandidate) bool { return other.key == computeNameKey(whole) && other.key != name.key })
-	isHeadline := height > 1.35*layout.BodyHeight && math.Abs(next.Box.Height()-height) < 0.15*height && name.spellingCount == 1 && looksLikeName(next.Text)
+	isHeadline := height > 1.25*layout.BodyHeight && math.Abs(next.Box.Height()-height) < 0.1*height && looksLikeName(next.Text)
 	if isPrintedWhole || isHeadline || unfinishedNamePattern.MatchString(name.name) {
 		return whole
 	}

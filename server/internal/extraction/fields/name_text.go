@@ -13,7 +13,7 @@ var (
 	// companyPattern finds a company's name inside a sentence.
 	companyPattern = regexp.MustCompile(`(?:[\p{Lu}][\pL\d'.-]* )(?:(?:[\p{Lu}\d(][\pL\d'.()-]*|&|and) ){0,6}(?i:` + legalSuffix + `)`)
 	// nameSeparatorPattern splits a letterhead line into its parts.
-	nameSeparatorPattern = regexp.MustCompile(`(?i) [|•·*«»/~-] |[|•·]|, |\. (?-i:[A-Z][a-z]+) (?:lic\w*|no)\b|\. liability\b| sent you\b|\(? ?\b(?:a\.? ?[bc]\.? ?n(?:[.: ]*\d[\d ]+|\b\.?)|bsb\b|ph(?:one)?[:.]|tel[:.]|afsl\b|lic(?:ence)?\b|(?:tax )?invoice\b)|\(?\b(?:t/as?|(?:trading|practising) as|atf|a\.t\.f\.?|as trustees? (?:for|of)|as agents? for)\b:?`)
+	nameSeparatorPattern = regexp.MustCompile(`(?i) [|•·*«»/~-] |[|•·]| <|, |\. (?-i:[A-Z][a-z]+) (?:lic\w*|no)\b|\. liability\b| sent you\b|\(? ?\b(?:a\.? ?[bc]\.? ?n(?:[.: ]*\d[\d ]+|\b\.?)|bsb\b|ph(?:one)?[:.]|tel[:.]|afsl\b|lic(?:ence)?\b|(?:tax )?invoice\b)|\(?\b(?:t/as?|(?:trading|practising) as|atf|a\.t\.f\.?|as trustees? (?:for|of)|as agents? for)\b:?`)
 	// ownersCorporationPattern matches the name of a strata scheme, which holds a dash and a plan number.
 	ownersCorporationPattern = regexp.MustCompile(`(?i)\b(the )?(owners|owners corporation|body corporate)\b.{0,40}\b(plan|sp|ps|cts)( no\.?)? ?\d+[a-z]?\b`)
 	qualificationsPattern    = regexp.MustCompile(`( (MBBS|FRAC[A-Z]+|BDSc?|PhD|LLB|F?CPA|CA|JP|\(Prop\.?\)))+$`)
@@ -42,7 +42,7 @@ professional memorandum costs monthly electricity gas water internet online pers
 docket sales sale cash work works completed labour materials parts hours project site attention enquiries instalment now draft quote pty ltd
 office trust family trustee thank you regards kind cheers sincerely yours faithfully adjustment commercial booking guest matter disbursements
 deliverable activity product particulars value cost discount done share back close cancel inbox sheet1 private confidential
-accounts receivable department weekly fortnightly quarterly annual estimate sell claimed tenant levy levies our mon tue wed thu fri sat sun sample example specimen print`)
+accounts receivable department weekly fortnightly quarterly annual estimate sell sent subject claimed tenant levy levies our mon tue wed thu fri sat sun sample example specimen print`)
 
 func buildWordSet(words string) map[string]bool {
 	set := map[string]bool{}

@@ -14,7 +14,7 @@ var (
 	foreignCurrencyPattern = regexp.MustCompile(`\b(USD|NZD|EUR|GBP|SGD|CAD|JPY|CNY|HKD)\b|\b(US|NZ)\$|[£€¥] ?\d|(?i:\b(US|New Zealand) dollars\b)`)
 	localCurrencyPattern   = regexp.MustCompile(`\bAUD\b|\bAU?\$`)
 	paidPattern            = regexp.MustCompile(`(?i)^\W*(status:? )?paid( in full| with thanks)?\W*$|\b(invoice|account|bill) (has( already)? been|was) paid( in full)?\W*$|\bno (further )?payment (is )?(required|due|needed)\b|^paid in full\b`)
-	directDebitPattern     = regexp.MustCompile(`(?i)\bwill be (automatically |auto[- ]?|direct(ly)?[- ])*(debited|deducted)\b|\bwill be (automatically )?charged (automatically )?to your\b|\bwe('ll| will) (automatically |direct )*(debit|deduct|charge your)\b|\b(method:?|payment:|paid by|terms:?) direct debit\b.{0,3}$|\bdirect debit (is )?(scheduled|date|in place)|\bdo not pay\b.*\bdebit|\bdebit\b.*\bdo not pay\b`)
+	directDebitPattern     = regexp.MustCompile(`(?i)\bwill be (automatically |auto[- ]?|direct(ly)?[- ])*(debited|deducted)\b|\bwill be (automatically )?charged (automatically )?to your\b|\bwe('ll| will) (automatically |direct )*(debit|deduct|draw|charge your)\b|\b(method:?|payment:|paid by|terms:?) direct debit\b.{0,3}$|\bdirect debit (is )?(scheduled|date|in place)|\bdo not pay\b.*\bdebit|\bdebit\b.*\bdo not pay\b`)
 	offerPattern           = regexp.MustCompile(`(?i)\b(if|once|can|set (it )?up|sign up|register|apply|arrange|choose|switch)\b`)
 	bpayPattern            = regexp.MustCompile(`(?i)\bb ?pay\b|\bbiller code\b`)
 	invoiceTitlePattern    = regexp.MustCompile(`(?i)\b(invoice|bill|(progress|payment) claim|(rates?|renewal|levy) notice|statement)\b`)

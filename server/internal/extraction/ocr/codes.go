@@ -31,7 +31,7 @@ var (
 	// letterIPattern matches a code such as SI20431 in which the I may have been read as 1 or l, and the S as $.
 	letterIPattern = regexp.MustCompile(`^(#?[A-Z$]{0,3})[1l|]([A-Z]*[-_]?\d{4}(?:\d*[./_-]?[A-Z]+|[\d/_-]*))$`)
 	// letterOPattern matches a code such as PC03-41 or PO123, with one or more of O and 0 after its prefix.
-	letterOPattern = regexp.MustCompile(`^(#?[A-Z]{1,4}?)([O0]+)([-_]?\d[\dA-Z/_-]{2,})$`)
+	letterOPattern = regexp.MustCompile(`^(#?[A-Z]{1,4}?)([O0]+)([-_]?\d[\dA-Z/_-]*)$`)
 )
 
 // repairCode returns the text of word with I or 1, and O or 0, as the page shows them where a code's letters

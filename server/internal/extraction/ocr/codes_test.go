@@ -27,7 +27,7 @@ func TestLeadingIAndOneAreDistinguished(t *testing.T) {
 }
 
 func TestLetterOAndZeroAreDistinguishedInAProportionalFont(t *testing.T) {
-	expected := []string{"PC03-60262", "PO68904", "INV0469", "SO-27453"}
+	expected := []string{"PC03-60262", "PO68904", "INV0469", "SO-27453", "RM075", "DK034"}
 
 	assert.Subset(t, readTexts(t, renderPage(t, drawCodes("Sans", expected...), scanDPI)), expected)
 }
