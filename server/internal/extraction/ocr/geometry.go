@@ -2,6 +2,7 @@ package ocr
 
 import (
 	"image"
+	"iter"
 	"math"
 	"slices"
 
@@ -11,22 +12,24 @@ import (
 const (
 	minLetterHeight = 6
 	maxLetterHeight = 220
-	// maxLetterCount bounds the work on an image that is all texture.
+	// maxLetterCount and maxMarkCount bound the time and memory for an image that is all texture.
 	maxLetterCount = 20_000
+	maxMarkCount   = 100_000
 	// negligibleSkewDegrees moves a line less than the blur of resampling would cost.
 	negligibleSkewDegrees = 0.13
 	maxSkewDegrees        = 20
 )
 
-// selectLetters returns the components that are shaped and inked like printed letters.
-func selectLetters(components []raster.Component) []raster.Component {
+// selectLetters returns the components that are shaped and inked like printed letters, in order of their top row.
+func selectLetters(components iter.Seq[raster.Component]) []raster.Component {
 	var letters []raster.Component
-	for _, component := range components {
+	for component := range components {
 		shortSide, longSide := min(component.Dx(), component.Dy()), max(component.Dx(), component.Dy())
 		if longSide >= 8 && longSide <= 90 && longSide <= 3*shortSide && component.PeakInk >= 70 && len(letters) < maxLetterCount {
 			letters = append(letters, component)
 		}
 	}
+	raster.SortByTopRow(letters)
 	return letters
 }
 

@@ -36,8 +36,9 @@ type layout struct {
 	enlargement float64
 	uprightSize image.Point
 	skew        skew
-	inks        [2]*raster.Image // by raster.Polarity
-	regions     []*region
+	// inks is indexed by raster.Polarity. A page without light text has only the dark ink.
+	inks    []*raster.Image
+	regions []*region
 }
 
 // ScaleToWorkingSize reduces grey to the largest size that Read accepts.
@@ -78,14 +79,20 @@ func detectLayout(grey *raster.Image, letters []raster.Component, rotation int, 
 	}
 
 	var darkRegions, lightRegions []*region
+	var darkInk, lightInk *raster.Image
 	var group sync.WaitGroup
 	group.Go(func() {
-		lightRegions, page.inks[raster.LightOnDark] = detectRegions(straightened, raster.LightOnDark, letterHeight, inkPercent)
+		lightRegions, lightInk = detectRegions(straightened, raster.LightOnDark, letterHeight, inkPercent)
 	})
-	darkRegions, page.inks[raster.DarkOnLight] = detectRegions(straightened, raster.DarkOnLight, letterHeight, inkPercent)
+	darkRegions, darkInk = detectRegions(straightened, raster.DarkOnLight, letterHeight, inkPercent)
 	group.Wait()
 
 	page.regions = resolvePolarity(append(darkRegions, lightRegions...))
+	// Every page of a file stays in memory until Reread, so an unused ink image is released here.
+	page.inks = []*raster.Image{darkInk}
+	if slices.ContainsFunc(page.regions, func(current *region) bool { return current.polarity == raster.LightOnDark }) {
+		page.inks = append(page.inks, lightInk)
+	}
 	if isUpsideDown(page.regions) {
 		page.turnOver()
 	}

@@ -57,3 +57,9 @@ func TestNoisyPaperIsDrawnWhite(t *testing.T) {
 
 	assert.Greater(t, slices.Min(actual.Pixels), uint8(250))
 }
+
+func TestPageWithoutLightTextKeepsOneInkImage(t *testing.T) {
+	grey := renderPage(t, "", scanDPI)
+
+	assert.Len(t, detectLayout(grey, findLetters(grey), 0, 1).inks, 1)
+}

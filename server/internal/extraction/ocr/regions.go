@@ -34,7 +34,7 @@ func detectRegions(grey *raster.Image, polarity raster.Polarity, letterHeight, i
 	mask := ink.Binarise(inkPercent)
 	horizontalRules := raster.EraseRules(mask, ink, letterHeight)
 	var letters, marks []raster.Component
-	for _, component := range raster.FindComponents(mask, ink) {
+	for component := range raster.FindComponents(mask, ink) {
 		width, height := component.Dx(), component.Dy()
 		switch {
 		case component.PeakInk < 55 || component.PixelCount < 3 || height > maxLetterHeight:
@@ -44,13 +44,15 @@ func detectRegions(grey *raster.Image, polarity raster.Polarity, letterHeight, i
 		case height > letterHeight && width > 2*height && component.PixelCount*7 > width*height*6:
 			// This is a piece of a filled band.
 		case height < max(minLetterHeight, letterHeight*2/5):
-			if width <= 2*letterHeight {
+			if width <= 2*letterHeight && len(marks) < maxMarkCount {
 				marks = append(marks, component)
 			}
 		case width <= 14*height && height <= 16*width && len(letters) < maxLetterCount:
 			letters = append(letters, component)
 		}
 	}
+	raster.SortByTopRow(letters)
+	raster.SortByTopRow(marks)
 	letters = removeCellBorders(chainLetters(letters, polarity), ink, letterHeight)
 	// A long region of texture must go before it can absorb text. A short one may be part of a line.
 	regions := slices.DeleteFunc(chainLetters(letters, polarity), func(candidate *region) bool {

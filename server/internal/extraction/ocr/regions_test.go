@@ -2,6 +2,7 @@ package ocr
 
 import (
 	"image"
+	"runtime"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -26,4 +27,20 @@ func TestDarkRegionThatPartlyOverlapsALightWordIsDropped(t *testing.T) {
 	lightWord.letters, lightWord.polarity = append(lightWord.letters, lightWord.letters...), raster.LightOnDark
 
 	assert.Equal(t, []*region{lightWord}, resolvePolarity([]*region{fill, lightWord}))
+}
+
+func TestDottedPageAllocatesUnder150Megabytes(t *testing.T) {
+	grey := raster.NewImage(2300, 2800)
+	for index := range grey.Pixels {
+		if index%grey.Width%3 == 2 || index/grey.Width%3 == 2 {
+			grey.Pixels[index] = raster.White
+		}
+	}
+	var before, after runtime.MemStats
+
+	runtime.ReadMemStats(&before)
+	detectRegions(grey, raster.DarkOnLight, 20, standardInkPercent)
+	runtime.ReadMemStats(&after)
+
+	assert.Less(t, after.TotalAlloc-before.TotalAlloc, uint64(150_000_000))
 }

@@ -2,7 +2,10 @@ package raster
 
 import (
 	"bytes"
+	"cmp"
 	"image"
+	"iter"
+	"slices"
 )
 
 // Component is an 8-connected region of a mask.
@@ -11,10 +14,22 @@ type Component struct {
 	PixelCount int
 	// PeakInk is the strongest contrast in the region.
 	PeakInk uint8
+	// firstPixelIndex is the least index of the region in Image.Pixels.
+	firstPixelIndex int32
+}
+
+// componentNode is a node of a union-find forest. A root holds the component of its whole tree.
+type componentNode struct {
+	component  Component
+	parent     *componentNode
+	isComplete bool
 }
 
 // run is the set pixels of one row from start to end, exclusive.
-type run struct{ y, start, end int32 }
+type run struct {
+	start, end int
+	node       *componentNode
+}
 
 // visitRuns calls visit with the bounds of each run of 1s in row.
 func visitRuns(row []uint8, visit func(start, end int)) {
@@ -33,48 +48,75 @@ func visitRuns(row []uint8, visit func(start, end int)) {
 	}
 }
 
-// FindComponents returns the connected regions of mask, in order of their top row.
-func FindComponents(mask, ink *Image) []Component {
-	var runs []run
-	var parents []int32
-	findRoot := func(index int32) int32 {
-		for parents[index] != index {
-			parents[index] = parents[parents[index]]
-			index = parents[index]
+// FindComponents yields each connected region of mask after its bottom row. It keeps only two rows of runs in
+// memory, because a dithered page has millions of runs and components.
+func FindComponents(mask, ink *Image) iter.Seq[Component] {
+	return func(yield func(Component) bool) {
+		var previousRuns, runs []run
+		for y := range mask.Height + 1 {
+			previousRuns, runs = runs, previousRuns[:0]
+			if y < mask.Height {
+				runs = connectRuns(runs, previousRuns, mask, ink, y)
+			}
+			for _, previous := range previousRuns {
+				if root := previous.node.findRoot(); root.component.Max.Y == y && !root.isComplete {
+					root.isComplete = true
+					if !yield(root.component) {
+						return
+					}
+				}
+			}
 		}
-		return index
 	}
-	previousRowStart := 0
-	for y := range mask.Height {
-		rowStart, above := len(runs), previousRowStart
-		visitRuns(mask.Row(y), func(start, end int) {
-			index := int32(len(runs))
-			runs, parents = append(runs, run{int32(y), int32(start), int32(end)}), append(parents, index)
-			for above < rowStart && int(runs[above].end) < start {
-				above++
-			}
-			for touching := above; touching < rowStart && int(runs[touching].start) <= end; touching++ {
-				first, second := findRoot(int32(touching)), findRoot(index)
-				parents[max(first, second)] = min(first, second)
-			}
-		})
-		previousRowStart = rowStart
-	}
+}
 
-	var components []Component
-	componentIndexes := make([]int32, len(runs))
-	for index, current := range runs {
-		root := findRoot(int32(index))
-		if int(root) == index {
-			componentIndexes[root] = int32(len(components))
-			components = append(components, Component{})
+// connectRuns appends the runs of row y to runs, and merges each with the previousRuns that it touches.
+func connectRuns(runs, previousRuns []run, mask, ink *Image, y int) []run {
+	visitRuns(mask.Row(y), func(start, end int) {
+		for len(previousRuns) > 0 && previousRuns[0].end < start {
+			previousRuns = previousRuns[1:]
 		}
-		component := &components[componentIndexes[root]]
-		component.Rectangle = component.Union(image.Rect(int(current.start), int(current.y), int(current.end), int(current.y)+1))
-		component.PixelCount += int(current.end - current.start)
-		for _, value := range ink.Row(int(current.y))[current.start:current.end] {
-			component.PeakInk = max(component.PeakInk, value)
+		var root *componentNode
+		for _, previous := range previousRuns {
+			if previous.start > end {
+				break
+			}
+			if other := previous.node.findRoot(); root == nil {
+				root = other
+			} else if other != root {
+				root.component.addComponent(other.component)
+				other.parent = root
+			}
 		}
+		segment := Component{image.Rect(start, y, end, y+1), end - start, slices.Max(ink.Row(y)[start:end]), int32(y*mask.Width + start)}
+		if root == nil {
+			root = &componentNode{component: segment}
+		} else {
+			root.component.addComponent(segment)
+		}
+		runs = append(runs, run{start, end, root})
+	})
+	return runs
+}
+
+func (n *componentNode) findRoot() *componentNode {
+	for n.parent != nil {
+		if n.parent.parent != nil {
+			n.parent = n.parent.parent
+		}
+		n = n.parent
 	}
-	return components
+	return n
+}
+
+func (c *Component) addComponent(other Component) {
+	c.Rectangle = c.Union(other.Rectangle)
+	c.PixelCount += other.PixelCount
+	c.PeakInk = max(c.PeakInk, other.PeakInk)
+	c.firstPixelIndex = min(c.firstPixelIndex, other.firstPixelIndex)
+}
+
+// SortByTopRow sorts components of one mask by their first pixel in row-major order.
+func SortByTopRow(components []Component) {
+	slices.SortFunc(components, func(first, second Component) int { return cmp.Compare(first.firstPixelIndex, second.firstPixelIndex) })
 }

@@ -15,10 +15,17 @@ const (
 	photometricBlackIsZero = 1
 )
 
+// maxPageOverheadBytes covers a page's directory and padding, and the file's header and terminator.
+const maxPageOverheadBytes = 96
+
 // EncodeTIFF returns an uncompressed TIFF file with one page for each of images.
 func EncodeTIFF(images []*Image) []byte {
 	order := binary.LittleEndian
-	file := []byte("II*\x00")
+	capacity := 0
+	for _, page := range images {
+		capacity += len(page.Pixels) + maxPageOverheadBytes
+	}
+	file := append(make([]byte, 0, capacity), "II*\x00"...)
 	for _, page := range images {
 		// Each page is the offset of its directory, its pixels, then the directory, which starts at an even offset.
 		pixelOffset, padding := len(file)+4, make([]byte, len(page.Pixels)%2)
