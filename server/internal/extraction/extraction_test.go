@@ -137,3 +137,14 @@ func TestBankDetailsOfALowResolutionScanInAPDFAreFlagged(t *testing.T) {
 	assert.Equal(t, "00123456", actual.AccountNumber)
 	assert.Less(t, actual.FieldConfidence[extraction.FieldAccountNumber], extraction.ReviewThreshold)
 }
+
+func TestAccountNumberCutOffByTheEdgeOfAnImageIsFlagged(t *testing.T) {
+	const widthThroughAccountNumber = 550
+	page := renderContent(t, invoiceContent)
+	cropped := imaging.Crop(page, image.Rect(0, 0, widthThroughAccountNumber, page.Bounds().Dy()))
+
+	actual := extractFile(t, encodeImage(t, cropped, imaging.PNG))
+
+	assert.Contains(t, []string{"001234", "0012345"}, actual.AccountNumber)
+	assert.Less(t, actual.FieldConfidence[extraction.FieldAccountNumber], extraction.ReviewThreshold)
+}

@@ -77,3 +77,15 @@ func TestFragmentsCloserThanASpaceAreOneWord(t *testing.T) {
 func TestDollarSignJoinsTheFigureOfItsCell(t *testing.T) {
 	assert.Equal(t, []string{"$ 100.00", "$ 10.00"}, listPhrases("$        100.00 $        10.00"))
 }
+
+func TestLongRunOfLinesIsDividedIntoPassages(t *testing.T) {
+	page := document.Page{Width: 595, Height: 842}
+	for lineIndex := range 60 {
+		for _, word := range buildLine("one line of a sentence that never comes to an end").Words {
+			word.Box.Top, word.Box.Bottom = float64(13*lineIndex), float64(13*lineIndex+11)
+			page.Words = append(page.Words, word)
+		}
+	}
+
+	assert.Len(t, document.NewLayout([]document.Page{page}).Passages, 5)
+}

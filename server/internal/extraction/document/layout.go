@@ -17,6 +17,8 @@ const (
 	maxPhrasesPerPage = 840
 	// maxPhraseCount is about eight pages of dense tables.
 	maxPhraseCount = 3000
+	// maxPassageWordCount is a long paragraph. Its further lines start another passage.
+	maxPassageWordCount = 150
 )
 
 var amountEndPattern = regexp.MustCompile(`(\d\.\d\d|\$\d+)\)?( ?CR)?$`)
@@ -56,7 +58,7 @@ func NewLayout(pages []Page) *Layout {
 			continue
 		}
 		words := slices.Clone(phrase.Words)
-		for line := layout.findContinuation(phrase); line != nil && !isJoined[line]; line = layout.findContinuation(line) {
+		for line := layout.findContinuation(phrase); line != nil && !isJoined[line] && len(words) < maxPassageWordCount; line = layout.findContinuation(line) {
 			words, isJoined[line] = append(words, line.Words...), true
 		}
 		layout.Passages = append(layout.Passages, newPhrase(phrase.PageIndex, words))

@@ -223,6 +223,8 @@ func rateAmountCharacters(best *payable, candidates []*payable, amounts ledger) 
 	switch {
 	case verification == document.Exact && (!best.parsed.IsIrregular || best.cents%100 == 0):
 		return confidenceCertain
+	case best.parsed.IsIrregular && verification == document.Disputed:
+		return confidenceLow
 	case best.isSum || best.isDerived || followsFromTotal:
 		return confidenceHigh
 	case !best.parsed.IsIrregular && (amounts.countValue(best.cents) > 1 || amounts.isElevenTimesGST(best.cents)):

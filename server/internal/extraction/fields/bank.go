@@ -15,7 +15,9 @@ const (
 	minBankOCRConfidence = 0.8
 	// maxAccountDistance is in lines from the BSB. It keeps the customer's account number out.
 	maxAccountDistance = 9
-	reliableWeight     = 0.85
+	// maxBankCandidateCount bounds the search. It allows for one account on each page of the longest PDF.
+	maxBankCandidateCount = 40
+	reliableWeight        = 0.85
 )
 
 var (
@@ -61,6 +63,9 @@ type bankDetails struct {
 func findBankDetails(layout *document.Layout, numbers []*number, supplier Supplier, payerName string) (bsb, account Field[string]) {
 	var candidates []*bankDetails
 	for _, current := range numbers {
+		if len(candidates) == maxBankCandidateCount {
+			break
+		}
 		if candidate := readBankDetails(layout, current, numbers); candidate != nil && !isPayerAccount(layout, candidate, payerName) {
 			candidates = append(candidates, candidate)
 		}
@@ -73,7 +78,7 @@ func findBankDetails(layout *document.Layout, numbers []*number, supplier Suppli
 	}
 	// A second set of details is a trust account, a superseded account, a misreading or a forgery.
 	ceiling := confidenceCertain
-	if best.isDoubtful || slices.ContainsFunc(candidates, best.conflictsWith) {
+	if best.isDoubtful || len(candidates) == maxBankCandidateCount || slices.ContainsFunc(candidates, best.conflictsWith) {
 		ceiling = confidenceLow
 	}
 	bsb = newField(best.bsb.digits, best.bsb.span, min(ceiling, rateBankNumber(best.bsb, best.bsbWeight, supplier.BSB)))

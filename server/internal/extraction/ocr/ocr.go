@@ -126,7 +126,7 @@ func isNoise(reading []document.Word) bool {
 	return isCellBorder || characterCount <= 2 && (confidence < 0.6 || confidence < 0.75 && countDigits(reading) == 0) || confidence < 0.3 && countDigits(reading) < 4 && characterCount < 6
 }
 
-// MapToUpright converts a box of Page to fractions of the upright image, which is rotated but not straightened.
+// MapToUpright converts a box of BuildPage to fractions of the upright image, which is rotated but not straightened.
 func (s *Scan) MapToUpright(box document.Box) document.Box {
 	size, uprightSize := s.layout.measureSize(), s.layout.uprightSize
 	mapCorner := func(x, y float64) document.Box {

@@ -41,15 +41,27 @@ func (s *Scan) Reread(ctx context.Context, boxes []document.Box, includesDoubtfu
 	if err := recogniseTiles(ctx, tiles); err != nil {
 		return err
 	}
-	for position, index := range indexes {
+	for offset, index := range indexes {
 		readings := [][]document.Word{s.readings[index]}
 		for styleIndex := range alternativeRenderings {
-			readings = append(readings, tiles[styleIndex*len(indexes)+position].words)
+			readings = append(readings, tiles[styleIndex*len(indexes)+offset].words)
 		}
 		s.readings[index] = reconcileReadings(readings)
 		s.layout.regions[index].disputeUnprovenWords(s.readings[index], s.layout.enlargement)
+		s.disputeCroppedWords(s.readings[index])
 	}
 	return nil
+}
+
+// disputeCroppedWords marks the words at the left or right edge of the image, which may continue beyond it.
+func (s *Scan) disputeCroppedWords(words []document.Word) {
+	for index, word := range words {
+		widened, margin := word.Box, word.Box.Height()/2
+		widened.Left, widened.Right = widened.Left-margin, widened.Right+margin
+		if fractions := s.MapToUpright(widened); fractions.Left <= 0 || fractions.Right >= 1 {
+			words[index].Verification = document.Disputed
+		}
+	}
 }
 
 func (s *Scan) selectRegionsToReread(boxes []document.Box) (selected, doubtful []int) {
@@ -71,9 +83,9 @@ func (s *Scan) selectRegionsToReread(boxes []document.Box) (selected, doubtful [
 		return cmp.Compare(min(countDigits(s.readings[second]), 4), min(countDigits(s.readings[first]), 4))
 	})
 	letterCount := 0
-	for position, index := range doubtful {
+	for offset, index := range doubtful {
 		if letterCount += len(s.layout.regions[index].letters); letterCount > maxDoubtfulLetterCount {
-			return selected, doubtful[:position]
+			return selected, doubtful[:offset]
 		}
 	}
 	return selected, doubtful

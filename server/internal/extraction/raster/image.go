@@ -57,11 +57,6 @@ func ConvertToGrey(source image.Image) *Image {
 
 const pgmHeaderFormat = "P5\n%d %d\n255\n"
 
-// EncodePGM returns the image in the binary PGM format.
-func (m *Image) EncodePGM() []byte {
-	return append(fmt.Appendf(nil, pgmHeaderFormat, m.Width, m.Height), m.Pixels...)
-}
-
 // DecodePGM parses an 8-bit binary PGM image that has no header comments.
 func DecodePGM(data []byte) (*Image, error) {
 	var width, height int
