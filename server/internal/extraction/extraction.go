@@ -27,14 +27,13 @@ type Supplier = fields.Supplier
 func Extract(ctx context.Context, file []byte, hints Hints) (*Result, error) {
 	ctx, cancel := context.WithTimeout(ctx, Timeout)
 	defer cancel()
-	pages, err := readPages(ctx, file, hints)
+	pages, invoice, err := readPages(ctx, file, hints)
 	if err != nil {
 		return nil, classifyError(err)
 	}
 	if !slices.ContainsFunc(pages, func(current *page) bool { return len(current.content.Words) > 0 }) {
 		return nil, &Failure{Reason: ReasonBlank}
 	}
-	invoice := findFields(pages, hints)
 	if slices.ContainsFunc(pages, func(current *page) bool { return current.scan != nil }) {
 		if err := rereadFields(ctx, pages, invoice); err != nil {
 			return nil, classifyError(err)
@@ -44,11 +43,16 @@ func Extract(ctx context.Context, file []byte, hints Hints) (*Result, error) {
 	return buildResult(invoice, pages), nil
 }
 
-func readPages(ctx context.Context, file []byte, hints Hints) ([]*page, error) {
+// readPages returns the pages of file, and the fields of their first reading.
+func readPages(ctx context.Context, file []byte, hints Hints) ([]*page, fields.Invoice, error) {
 	if isPDF(file) {
 		return readPDF(ctx, file, hints)
 	}
-	return readImage(ctx, file)
+	pages, err := readImage(ctx, file)
+	if err != nil {
+		return nil, fields.Invoice{}, err
+	}
+	return pages, findFields(pages, hints), nil
 }
 
 func isPDF(file []byte) bool { return mimetype.Detect(file).Is("application/pdf") }

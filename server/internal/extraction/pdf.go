@@ -6,6 +6,7 @@ import (
 	"slices"
 
 	"billwren/internal/extraction/document"
+	"billwren/internal/extraction/fields"
 	"billwren/internal/extraction/ocr"
 	"billwren/internal/extraction/poppler"
 	"billwren/internal/extraction/raster"
@@ -21,26 +22,26 @@ const (
 )
 
 // readPDF uses the text layer where it can be trusted, and OCR elsewhere.
-func readPDF(ctx context.Context, file []byte, hints Hints) ([]*page, error) {
+func readPDF(ctx context.Context, file []byte, hints Hints) ([]*page, fields.Invoice, error) {
 	sizes, images, err := inspectPDF(ctx, file)
 	if err != nil {
-		return nil, err
+		return nil, fields.Invoice{}, err
 	}
 	wordsByPage, err := poppler.ReadWords(ctx, file)
 	if err != nil {
-		return nil, err
+		return nil, fields.Invoice{}, err
 	}
 	pages := make([]*page, len(sizes))
 	var scannedIndexes, illustratedIndexes []int
 	for index, size := range sizes {
 		pages[index] = &page{}
 		textLayer := document.Page{Width: size.Width, Height: size.Height, Words: wordsByPage[index+1]}
-		coverage, widestImage := measureImages(images, index+1, size)
+		coverage, widestImage, pixelCount := measureImages(images, index+1, size)
 		// The text layer of a scan is another program's OCR, with errors that nothing would reveal.
 		if coverage >= scanCoverage || !textLayer.IsLegible() {
 			scannedIndexes = append(scannedIndexes, index)
 			if coverage >= scanCoverage {
-				pages[index].sourcePixelCount = countLargestImagePixels(images, index+1)
+				pages[index].sourcePixelCount = pixelCount
 			}
 			continue
 		}
@@ -50,17 +51,21 @@ func readPDF(ctx context.Context, file []byte, hints Hints) ([]*page, error) {
 		}
 	}
 	if err := recognisePages(ctx, file, pages, scannedIndexes); err != nil {
-		return nil, err
+		return nil, fields.Invoice{}, err
 	}
 
 	// Part of a page can be a picture or outlined type. OCR is worth its time only when something is missing.
-	switch invoice := findFields(pages, hints); {
-	case !invoice.Amount.IsFound() && len(scannedIndexes) == 0 && len(illustratedIndexes) == 0:
-		err = recognisePages(ctx, file, pages, []int{0})
-	case !invoice.IsComplete():
-		err = recognisePages(ctx, file, pages, illustratedIndexes)
+	invoice := findFields(pages, hints)
+	if !invoice.Amount.IsFound() && len(scannedIndexes) == 0 && len(illustratedIndexes) == 0 {
+		illustratedIndexes = []int{0}
 	}
-	return pages, err
+	if invoice.IsComplete() || len(illustratedIndexes) == 0 {
+		return pages, invoice, nil
+	}
+	if err := recognisePages(ctx, file, pages, illustratedIndexes); err != nil {
+		return nil, fields.Invoice{}, err
+	}
+	return pages, findFields(pages, hints), nil
 }
 
 // inspectPDF returns the page sizes and images of a PDF that is within the limits.
@@ -84,24 +89,16 @@ func inspectPDF(ctx context.Context, file []byte) ([]poppler.Size, []poppler.Ima
 	return sizes, images, nil
 }
 
-// measureImages returns the largest share of a page that one image covers, and the widest image in points.
-func measureImages(images []poppler.Image, pageNumber int, pageSize poppler.Size) (coverage, width float64) {
+// measureImages returns the largest share of a page that one image covers, the widest image in points, and the
+// most pixels in one image.
+func measureImages(images []poppler.Image, pageNumber int, pageSize poppler.Size) (coverage, width float64, pixelCount int) {
 	for _, embedded := range images {
 		if embedded.PageNumber == pageNumber {
 			coverage = max(coverage, embedded.Size.Width*embedded.Size.Height/(pageSize.Width*pageSize.Height))
-			width = max(width, embedded.Size.Width)
+			width, pixelCount = max(width, embedded.Size.Width), max(pixelCount, embedded.PixelCount)
 		}
 	}
-	return coverage, width
-}
-
-func countLargestImagePixels(images []poppler.Image, pageNumber int) (pixelCount int) {
-	for _, embedded := range images {
-		if embedded.PageNumber == pageNumber {
-			pixelCount = max(pixelCount, embedded.PixelCount)
-		}
-	}
-	return pixelCount
+	return coverage, width, pixelCount
 }
 
 func recognisePages(ctx context.Context, file []byte, pages []*page, indexes []int) error {

@@ -28,9 +28,8 @@ func findAccountNumber(layout *document.Layout, bsb *number, numbers []*number) 
 			continue
 		}
 		weight, _, isLabelled := matchLabels(candidate.labels, accountRules)
-		followsBSB := followsDirectly(candidate, bsb)
 		switch {
-		case followsBSB:
+		case followsDirectly(candidate, bsb):
 			weight = 1
 		case trailingAccountLabelPattern.MatchString(candidate.getTextAfter()):
 			weight = 0.6

@@ -55,8 +55,9 @@ func isConditional(due *payable, amounts ledger) bool {
 // exceedsOwnTotal reports whether due is more than the total that the GST belongs to. The rest is usually an
 // earlier invoice, which may have been paid since.
 func exceedsOwnTotal(due *payable, amounts ledger) bool {
-	return !amounts.isSumWithGST(due.cents) && !amounts.isElevenTimesGST(due.cents) && slices.ContainsFunc(amounts.selectLast(roleDue, roleTotal), func(total *amount) bool {
-		return total.cents+maxRoundingCents < due.cents && (amounts.isSumWithGST(total.cents) || amounts.isElevenTimesGST(total.cents))
+	includesGST := func(cents int64) bool { return amounts.isSumWithGST(cents) || amounts.isElevenTimesGST(cents) }
+	return !includesGST(due.cents) && slices.ContainsFunc(amounts.selectLast(roleDue, roleTotal), func(total *amount) bool {
+		return total.cents+maxRoundingCents < due.cents && includesGST(total.cents)
 	})
 }
 
@@ -88,10 +89,7 @@ func isSplit(due *payable, amounts ledger) bool {
 
 // hasUnexplainedNote reports whether a sentence names an amount, other than a rate, that is printed nowhere else.
 func hasUnexplainedNote(due *payable, amounts ledger) bool {
-	counts := map[int64]int{}
-	for _, current := range amounts {
-		counts[current.cents]++
-	}
+	counts := amounts.countValues()
 	return slices.ContainsFunc(amounts, func(current *amount) bool {
 		isCandidateRole := current.role == roleUnknown || current.role == roleDue || current.role == roleTotal
 		return isCandidateRole && current.isInNote() && current.cents > 0 && current.cents != due.cents && counts[current.cents] == 1 &&
@@ -123,16 +121,13 @@ func hasIgnoredPayment(due *payable, amounts ledger) bool {
 	if due.isDerived && !amounts.isSumWithGST(due.cents) || len(amounts.selectRoles(rolePrevious)) > 0 {
 		return false
 	}
-	isPrinted := map[int64]bool{}
-	for _, current := range amounts {
-		isPrinted[current.cents] = true
-	}
+	counts := amounts.countValues()
 	return slices.ContainsFunc(amounts.selectRoles(roleDeduction), func(payment *amount) bool {
 		isPartPayment := payment.cents > 0 && payment.cents < due.cents && paymentLabelPattern.MatchString(payment.label.text)
 		isSubtracted := payment.parsed.IsNegative && amounts.isColumnSum(due.amount)
 		return isPartPayment && !isSubtracted && !slices.ContainsFunc(amounts, func(remainder *amount) bool {
 			originalCents := remainder.cents + payment.cents
-			return remainder.cents > 0 && originalCents != due.cents && isPrinted[originalCents]
+			return remainder.cents > 0 && originalCents != due.cents && counts[originalCents] > 0
 		})
 	})
 }

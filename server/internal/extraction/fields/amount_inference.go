@@ -27,14 +27,16 @@ func (l ledger) assignRoleToSums() {
 // assignRolesByProportion finds the GST and the total of an invoice that labels neither in a known way: three
 // amounts in the proportions 10, 1 and 11.
 func (l ledger) assignRolesByProportion() {
-	candidates := l.selectLast(roleUnknown, roleTotal)
-	knownGST := l.selectLast(roleGST)
 	if slices.ContainsFunc(l.selectLast(roleDue, roleTotal), func(total *amount) bool { return l.isSumWithGST(total.cents) }) {
 		return
 	}
-	for _, total := range slices.Backward(candidates) {
-		for _, gst := range slices.Backward(slices.Concat(candidates.selectRoles(roleUnknown), knownGST)) {
-			if !isGSTOf(gst.cents, total.cents) || l.countValue(total.cents-gst.cents) == 0 || gst.role == roleUnknown && len(knownGST) > 0 {
+	totals, gstAmounts := l.selectLast(roleUnknown, roleTotal), l.selectLast(roleGST)
+	if len(gstAmounts) == 0 {
+		gstAmounts = totals.selectRoles(roleUnknown)
+	}
+	for _, total := range slices.Backward(totals) {
+		for _, gst := range slices.Backward(gstAmounts) {
+			if !isGSTOf(gst.cents, total.cents) || l.countValue(total.cents-gst.cents) == 0 {
 				continue
 			}
 			if gst.role == roleUnknown && !isAmountCell(gst.phrase) {

@@ -49,6 +49,14 @@ func (l ledger) countValue(cents int64) int {
 	return count
 }
 
+func (l ledger) countValues() map[int64]int {
+	counts := map[int64]int{}
+	for _, current := range l {
+		counts[current.cents]++
+	}
+	return counts
+}
+
 func sharesColumn(first, second *amount) bool {
 	return first.phrase.PageIndex == second.phrase.PageIndex &&
 		(first.box.OverlapX(second.box) > 0 || math.Abs(first.phrase.Box.Left-second.phrase.Box.Left) < first.getLineHeight())
@@ -174,6 +182,11 @@ func (l ledger) hasSumWithGST(cents int64) bool {
 // isElevenTimesGST reports whether the printed GST is one eleventh of cents, to the nearest few cents.
 func (l ledger) isElevenTimesGST(cents int64) bool {
 	return slices.ContainsFunc(l.selectLast(roleGST), func(gst *amount) bool { return isGSTOf(gst.cents, cents) })
+}
+
+// hasTotalFor reports whether one of the amounts is eleven times gst.
+func (l ledger) hasTotalFor(gst *amount) bool {
+	return slices.ContainsFunc(l, func(total *amount) bool { return isGSTOf(gst.cents, total.cents) })
 }
 
 func isGSTOf(gstCents, totalCents int64) bool {

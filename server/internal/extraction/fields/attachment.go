@@ -13,7 +13,7 @@ var statementTitlePattern = regexp.MustCompile(`(?i)^(account )?statement( of ac
 // removeAttachments returns layout without the later pages that carry only a third party's ABN, such as the water
 // bill behind a landlord's invoice, or that are a statement of the whole account. It returns layout itself when there are none.
 func removeAttachments(layout *document.Layout, numbers []*number, supplierABN *number, payerABN string) *document.Layout {
-	if supplierABN == nil || supplierABN.phrase.PageIndex > 0 {
+	if len(layout.Pages) == 1 || supplierABN == nil || supplierABN.phrase.PageIndex > 0 {
 		return layout
 	}
 	hasOwnABN, hasOtherABN := map[int]bool{}, map[int]bool{}

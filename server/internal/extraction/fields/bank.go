@@ -127,17 +127,8 @@ func readBankDetails(layout *document.Layout, candidate *number, numbers []*numb
 		return nil
 	}
 	details := &bankDetails{bsb: newNumber(candidate.phrase, leading), bsbWeight: weight}
-	if !isLabelled {
-		accountWeight, _, _ := matchLabels(candidate.labels, accountRules)
-		isWholeAccountNumber := accountWeight >= reliableWeight && len(candidate.digits) <= maxAccountLength
-		hasBSBShape := bsbShapePattern.MatchString(details.bsb.getText()) || len(leading) == 1 && bsbPrefixPattern.MatchString(details.bsb.digits)
-		hasBankContext := bankContextPattern.MatchString(readContext(layout, candidate.span) + candidate.getTextAfter())
-		isPair := bsbShapePattern.MatchString(candidate.getText()) && slices.ContainsFunc(numbers, func(next *number) bool { return followsDirectly(next, candidate) }) ||
-			precedesAccountNumber(candidate, numbers)
-		hasBSBShape = hasBSBShape && !shortPhonePattern.MatchString(candidate.getText())
-		if (isPair || !isWholeAccountNumber) && hasBSBShape && (hasBankContext || precedesAccountNumber(candidate, numbers) || isPair && hyphenatedBSBPattern.MatchString(candidate.getText())) {
-			details.bsbWeight = 0.5
-		}
+	if !isLabelled && resemblesBSB(layout, candidate, details.bsb, numbers) {
+		details.bsbWeight = 0.5
 	}
 	if details.bsbWeight == 0 {
 		return nil
@@ -162,6 +153,23 @@ func readBankDetails(layout *document.Layout, candidate *number, numbers []*numb
 		yourAccountPattern.MatchString(context) || retiredAccountPattern.MatchString(context)
 	details.preference = measurePreference(context) - weighIf(details.isDoubtful, 0.4)
 	return details
+}
+
+// resemblesBSB reports whether bsb, the first six digits of an unlabelled candidate, has the shape and the
+// neighbours of a BSB.
+func resemblesBSB(layout *document.Layout, candidate, bsb *number, numbers []*number) bool {
+	text := candidate.getText()
+	hasBSBShape := bsbShapePattern.MatchString(bsb.getText()) || len(bsb.run) == 1 && bsbPrefixPattern.MatchString(bsb.digits)
+	if !hasBSBShape || shortPhonePattern.MatchString(text) {
+		return false
+	}
+	isPair := bsbShapePattern.MatchString(text) && slices.ContainsFunc(numbers, func(next *number) bool { return followsDirectly(next, candidate) })
+	if isPair && hyphenatedBSBPattern.MatchString(text) || precedesAccountNumber(candidate, numbers) {
+		return true
+	}
+	accountWeight, _, _ := matchLabels(candidate.labels, accountRules)
+	isWholeAccountNumber := accountWeight >= reliableWeight && len(candidate.digits) <= maxAccountLength
+	return (isPair || !isWholeAccountNumber) && bankContextPattern.MatchString(readContext(layout, candidate.span)+candidate.getTextAfter())
 }
 
 // weighBSBLabel ignores a BSB label when a nearer label names the number as an account.

@@ -13,7 +13,9 @@ import (
 
 const (
 	minDateOCRConfidence = 0.5
-	maxCreditPeriod      = 200 * 24 * time.Hour
+	// minPrintedDateScore is what a printed date needs to outrank the terms. No penalised date reaches it.
+	minPrintedDateScore = 0.56
+	maxCreditPeriod     = 200 * 24 * time.Hour
 )
 
 var (
@@ -98,9 +100,11 @@ func findDueDate(layout *document.Layout, due *amount, isForeign bool) Field[str
 	if best == nil {
 		return cmp.Or(deriveDueDate(layout, issue), guessDueDate(dates, issue))
 	}
-	if derived := deriveDueDate(layout, issue); derived.IsFound() && computeScore(best) < 0.56 {
-		derived.Confidence = min(derived.Confidence, confidenceDoubtful)
-		return derived
+	if computeScore(best) < minPrintedDateScore {
+		if derived := deriveDueDate(layout, issue); derived.IsFound() {
+			derived.Confidence = min(derived.Confidence, confidenceDoubtful)
+			return derived
+		}
 	}
 	confidence := best.rateCharacters(minDateOCRConfidence)
 	hasRival := slices.ContainsFunc(dates, func(other *date) bool {
@@ -119,12 +123,12 @@ var usualDayCounts = []int{7, 10, 14, 21, 28, 30, 45, 60}
 // guessDueDate returns, flagged, the only date without a known label that lies a usual period after issue.
 func guessDueDate(dates []*date, issue *date) Field[string] {
 	var guess Field[string]
+	if issue == nil {
+		return guess
+	}
 	for _, current := range dates {
-		if issue == nil || current.isOtherDate {
-			continue
-		}
 		dueDate := current.parsed.ConvertToTime()
-		if !slices.Contains(usualDayCounts, int(dueDate.Sub(issue.parsed.ConvertToTime()).Hours()/24)) {
+		if current.isOtherDate || !slices.Contains(usualDayCounts, int(dueDate.Sub(issue.parsed.ConvertToTime()).Hours()/24)) {
 			continue
 		}
 		if guess.IsFound() && guess.Value != dueDate.Format(time.DateOnly) {

@@ -33,8 +33,7 @@ func findGST(layout *document.Layout, amounts ledger, due *amount) Field[int64] 
 	}
 	confidence := best.rateCharacters(minAmountOCRConfidence)
 	hasRival := slices.ContainsFunc(candidates, func(other *amount) bool {
-		hasOwnTotal := slices.ContainsFunc(totals, func(total *amount) bool { return isGSTOf(other.cents, total.cents) })
-		return other.cents != best.cents && (computeScore(other) > computeScore(best)-0.15 || hasOwnTotal && other.weight >= best.weight-0.1)
+		return other.cents != best.cents && (computeScore(other) > computeScore(best)-0.15 || totals.hasTotalFor(other) && other.weight >= best.weight-0.1)
 	})
 	switch {
 	case hasRival || isTooLarge(best) || !agreesWithTotal(best) && (best.weight < reliableWeight || !best.isExact()):
@@ -49,7 +48,7 @@ func findGST(layout *document.Layout, amounts ledger, due *amount) Field[int64] 
 func guessGST(layout *document.Layout, amounts, totals ledger) Field[int64] {
 	unlabelled := amounts.selectRoles(roleUnknown)
 	for _, current := range slices.Backward(unlabelled) {
-		if slices.ContainsFunc(totals, func(total *amount) bool { return isGSTOf(current.cents, total.cents) }) {
+		if totals.hasTotalFor(current) {
 			return newField(current.cents, current.span, confidenceDoubtful)
 		}
 	}

@@ -97,7 +97,7 @@ func findInvoiceNumber(layout *document.Layout, supplier Supplier, accountNumber
 		return Field[string]{}
 	}
 	confidence := best.rateCharacters(minInvoiceNumberOCRConfidence)
-	if verification, _ := best.getVerification(); occurrenceCounts[best.code] > 1 && verification != document.Disputed {
+	if occurrenceCounts[best.code] > 1 && !best.isDisputed() {
 		confidence = max(confidence, confidenceHigh)
 	}
 	hasRival := slices.ContainsFunc(candidates, func(other *invoiceNumberCandidate) bool {

@@ -6,7 +6,6 @@ import (
 	"regexp"
 	"slices"
 	"strings"
-	"unicode"
 
 	"billwren/internal/extraction/document"
 	"billwren/internal/extraction/parse"
@@ -124,7 +123,7 @@ func findAdjacentLabels(layout *document.Layout, value span) []label {
 // belongsToOtherColumn reports whether left, in the row of box, is off its baseline or heads a value of its own.
 func belongsToOtherColumn(layout *document.Layout, left *document.Phrase, box document.Box) bool {
 	below := layout.FindBelow(left.PageIndex, left.Box, left.Box.Height()/2)
-	return math.Abs(left.Box.CentreY()-box.CentreY()) > 0.3*box.Height() || below != nil && unicode.IsDigit(rune(below.Text[0]))
+	return math.Abs(left.Box.CentreY()-box.CentreY()) > 0.3*box.Height() || below != nil && hasDigit(below.Text[:1])
 }
 
 // isStacked reports whether heading stands directly on value, with the same left edge.

@@ -63,6 +63,11 @@ func (s span) isExact() bool {
 	return verification == document.Exact
 }
 
+func (s span) isDisputed() bool {
+	verification, _ := s.getVerification()
+	return verification == document.Disputed
+}
+
 // rateCharacters returns the confidence that the characters were read correctly. OCR earns a high one only
 // when every reading agrees and the recogniser's own confidence reaches minOCRConfidence.
 func (s span) rateCharacters(minOCRConfidence float64) float64 {

@@ -81,7 +81,7 @@ func findSupplierName(layout *document.Layout, customer customerBlock, abnNumber
 	if whole := completeWrappedName(layout, best, candidates); whole != "" {
 		return newField(whole, best.span, rateName(best, candidates))
 	}
-	if verification, _ := best.getVerification(); verification == document.Disputed && best.spellingCount == 1 {
+	if best.isDisputed() && best.spellingCount == 1 {
 		return newField(respellLogo(layout, best.mention), best.span, confidenceLow)
 	}
 	return newField(best.name, best.span, rateName(best, candidates))
@@ -113,7 +113,7 @@ func (c *nameCandidate) poolSigns(candidates []*nameCandidate) {
 
 func rateName(best *nameCandidate, candidates []*nameCandidate) float64 {
 	confidence := min(confidenceHigh, best.rateCharacters(minNameOCRConfidence))
-	if verification, _ := best.getVerification(); best.spellingCount > 1 && verification != document.Disputed {
+	if best.spellingCount > 1 && !best.isDisputed() {
 		confidence = confidenceHigh
 	}
 	// A trading name and the legal name beside it are both right, so only a name printed elsewhere is a rival.
